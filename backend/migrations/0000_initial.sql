@@ -1,0 +1,368 @@
+CREATE TABLE "identities" (
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_issuer_subject_pk" PRIMARY KEY("issuer","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"email_confirmed_at" timestamp (3) with time zone,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"photo_id" uuid,
+	"phone" text,
+	"home_lat" double precision,
+	"home_lon" double precision,
+	"home_label" text,
+	"units" text DEFAULT 'km' NOT NULL,
+	"timezone" text DEFAULT 'UTC' NOT NULL,
+	"notif_prefs" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"quiet_from" text,
+	"quiet_until" text,
+	"approve_followers" boolean DEFAULT false NOT NULL,
+	"profile_completed_at" timestamp (3) with time zone,
+	"fees_requested_at" timestamp (3) with time zone,
+	"fees_approved_at" timestamp (3) with time zone,
+	"supporter_since" timestamp (3) with time zone,
+	"calendar_feed_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_calendarFeedKey_unique" UNIQUE("calendar_feed_key"),
+	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email")),
+	CONSTRAINT "users_home_whole" CHECK (("users"."home_lat" is null) = ("users"."home_lon" is null)),
+	CONSTRAINT "users_units" CHECK ("users"."units" in ('km', 'mi'))
+);
+--> statement-breakpoint
+CREATE TABLE "co_directors" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "co_directors_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "distances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	"meters" integer NOT NULL,
+	"start_time" timestamp (3) with time zone NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"price_steps" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"cap" integer,
+	"registered_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "distances_of_event" UNIQUE("event_id","id"),
+	CONSTRAINT "distances_positive" CHECK ("distances"."meters" > 0 and "distances"."fee_cents" >= 0 and "distances"."registered_count" >= 0),
+	CONSTRAINT "distances_within_cap" CHECK ("distances"."registered_count" <= "distances"."cap")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"start_date" date NOT NULL,
+	"timezone" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"place_label" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"cover_id" uuid,
+	"registration_closes_at" timestamp (3) with time zone NOT NULL,
+	"custom_ends_at" timestamp (3) with time zone,
+	"currency" text NOT NULL,
+	"refund_percent" integer,
+	"refund_until" timestamp (3) with time zone,
+	"min_age" integer,
+	"waiver_text" text,
+	"waiver_version" integer DEFAULT 0 NOT NULL,
+	"on_hold_since" timestamp (3) with time zone,
+	"alert" jsonb,
+	"results_published_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"geohash" text NOT NULL,
+	"search_text" text NOT NULL,
+	"distance_meters" integer[] NOT NULL,
+	"first_start_at" timestamp (3) with time zone NOT NULL,
+	"last_start_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "events_type" CHECK ("events"."type" in ('road', 'trail', 'triathlon', 'meetup')),
+	CONSTRAINT "events_status" CHECK ("events"."status" in ('draft', 'published', 'cancelled', 'completed')),
+	CONSTRAINT "events_on_the_globe" CHECK ("events"."lat" between -90 and 90 and "events"."lon" between -180 and 180),
+	CONSTRAINT "events_refund_percent" CHECK ("events"."refund_percent" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "merch_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	"price_cents" integer NOT NULL,
+	"sizes" text[] NOT NULL,
+	"stock" integer NOT NULL,
+	CONSTRAINT "merch_items_not_negative" CHECK ("merch_items"."price_cents" >= 0 and "merch_items"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "saves" (
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saves_user_id_event_id_pk" PRIMARY KEY("user_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "waivers" (
+	"event_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "waivers_event_id_version_pk" PRIMARY KEY("event_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid,
+	"event_id" uuid,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "comments_one_parent" CHECK (num_nonnulls("comments"."post_id", "comments"."event_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"event_id" uuid,
+	"text" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "posts_not_empty" CHECK ("posts"."text" <> '' or cardinality("posts"."photo_ids") > 0),
+	CONSTRAINT "posts_four_photos" CHECK (cardinality("posts"."photo_ids") <= 4)
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"post_id" uuid,
+	"comment_id" uuid,
+	"event_id" uuid,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "reports_once" UNIQUE NULLS NOT DISTINCT("post_id","comment_id","reporter_id"),
+	CONSTRAINT "reports_one_subject" CHECK (num_nonnulls("reports"."post_id", "reports"."comment_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"bytes" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" bigint PRIMARY KEY GENERATED BY DEFAULT AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL,
+	"event_id" uuid,
+	"actor_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_someone_else" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"approved" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id"),
+	CONSTRAINT "follows_someone_else" CHECK ("follows"."follower_id" <> "follows"."followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "merch_lines" (
+	"registration_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"size" text NOT NULL,
+	"qty" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	CONSTRAINT "merch_lines_registration_id_item_id_size_pk" PRIMARY KEY("registration_id","item_id","size"),
+	CONSTRAINT "merch_lines_positive" CHECK ("merch_lines"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"distance_id" uuid NOT NULL,
+	"user_id" uuid,
+	"athlete_name" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"hold_expires_at" timestamp (3) with time zone,
+	"payment_ref" text,
+	"amount_cents" integer NOT NULL,
+	"birth_date" date,
+	"gender" text,
+	"emergency_contact" text,
+	"shirt_size" text,
+	"show_to_followers" boolean DEFAULT false NOT NULL,
+	"ticket_code" text NOT NULL,
+	"bib" integer,
+	"checked_in_at" timestamp (3) with time zone,
+	"merch_collected_at" timestamp (3) with time zone,
+	"goal_seconds" integer,
+	"goal_note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "registrations_status" CHECK ("registrations"."status" in ('pending', 'paid', 'refunded', 'cancelled')),
+	CONSTRAINT "registrations_positive" CHECK ("registrations"."amount_cents" >= 0 and "registrations"."bib" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "results" (
+	"registration_id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"distance_id" uuid NOT NULL,
+	"bib" integer NOT NULL,
+	"finish_seconds" integer,
+	"place" integer,
+	"status" text NOT NULL,
+	"disqualified" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "results_status" CHECK ("results"."status" in ('finished', 'dnf', 'dns')),
+	CONSTRAINT "results_time_if_finished" CHECK (("results"."status" = 'finished') = ("results"."finish_seconds" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sweep_turns" (
+	"name" text PRIMARY KEY NOT NULL,
+	"next_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"shift_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"status_since" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "assignments_shift_id_user_id_pk" PRIMARY KEY("shift_id","user_id"),
+	CONSTRAINT "assignments_status" CHECK ("assignments"."status" in ('invited', 'requested', 'confirmed', 'declined', 'waitlisted', 'arrived', 'noShow'))
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"slots" integer NOT NULL,
+	"can_check_in" boolean DEFAULT false NOT NULL,
+	"invite_only" boolean DEFAULT false NOT NULL,
+	"meeting_point" text DEFAULT '' NOT NULL,
+	"instructions" text DEFAULT '' NOT NULL,
+	"lead_id" uuid,
+	CONSTRAINT "shifts_end_after_start" CHECK ("shifts"."ends_at" > "shifts"."starts_at"),
+	CONSTRAINT "shifts_have_slots" CHECK ("shifts"."slots" > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "co_directors" ADD CONSTRAINT "co_directors_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "co_directors" ADD CONSTRAINT "co_directors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "distances" ADD CONSTRAINT "distances_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_cover_id_media_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "merch_items" ADD CONSTRAINT "merch_items_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saves" ADD CONSTRAINT "saves_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saves" ADD CONSTRAINT "saves_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waivers" ADD CONSTRAINT "waivers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "merch_lines" ADD CONSTRAINT "merch_lines_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "merch_lines" ADD CONSTRAINT "merch_lines_item_id_merch_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."merch_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_distance" FOREIGN KEY ("event_id","distance_id") REFERENCES "public"."distances"("event_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_distance_id_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."distances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_lead_id_users_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_by_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree ("search_name","id");--> statement-breakpoint
+CREATE INDEX "co_directors_by_user" ON "co_directors" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "distances_by_start" ON "distances" USING btree ("start_time");--> statement-breakpoint
+CREATE INDEX "events_by_owner" ON "events" USING btree ("owner_id","start_date");--> statement-breakpoint
+CREATE INDEX "events_by_end" ON "events" USING btree ("ends_at") WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_close" ON "events" USING btree ("registration_closes_at") WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_publication" ON "events" USING btree ("published_at");--> statement-breakpoint
+CREATE INDEX "merch_items_by_event" ON "merch_items" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "saves_by_event" ON "saves" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "comments_by_post" ON "comments" USING btree ("post_id","created_at");--> statement-breakpoint
+CREATE INDEX "comments_by_event" ON "comments" USING btree ("event_id","created_at");--> statement-breakpoint
+CREATE INDEX "comments_by_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_by_author" ON "posts" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "posts_by_event" ON "posts" USING btree ("event_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("event_id","created_at") WHERE "reports"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "media_by_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("key","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id");--> statement-breakpoint
+CREATE INDEX "merch_lines_by_item" ON "merch_lines" USING btree ("item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "registrations_one_per_distance" ON "registrations" USING btree ("distance_id","user_id") WHERE "registrations"."status" in ('pending', 'paid');--> statement-breakpoint
+CREATE UNIQUE INDEX "registrations_bib" ON "registrations" USING btree ("event_id","bib") WHERE "registrations"."bib" is not null;--> statement-breakpoint
+CREATE INDEX "registrations_by_event" ON "registrations" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "registrations_by_user" ON "registrations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "registrations_holds" ON "registrations" USING btree ("distance_id","hold_expires_at") WHERE "registrations"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "results_by_place" ON "results" USING btree ("event_id","distance_id","place","bib");--> statement-breakpoint
+CREATE INDEX "assignments_by_user" ON "assignments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "shifts_by_event" ON "shifts" USING btree ("event_id","starts_at");--> statement-breakpoint
+CREATE INDEX "shifts_by_start" ON "shifts" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "shifts_by_lead" ON "shifts" USING btree ("lead_id");

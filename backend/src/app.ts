@@ -1,0 +1,61 @@
+import compression from "compression"
+import cors from "cors"
+import express, { type Express, type RequestHandler } from "express"
+import helmet from "helmet"
+import type { Deps } from "./core/deps"
+import { requireAllowedHost } from "./core/permissions/host"
+import { allRoutes } from "./routes"
+import { createApiRouter } from "./routes/apiRouter"
+import { replyWithError } from "./routes/errorReplies"
+import { buildOpenApiDocument } from "./routes/openApi"
+import { createWebAppRouter } from "./routes/webApp"
+import { isPrivateHost } from "./services/network"
+
+const GOOGLE_MAPS_HOSTS = ["https://*.googleapis.com", "https://*.gstatic.com", "https://*.google.com", "https://*.googleusercontent.com"]
+
+const securityHeaders = ({ settings, publicUrl }: Deps): RequestHandler => {
+  const maps = settings.GOOGLE_MAPS_WEB_KEY ? GOOGLE_MAPS_HOSTS : []
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...maps],
+        connectSrc: ["'self'", "blob:", "data:", ...maps],
+        imgSrc: ["'self'", "blob:", "data:", ...maps],
+        styleSrc: ["'self'", "'unsafe-inline'", ...maps],
+        fontSrc: ["'self'", ...maps],
+        workerSrc: ["'self'", "blob:"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: publicUrl.startsWith("https:") && { includeSubDomains: false },
+    // Google checks a browser key against the referring origin.
+    referrerPolicy: { policy: "strict-origin" },
+    // Social sign-in reports back from a pop-up, and Expo's development server shows our photos from its own origin.
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+  })
+}
+
+const allowDevelopmentOrigins = cors({
+  origin: (origin, allow) => allow(null, origin !== undefined && URL.canParse(origin) && isPrivateHost(new URL(origin).hostname)),
+})
+
+export const createApp = (deps: Deps): Express => {
+  const app = express().set("trust proxy", deps.settings.TRUSTED_PROXIES).set("etag", false)
+  let openApiDocument: object | undefined
+
+  app.use(securityHeaders(deps), compression({ threshold: 2048 }))
+  if (!deps.settings.production) {
+    app.use(allowDevelopmentOrigins, (request, _response, next) => {
+      requireAllowedHost(deps, request.get("host"))
+      requireAllowedHost(deps, request.get("x-forwarded-host"))
+      next()
+    })
+  }
+  app.get("/api/openapi.json", (_request, response) => {
+    response.json(openApiDocument ??= buildOpenApiDocument(allRoutes.map(({ endpoint }) => endpoint)))
+  })
+  app.use("/api", createApiRouter(deps, allRoutes))
+  app.use(createWebAppRouter(deps))
+  return app.use(replyWithError(deps.log))
+}

@@ -1,0 +1,23 @@
+import type { Deps } from "./core/deps"
+import type { Database } from "./db/database"
+import { allJobs } from "./jobs"
+import { isSubscriber } from "./jobs/job"
+import { createLive } from "./services/live"
+import { createMailer } from "./services/mailer"
+import { openQueue } from "./services/queue"
+import { createRateLimiter, noRateLimits } from "./services/rateLimiter"
+import { keptSecret } from "./services/secrets"
+import { createSigner } from "./services/signer"
+
+export const buildDeps = async (base: Pick<Deps, "settings" | "publicUrl" | "clock" | "log">, database: Database): Promise<Deps> => {
+  const { settings, publicUrl, clock, log } = base
+  return {
+    ...base,
+    db: database.db,
+    queue: await openQueue(database, allJobs.filter(isSubscriber), log),
+    live: createLive(database.db, log),
+    mailer: createMailer(settings, publicUrl),
+    rateLimiter: settings.RATE_LIMITS ? createRateLimiter(database) : noRateLimits,
+    signer: createSigner(await keptSecret(settings.DATA_DIR, "links"), clock),
+  }
+}

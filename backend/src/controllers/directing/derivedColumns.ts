@@ -1,0 +1,23 @@
+import { foldForSearch } from "@racefinder/shared/rules/text"
+import { HOUR, shifted } from "@racefinder/shared/rules/time"
+import ngeohash from "ngeohash"
+import type { DistanceRow, EventRow } from "../../db/schema/events"
+
+const DEFAULT_DURATION = 48 * HOUR
+
+type Source = Pick<EventRow, "title" | "placeLabel" | "lat" | "lon"> & { customEndsAt?: Date | null }
+type Derived = Pick<EventRow, "geohash" | "searchText" | "distanceMeters" | "firstStartAt" | "lastStartAt" | "endsAt">
+
+/** Every write to an event or its distances stores these again. */
+export const derivedColumns = (event: Source, distances: Pick<DistanceRow, "meters" | "startTime">[]): Derived => {
+  const starts = distances.map((distance) => distance.startTime.getTime())
+  const lastStartAt = new Date(Math.max(...starts))
+  return {
+    geohash: ngeohash.encode(event.lat, event.lon),
+    searchText: foldForSearch(`${event.title} ${event.placeLabel}`),
+    distanceMeters: distances.map((distance) => distance.meters),
+    firstStartAt: new Date(Math.min(...starts)),
+    lastStartAt,
+    endsAt: event.customEndsAt ?? shifted(lastStartAt, DEFAULT_DURATION),
+  }
+}

@@ -1,0 +1,39 @@
+import { feeAt, nextPriceAfter } from "@racefinder/shared/rules/price"
+import type { eventDetail } from "@racefinder/shared/schemas/event"
+import { and, eq, getTableColumns, sql } from "drizzle-orm"
+import type * as z from "zod"
+import type { Deps } from "../../core/deps"
+import { requireVisibleEvent } from "../../core/permissions/events"
+import { entriesSharedWith } from "../../core/permissions/people"
+import { personColumns, photoUrl, toPerson } from "../../core/photos"
+import { onlyRow } from "../../db/queries"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { coDirectors, distances, merchItems, saves } from "../../db/schema/events"
+import { registrations } from "../../db/schema/registrations"
+import { merchAvailable, placesLeft } from "../registrations/availability"
+
+export const readEvent = async (deps: Deps, user: UserRow | null, eventId: string): Promise<z.input<typeof eventDetail>> => {
+  const { db } = deps
+  const now = deps.clock.now()
+  const { event, ...roles } = await requireVisibleEvent(db, user, eventId)
+  const [owner, partners, distanceRows, merch, friends, entries, saved] = await Promise.all([
+    db.select(personColumns).from(users).where(eq(users.id, event.ownerId)).then(onlyRow),
+    db.select().from(coDirectors).where(eq(coDirectors.eventId, eventId)),
+    db.select({ ...getTableColumns(distances), placesLeft: placesLeft(now) }).from(distances).where(eq(distances.eventId, eventId)).orderBy(distances.position),
+    db.select({ ...getTableColumns(merchItems), available: merchAvailable(now) }).from(merchItems).where(eq(merchItems.eventId, eventId)).orderBy(merchItems.position),
+    user ? db.select(personColumns).from(users).where(sql`(${eventId}::uuid, ${users.id}) in ${entriesSharedWith(user.id)}`).orderBy(users.searchName) : [],
+    user ? db.select({ id: registrations.id, distanceId: registrations.distanceId }).from(registrations)
+      .where(and(eq(registrations.eventId, eventId), eq(registrations.userId, user.id), eq(registrations.status, "paid"))) : [],
+    user ? db.$count(saves, and(eq(saves.eventId, eventId), eq(saves.userId, user.id))) : 0,
+  ])
+  return {
+    ...event,
+    owner: toPerson(deps, owner),
+    coDirectorIds: partners.map((partner) => partner.userId),
+    coverUrl: event.coverId && photoUrl(deps, event.coverId),
+    distances: distanceRows.map((distance) => ({ ...distance, currentFeeCents: feeAt(distance, now), nextPrice: nextPriceAfter(distance, now) })),
+    merchItems: merch,
+    friendsAttending: friends.map((friend) => toPerson(deps, friend)),
+    viewer: { ...roles, saved: saved > 0, entries },
+  }
+}

@@ -1,0 +1,24 @@
+import type { Db } from "../db/database"
+import type { Clock } from "../services/clock"
+import type { Live } from "../services/live"
+import type { Log } from "../services/log"
+import type { Mailer } from "../services/mailer"
+import type { Queue } from "../services/queue"
+import type { RateLimiter } from "../services/rateLimiter"
+import type { Signer } from "../services/signer"
+import type { Settings } from "../settings"
+
+/** Everything a controller needs from outside. It is built once, in buildDeps.ts, and handed down. */
+export interface Deps {
+  settings: Settings
+  /** The origin that users open, for links. */
+  publicUrl: string
+  db: Db
+  clock: Clock
+  log: Log
+  queue: Queue
+  live: Live
+  mailer: Mailer
+  rateLimiter: RateLimiter
+  signer: Signer
+}

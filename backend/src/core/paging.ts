@@ -1,0 +1,19 @@
+import type { Page } from "@racefinder/shared/schemas/common"
+import type * as z from "zod"
+import { invalid } from "./errors"
+
+/** Cuts a page from `limit + 1` rows. The cursor holds the sort key of the page's last row. */
+export const toPage = <Row>(rows: Row[], limit: number, sortKeyOf: (row: Row) => unknown): Page<Row> => {
+  const items = rows.slice(0, limit)
+  const last = rows.length > limit ? items.at(-1) : undefined
+  return { items, nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(sortKeyOf(last))).toString("base64url") }
+}
+
+export const readCursor = <Schema extends z.ZodType>(sortKey: Schema, cursor: string | undefined): z.output<Schema> | undefined => {
+  if (!cursor) return undefined
+  try {
+    return sortKey.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()))
+  } catch {
+    throw invalid({ cursor: "Use the nextCursor of the previous page" })
+  }
+}

@@ -1,0 +1,21 @@
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { subquery } from "../../db/queries"
+
+/** A value, or a column of the surrounding query. */
+export type IdOperand = string | SQLWrapper
+
+/** Either of the two has blocked the other. */
+export const blockBetween = (one: IdOperand, other: IdOperand): SQL<boolean> => subquery(sql`
+  exists (select 1 from blocks b where b.blocker_id = ${one} and b.blocked_id = ${other})
+  or exists (select 1 from blocks b where b.blocker_id = ${other} and b.blocked_id = ${one})`)
+
+export const isFollowing = (follower: IdOperand, followee: IdOperand): SQL<boolean> => subquery(sql`
+  exists (select 1 from follows f where f.follower_id = ${follower} and f.followee_id = ${followee} and f.approved)`)
+
+/**
+ * Rows of (event_id, user_id): the races that the viewer may know their friends are doing.
+ * A block or a deletion request ends the follow, and with it the sharing.
+ */
+export const entriesSharedWith = (viewerId: IdOperand): SQL => sql`(
+  select distinct r.event_id, r.user_id from follows f join registrations r on r.user_id = f.followee_id
+  where f.follower_id = ${viewerId} and f.approved and r.status = 'paid' and r.show_to_followers)`

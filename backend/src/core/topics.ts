@@ -1,0 +1,34 @@
+import { topic } from "../services/queue"
+
+// What one area tells the others. A topic that stays inside an area is declared there.
+
+/** Sent once for each event, however often it is published. An import sends its events together. */
+export const eventsPublished = topic<{ eventIds: string[] }>("eventsPublished")
+
+export interface EventPlace {
+  placeLabel: string
+  lat: number
+  lon: number
+  timezone: string
+}
+
+export interface ScheduleChange {
+  eventId: string
+  /** The event's version after the change. */
+  version: number
+  actorId: string
+  starts: { distanceId: string, from: string, to: string }[]
+  date?: { from: string, to: string }
+  venue?: { from: EventPlace, to: EventPlace }
+}
+
+/** A published event's start times, date or venue changed. */
+export const scheduleChanged = topic<ScheduleChange>("scheduleChanged")
+
+/** A published event was cancelled. */
+export const eventCancelled = topic<{ eventId: string, actorId: string, reason: string }>("eventCancelled")
+
+/** A cap was raised, or a hold or an entry ended. */
+export const placesFreed = topic<{ distanceId: string }>("placesFreed")
+
+export const entryPaid = topic<{ registrationId: string }>("entryPaid")

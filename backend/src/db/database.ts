@@ -1,0 +1,25 @@
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core"
+
+/** The database or an open transaction. Inside a transaction use only `tx`: the embedded database has one connection. */
+export type Db = PgDatabase<PgQueryResultHKT>
+
+export interface Statement {
+  text: string
+  values?: unknown[]
+  /** Lets a PostgreSQL server keep the plan. */
+  name?: string
+}
+
+export interface Database {
+  db: Db
+  embedded: boolean
+  /** Also takes several statements at once, when there are no values. */
+  query<Row>(statement: Statement): Promise<{ rows: Row[] }>
+  /** `onGap` is called after a reconnection, since notices sent meanwhile are lost. */
+  listen(channel: string, onNotice: (payload: string) => void, onGap: () => void): Promise<void>
+  /** Runs set-up work on one instance at a time. */
+  exclusively(work: () => Promise<void>): Promise<void>
+  close(): Promise<void>
+}
+
+export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const

@@ -1,0 +1,86 @@
+import { drizzle } from "drizzle-orm/node-postgres"
+import { migrate } from "drizzle-orm/node-postgres/migrator"
+import pg from "pg"
+import { MIGRATIONS_DIR } from "../paths"
+import { describeError, type Log } from "../services/log"
+import { StartupError } from "../settings"
+import { withCommitCallbacks } from "./afterCommit"
+import { type Database, type Db, DRIZZLE_OPTIONS, type Statement } from "./database"
+
+// count(*) is then a number here, as it is on the embedded database.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+
+const CONNECT_TIMEOUT_MS = 10_000
+const RECONNECT_DELAY_MS = 1000
+const SET_UP_LOCK = 42_195
+
+const keepListening = async (config: pg.ClientConfig, channel: string, onNotice: (payload: string) => void, onGap: () => void): Promise<() => Promise<void>> => {
+  let client: pg.Client
+  let retry: NodeJS.Timeout | undefined
+  let closed = false
+  const connect = async (): Promise<void> => {
+    client = new pg.Client(config)
+    client.on("notification", ({ payload }) => onNotice(payload ?? ""))
+    // Every failure is followed by "end".
+    client.on("error", () => undefined).once("end", () => {
+      if (!closed) retry = setTimeout(() => connect().then(onGap, () => client.end()), RECONNECT_DELAY_MS)
+    })
+    await client.connect()
+    await client.query(`listen ${pg.escapeIdentifier(channel)}`)
+  }
+  await connect()
+  return () => {
+    closed = true
+    clearTimeout(retry)
+    return client.end()
+  }
+}
+
+export const openPostgres = async (url: string, poolSize: number, log: Log): Promise<Database> => {
+  const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, options: "-c timezone=UTC -c jit=off" }
+  const pool = new pg.Pool({ ...config, max: poolSize })
+  const reportLoss = (err: Error): void => log.warn({ err }, "lost a database connection")
+  pool.on("error", () => undefined).on("connect", (client) => client.on("error", reportLoss))
+
+  const withClient = async <Outcome>(work: (client: pg.PoolClient) => Promise<Outcome>): Promise<Outcome> => {
+    const client = await pool.connect()
+    try {
+      return await work(client)
+    } finally {
+      client.release()
+    }
+  }
+
+  const exclusively = (work: () => Promise<void>): Promise<void> => withClient(async (client) => {
+    await client.query("select pg_advisory_lock($1)", [SET_UP_LOCK])
+    await work().finally(() => client.query("select pg_advisory_unlock($1)", [SET_UP_LOCK]))
+  })
+
+  // Drizzle's own pooled transaction never gives the connection back when BEGIN fails.
+  const perClient = new WeakMap<pg.PoolClient, Db>()
+  const transaction: Db["transaction"] = (work, options) => withClient((client) => {
+    const onClient = perClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS)
+    perClient.set(client, onClient)
+    return onClient.transaction(work, options)
+  })
+
+  await pool.query("select 1").catch((error: unknown) => {
+    throw new StartupError(`The server at DATABASE_URL cannot be reached: ${describeError(error).message}`)
+  })
+  const db = drizzle(pool, DRIZZLE_OPTIONS)
+  await exclusively(() => migrate(db, { migrationsFolder: MIGRATIONS_DIR }))
+
+  const listeners: (() => Promise<void>)[] = []
+  return {
+    db: withCommitCallbacks(db, transaction),
+    embedded: false,
+    query: <Row>(statement: Statement) => pool.query<Row & pg.QueryResultRow>(statement),
+    async listen(channel, onNotice, onGap) {
+      listeners.push(await keepListening(config, channel, onNotice, onGap))
+    },
+    exclusively,
+    async close() {
+      await Promise.all([...listeners.map((stop) => stop()), pool.end()])
+    },
+  }
+}

@@ -1,0 +1,20 @@
+import { lt, sql } from "drizzle-orm"
+import type { Deps } from "../core/deps"
+import { letterPosted } from "../core/mail"
+import { sessions } from "../db/schema/accounts"
+import { rateLimits } from "../db/schema/system"
+import { every, onTopic } from "./job"
+
+const tidyUp = async ({ db, clock, queue, settings }: Deps): Promise<void> => {
+  await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()))
+  await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()))
+  await queue.boss.maintain()
+  // The embedded database has no autovacuum.
+  if (!settings.DATABASE_URL) await db.execute(sql`vacuum analyze`)
+}
+
+export const systemJobs = [
+  onTopic(letterPosted, "sendLetter", ({ mailer }, letter) => mailer.send(letter), { lane: "mail" }),
+  every(5, "retryLostJobs", ({ queue }) => queue.boss.expire()),
+  every(3600, "tidyUp", tidyUp),
+]

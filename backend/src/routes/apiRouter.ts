@@ -1,0 +1,80 @@
+import { promisify } from "node:util"
+import type { Endpoint } from "@racefinder/shared/api/endpoint"
+import { id } from "@racefinder/shared/schemas/common"
+import express, { type Request, type RequestHandler, type Response, Router } from "express"
+import multer from "multer"
+import { findSession } from "../controllers/accounts/sessions.controller"
+import type { Deps } from "../core/deps"
+import { invalid, notFound, parseOrRefuse, Refusal, signInRequired, tooLarge } from "../core/errors"
+import { throttle } from "../core/rateLimits"
+import type { RateLimit } from "../services/rateLimiter"
+import type { FileReply, Route, UploadedFile } from "./route"
+
+const MEGABYTE = 1024 * 1024
+const REQUESTS_BY_USER: RateLimit = { name: "requests", points: 3000, seconds: 60, perInstance: true }
+// Sized for a whole start area behind one address.
+const REQUESTS_BY_ADDRESS: RateLimit = { name: "requests from your network", points: 30_000, seconds: 60, perInstance: true }
+
+const readJson = promisify(express.json({ limit: MEGABYTE }))
+
+const uploadReader = (maxBytes: number): ((request: Request, response: Response) => Promise<UploadedFile>) => {
+  const parse = promisify(multer({ limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 64 * 1024 } }).single("file"))
+  const oversized = (): Refusal => tooLarge(`The file is larger than ${maxBytes / MEGABYTE} MB.`)
+  return async (request, response) => {
+    if (Number(request.headers["content-length"]) > maxBytes + MEGABYTE) throw oversized()
+    await parse(request, response).catch((error: unknown) => {
+      if (error instanceof multer.MulterError && error.code === "LIMIT_FILE_SIZE") throw oversized()
+      throw invalid({ file: "Send one file, as the multipart field named file" })
+    })
+    if (!request.file) throw invalid({ file: "Choose a file" })
+    return { name: request.file.originalname, content: request.file.buffer }
+  }
+}
+
+const checkedParams = (request: Request): Record<string, unknown> =>
+  Object.fromEntries(Object.entries(request.params).map(([name, value]) => {
+    const checked = /^id$|Id$/.test(name) ? id.safeParse(value).data : value
+    if (checked === undefined) throw notFound("page")
+    return [name, checked]
+  }))
+
+const sendFile = (response: Response, { content, contentType, fileName, cacheControl }: FileReply): void => {
+  if (fileName) response.attachment(fileName)
+  if (cacheControl) response.set("Cache-Control", cacheControl)
+  response.type(contentType).send(content)
+}
+
+const toHandler = (deps: Deps, { endpoint, handle }: Route): RequestHandler => {
+  const readUpload = endpoint.upload && uploadReader(endpoint.upload.maxBytes)
+  return async (request, response) => {
+    const ip = request.ip ?? "unknown"
+    const token = request.headers.authorization?.replace(/^Bearer /i, "")
+    const session = token ? await findSession(deps, token) : null
+    await (session ? throttle(deps, REQUESTS_BY_USER, session.user.id) : throttle(deps, REQUESTS_BY_ADDRESS, ip))
+    if (!session && (token || endpoint.access === "member")) throw signInRequired()
+
+    const params = checkedParams(request)
+    const query = endpoint.query && parseOrRefuse(endpoint.query, Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== "")))
+    const file = await readUpload?.(request, response)
+    if (endpoint.body && !file) await readJson(request, response)
+    const body = endpoint.body && parseOrRefuse(endpoint.body, request.body ?? {})
+
+    const outcome = await handle({ deps, user: session?.user ?? null, sessionId: session?.id ?? null, ip, params, query, body, file })
+    response.status(endpoint.status ?? 200).set("Cache-Control", "no-store")
+    if (endpoint.reply === "file") sendFile(response, outcome as FileReply)
+    else response.json(endpoint.reply.parse(outcome ?? { ok: true }))
+  }
+}
+
+// "/users/me" has to be tried before "/users/:id".
+const matchingOrder = ({ path }: Endpoint): string => path.replace(/:\w+/g, "~")
+
+export const createApiRouter = (deps: Deps, routes: Route[]): Router => {
+  const router = Router()
+  for (const entry of routes.toSorted((one, other) => matchingOrder(one.endpoint) < matchingOrder(other.endpoint) ? -1 : 1)) {
+    router[entry.endpoint.method](entry.endpoint.path, toHandler(deps, entry))
+  }
+  return router.use(() => {
+    throw new Refusal(404, "not_found", "The API has no such route.")
+  })
+}

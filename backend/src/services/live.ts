@@ -1,0 +1,73 @@
+import type { EventSubject, UserSubject } from "@racefinder/shared/schemas/frames"
+import { sql } from "drizzle-orm"
+import { afterCommit } from "../db/afterCommit"
+import type { Db } from "../db/database"
+import type { Log } from "./log"
+
+export const LIVE_CHANNEL = "live"
+
+/** A short notice to the socket hub of every instance. It must stay under 8,000 bytes, so send ids. */
+export interface Signal<Payload> {
+  name: string
+  /** Never set: it carries the type. */
+  payload?: Payload
+}
+
+export const signal = <Payload>(name: string): Signal<Payload> => ({ name })
+
+export const eventsChanged = signal<{ subject: EventSubject, ids: string[] }>("eventsChanged")
+export const usersChanged = signal<{ subject: UserSubject, ids: string[] }>("usersChanged")
+export const sessionsEnded = signal<{ userId: string }>("sessionsEnded")
+
+export interface Live {
+  /** Delivered when `tx` commits, in commit order. */
+  publish<Payload>(tx: Db, signal: Signal<Payload>, payload: Payload): Promise<void>
+  /** After the commit, screens that show this part of the event ask for it again. */
+  touchEvent(tx: Db, eventId: string, ...subjects: EventSubject[]): void
+  /** After the commit, these users' screens ask for this data again. */
+  touchUsers(tx: Db, userIds: string[], ...subjects: UserSubject[]): void
+  /** Sends the gathered touches now. */
+  flush(): Promise<void>
+}
+
+// Touches are gathered, so that a registration rush costs a few notices a second and holds no lock at commit.
+const GATHER_MS = 200
+export const IDS_PER_SIGNAL = 150
+
+export const createLive = (db: Db, log: Log): Live => {
+  let gathered = new Map<string, { name: string, subject: string, ids: Set<string> }>()
+  let timer: NodeJS.Timeout | undefined
+
+  const send = async (executor: Db, notices: [name: string, payload: unknown][]): Promise<void> => {
+    const texts = notices.map((notice) => JSON.stringify(notice))
+    await executor.execute(sql`select pg_notify(${LIVE_CHANNEL}, notice) from unnest(${sql.param(texts)}::text[]) notice`)
+  }
+
+  const flush = async (): Promise<void> => {
+    clearTimeout(timer)
+    timer = undefined
+    const notices = [...gathered.values()].flatMap(({ name, subject, ids }) => {
+      const list = [...ids]
+      return Array.from({ length: Math.ceil(list.length / IDS_PER_SIGNAL) }, (_, part): [string, unknown] =>
+        [name, { subject, ids: list.slice(part * IDS_PER_SIGNAL, (part + 1) * IDS_PER_SIGNAL) }])
+    })
+    gathered = new Map()
+    if (notices.length > 0) await send(db, notices).catch((err: unknown) => log.warn({ err }, "could not announce changes"))
+  }
+
+  const gather = (tx: Db, name: string, subjects: string[], ids: string[]): void => afterCommit(tx, () => {
+    for (const subject of subjects) {
+      const group = gathered.get(name + subject) ?? { name, subject, ids: new Set<string>() }
+      for (const id of ids) group.ids.add(id)
+      gathered.set(name + subject, group)
+    }
+    timer ??= setTimeout(flush, GATHER_MS)
+  })
+
+  return {
+    publish: (tx, { name }, payload) => send(tx, [[name, payload]]),
+    touchEvent: (tx, eventId, ...subjects) => gather(tx, eventsChanged.name, subjects, [eventId]),
+    touchUsers: (tx, userIds, ...subjects) => gather(tx, usersChanged.name, subjects, userIds),
+    flush,
+  }
+}

@@ -1,0 +1,85 @@
+import { EventEmitter } from "node:events"
+import PgBoss from "pg-boss"
+import { afterCommit } from "../db/afterCommit"
+import type { Database, Db } from "../db/database"
+import { runStatement } from "../db/queries"
+import type { Log } from "./log"
+
+/** How many jobs each lane runs at once. Lanes keep a hanging gateway or a large broadcast from delaying the rest. */
+export const LANES = { urgent: 4, normal: 4, bulk: 2, push: 4, mail: 4, payments: 4 } as const
+export type Lane = keyof typeof LANES
+
+/** Something that happened. Every subscriber gets a job of its own. The payload must be JSON. */
+export interface Topic<Payload> {
+  name: string
+  /** Never set: it carries the type. */
+  payload?: Payload
+}
+
+export const topic = <Payload>(name: string): Topic<Payload> => ({ name })
+
+export interface Subscription {
+  topic: string
+  name: string
+  lane: Lane
+  retryLimit: number
+  /** After this long the job is taken for lost and runs again. */
+  timeoutSeconds: number
+}
+
+export interface JobData {
+  subscriber: string
+  payload: unknown
+}
+
+export interface EnqueueOptions {
+  delaySeconds?: number
+  /** Replaces the subscribers' own lanes. */
+  lane?: Lane
+}
+
+export interface Queue {
+  /** The jobs commit or roll back with `tx`. */
+  enqueue<Payload>(tx: Db, topic: Topic<Payload>, payload: Payload, options?: EnqueueOptions): Promise<void>
+  enqueueMany<Payload>(tx: Db, topic: Topic<Payload>, payloads: Payload[], options?: EnqueueOptions): Promise<void>
+  boss: PgBoss
+  /** Tells this instance's workers of new jobs, so that they need not wait for their next poll. */
+  arrivals: EventEmitter<{ job: [Lane] }>
+}
+
+// pg-boss takes a job only strictly after its start, and the embedded database's clock ticks in milliseconds.
+const AT_ONCE = -0.01
+
+export const openQueue = async (database: Database, subscriptions: Subscription[], log: Log): Promise<Queue> => {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => database.query({ text, values }) },
+    schedule: false,
+    supervise: false,
+    archiveFailedAfterSeconds: 24 * 60 * 60,
+    deleteAfterDays: 7,
+  })
+  boss.on("error", (err) => log.error({ err }, "the job queue failed"))
+  await database.exclusively(async () => {
+    await boss.start()
+    for (const lane of Object.keys(LANES)) await boss.createQueue(lane)
+  })
+
+  const arrivals: Queue["arrivals"] = new EventEmitter()
+  const enqueueMany: Queue["enqueueMany"] = async (tx, { name }, payloads, { delaySeconds = AT_ONCE, lane } = {}) => {
+    const subscribers = subscriptions.filter((subscription) => subscription.topic === name)
+    if (subscribers.length === 0 || payloads.length === 0) return
+    const jobs = subscribers.flatMap((subscriber) => payloads.map((payload) => ({
+      name: lane ?? subscriber.lane,
+      data: { subscriber: subscriber.name, payload } satisfies JobData,
+      startAfter: String(delaySeconds),
+      expireInSeconds: subscriber.timeoutSeconds,
+      retryLimit: subscriber.retryLimit,
+      retryDelay: 2,
+      retryBackoff: true,
+    })))
+    await boss.insert(jobs, { db: { executeSql: async (text, values) => ({ rows: await runStatement(tx, { name: "enqueue", text, values }) }) } })
+    afterCommit(tx, () => subscribers.forEach((subscriber) => arrivals.emit("job", lane ?? subscriber.lane)))
+  }
+
+  return { boss, arrivals, enqueueMany, enqueue: (tx, subject, payload, options) => enqueueMany(tx, subject, [payload], options) }
+}

@@ -1,0 +1,3 @@
+import type { SocketHandler } from "./handler"
+
+export const notificationSocketHandlers: SocketHandler[] = []

@@ -1,0 +1,42 @@
+import { CREW_EVENT_SUBJECTS, type EventSubject, pingFrame, SESSION_ENDED_CLOSE_CODE, type StaleFrame, unwatchFrame, watchFrame } from "@racefinder/shared/schemas/frames"
+import { eq } from "drizzle-orm"
+import { conflict } from "../core/errors"
+import { crewOf, requireVisibleEvent } from "../core/permissions/events"
+import { selectRows } from "../db/queries"
+import { sessions } from "../db/schema/accounts"
+import { eventsChanged, sessionsEnded, usersChanged } from "../services/live"
+import { onFrame, onSignal, type SocketContext } from "./handler"
+
+const MAX_WATCHED_EVENTS = 100
+
+const tellWatchers = async ({ deps, hub }: SocketContext, eventId: string, subject: EventSubject): Promise<void> => {
+  let watchers = [...hub.watchersOf(eventId)]
+  if (watchers.length > 0 && CREW_EVENT_SUBJECTS.some((crewOnly) => crewOnly === subject)) {
+    const crew = new Set((await selectRows<{ user_id: string }>(deps.db, crewOf(eventId))).map((member) => member.user_id))
+    watchers = watchers.filter((watcher) => crew.has(watcher.user.id))
+  }
+  hub.send<StaleFrame>(watchers, { type: "stale", subject, eventId })
+}
+
+const closeEndedSessions = async ({ deps, hub }: SocketContext, userId: string): Promise<void> => {
+  const connections = [...hub.connectionsOf(userId)]
+  if (connections.length === 0) return
+  const remaining = await deps.db.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, userId))
+  for (const connection of connections.filter(({ sessionId }) => !remaining.some(({ id }) => id === sessionId))) {
+    hub.remove(connection)
+    connection.socket.close(SESSION_ENDED_CLOSE_CODE, "Signed out")
+  }
+}
+
+export const systemSocketHandlers = [
+  onFrame(pingFrame, ({ hub }, connection) => hub.send([connection], { type: "pong" })),
+  onFrame(watchFrame, async ({ deps, hub }, connection, { eventId }) => {
+    if (connection.watchedEventIds.size >= MAX_WATCHED_EVENTS) throw conflict("watching_too_many", `A socket can watch ${MAX_WATCHED_EVENTS} races at once.`)
+    await requireVisibleEvent(deps.db, connection.user, eventId)
+    hub.watch(connection, eventId)
+  }),
+  onFrame(unwatchFrame, ({ hub }, connection, { eventId }) => hub.unwatch(connection, eventId)),
+  onSignal(eventsChanged, (context, { subject, ids }) => Promise.all(ids.map((eventId) => tellWatchers(context, eventId, subject)))),
+  onSignal(usersChanged, ({ hub }, { subject, ids }) => hub.sendToUsers<StaleFrame>(ids, { type: "stale", subject })),
+  onSignal(sessionsEnded, (context, { userId }) => closeEndedSessions(context, userId)),
+]

@@ -1,0 +1,119 @@
+import { sql } from "drizzle-orm"
+import supertest from "supertest"
+import { sendMail } from "../src/core/mail"
+import { readSettings } from "../src/settings"
+import { ok } from "./support/client"
+import { draftRace, publishedRace, raceInput } from "./support/fixtures"
+import { openSocket } from "./support/socket"
+import { testServer } from "./support/testServer"
+
+const app = testServer()
+
+describe("settings", () => {
+  test("a public address means production, which names what it lacks", () => {
+    expect(() => readSettings({ PUBLIC_URL: "https://races.example.org", RATE_LIMITS: "off" }))
+      .toThrow(/DATABASE_URL is required[^]*SMTP_URL is required[^]*RATE_LIMITS=off is refused/)
+  })
+
+  test.each(["http://localhost:3000", "http://192.168.1.20:3000", "http://laptop.local", "http://[::1]:3000"])("%s is local mode", (PUBLIC_URL) => {
+    expect(readSettings({ PUBLIC_URL }).production).toBe(false)
+  })
+
+  test("a bad value is named", () => {
+    expect(() => readSettings({ PORT: "eighty" })).toThrow(/PORT: Enter a number/)
+  })
+})
+
+describe("requests", () => {
+  test.each(["Host", "X-Forwarded-Host"])("local mode refuses a public name in %s", async (header) => {
+    const reply = await app.visitor.get("/health").set(header, "races.example.org")
+    expect(reply.status).toBe(403)
+    expect(reply.body.error.message).toMatch(/PUBLIC_URL, DATABASE_URL and SMTP_URL/)
+  })
+
+  test("bad input names its fields", async () => {
+    const director = await app.signUp()
+    const reply = await director.post("/events", raceInput({ title: "a\0b", distance: { feeCents: -1 } }))
+    expect(reply.status).toBe(400)
+    expect(Object.keys(reply.body.error.fields)).toEqual(["title", "distances.0.feeCents"])
+    expect(reply.body.error.message).toBe("Title: Contains a character that cannot be stored. Distances 1, fee: Must be at least 0.")
+  })
+
+  test("broken and oversized bodies are refused", async () => {
+    expect((await supertest(app.origin).post("/api/auth/login").type("json").send("{")).status).toBe(400)
+    expect((await app.visitor.post("/auth/login", { email: "x".repeat(2_000_000) })).status).toBe(413)
+  })
+
+  test("a reply holds only what its schema names", async () => {
+    const me = await ok((await app.signUp()).get("/users/me"))
+    expect(me).toHaveProperty("displayName", "Runner")
+    expect(me).not.toHaveProperty("passwordHash")
+  })
+
+  test("the OpenAPI document describes bodies and replies", async () => {
+    const { paths } = await ok(app.visitor.get("/openapi.json"))
+    expect(paths["/events"].post.requestBody.content["application/json"].schema.required).toContain("title")
+    expect(paths["/events/{id}"].get.responses[200].content["application/json"].schema.properties.updatedAt.format).toBe("date-time")
+  })
+
+  test("the log leaves out a failed query's parameters", async () => {
+    const err = await app.deps.db.execute(sql`select ${"a secret"}::text from nowhere`).catch((error) => error)
+    app.deps.log.error({ err })
+    const entry = JSON.stringify(app.logged.splice(0))
+    expect(entry).toContain("nowhere")
+    expect(entry).not.toContain("a secret")
+  })
+})
+
+describe("jobs", () => {
+  const letter = (to) => ({ to, subject: "<b>Hello</b>", paragraphs: ["1 < 2"] })
+
+  test("commit and roll back with their transaction", async () => {
+    await app.deps.db.transaction((tx) => sendMail(app.deps, tx, letter("kept@example.com")))
+    await expect(app.deps.db.transaction(async (tx) => {
+      await sendMail(app.deps, tx, letter("dropped@example.com"))
+      throw new Error("Changed our mind")
+    })).rejects.toThrow("Changed our mind")
+    await app.settle()
+
+    expect(await app.mailTo("dropped@example.com")).toEqual([])
+    const [kept] = await app.mailTo("kept@example.com")
+    expect(kept.html).toContain("&lt;b&gt;Hello&lt;/b&gt;")
+  })
+
+  test("are retried after a failure", async () => {
+    jest.spyOn(app.deps.mailer, "send").mockRejectedValueOnce(new Error("The mail server is down"))
+    await sendMail(app.deps, app.deps.db, letter("late@example.com"))
+    await app.settle()
+    expect(app.logged.splice(0)).toMatchObject([{ job: "sendLetter" }])
+    await app.travel(60_000)
+    expect(await app.mailTo("late@example.com")).toHaveLength(1)
+  })
+})
+
+describe("the socket", () => {
+  test("needs a session, and closes when that session ends", async () => {
+    await expect(openSocket(app.origin, "wrong")).rejects.toThrow("401")
+    const runner = await app.signUp()
+    const { closed } = await app.connect(runner)
+    await ok(runner.post("/auth/logout"))
+    expect(await closed).toBe(4401)
+  })
+
+  test("tells only the crew of crew matters, and hides drafts", async () => {
+    const [director, stranger] = [await app.signUp(), await app.signUp()]
+    const [race, draft] = [await publishedRace(director), await draftRace(director)]
+    const [inside, outside] = [await app.connect(director), await app.connect(stranger)]
+    outside.send({ type: "watch", eventId: draft.id })
+    expect(await outside.next({ type: "error" })).toMatchObject({ code: "not_found" })
+
+    for (const client of [inside, outside]) {
+      client.send({ type: "watch", eventId: race.id })
+      await client.roundTrip()
+    }
+    app.deps.live.touchEvent(app.deps.db, race.id, "crew", "results")
+    await inside.next({ subject: "crew" })
+    await outside.next({ subject: "results" })
+    expect(outside.frames.filter((frame) => frame.subject === "crew")).toEqual([])
+  })
+})

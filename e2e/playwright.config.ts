@@ -1,0 +1,24 @@
+import { existsSync } from "node:fs"
+import path from "node:path"
+import { defineConfig } from "@playwright/test"
+
+const chromiumOnPath = () => (process.env.PATH ?? "").split(path.delimiter)
+  .flatMap((folder) => ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)))
+  .find(existsSync)
+
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM ?? chromiumOnPath(),
+  args: ["--disable-gpu", "--disable-quic", "--disable-background-networking", "--disable-component-update", "--disable-sync"],
+}
+
+export const PHONE = { width: 390, height: 844 }
+export const DESKTOP = { width: 1280, height: 800 }
+
+export default defineConfig({
+  outputDir: "../test-results",
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  reporter: "list",
+  use: { launchOptions, viewport: PHONE, timezoneId: "Europe/Berlin", locale: "en-GB", actionTimeout: 20_000, screenshot: "only-on-failure" },
+})

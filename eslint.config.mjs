@@ -1,0 +1,56 @@
+import js from "@eslint/js"
+import stylistic from "@stylistic/eslint-plugin"
+import expo from "eslint-config-expo/flat.js"
+import { defineConfig, globalIgnores } from "eslint/config"
+import globals from "globals"
+import typescript from "typescript-eslint"
+
+/** Each floor may import only from those after it. */
+const floors = (root, order) => order.flatMap((floor, level) => level === 0 ? [] : [{
+  target: floor.map((folder) => `${root}/${folder}`),
+  from: order.slice(0, level).flat().map((folder) => `${root}/${folder}`),
+  message: "Imports run one way: see docs/architecture.md.",
+}])
+
+const zones = [
+  ...floors("backend/src", [["demo"], ["routes", "websocket", "jobs"], ["controllers"], ["core"], ["services"], ["db/schema"]]),
+  ...floors("frontend/src", [["app"], ["components"], ["hooks"], ["websocket"], ["reducers", "store"], ["services"], ["device"], ["styles"]]),
+]
+
+export default defineConfig([
+  globalIgnores(["**/dist", ".data", "**/.expo", "test-results", "frontend/android", "frontend/ios"]),
+  js.configs.recommended,
+  expo,
+  { files: ["**/*.ts", "**/*.tsx"], rules: Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)) },
+  {
+    plugins: { "@stylistic": stylistic },
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    settings: {
+      "import/resolver": { typescript: { project: "frontend/tsconfig.json" } },
+      "import/ignore": ["node_modules"],
+    },
+    rules: {
+      "@stylistic/quotes": ["error", "double"],
+      "@stylistic/semi": ["error", "never"],
+      "@stylistic/indent": ["error", 2, { SwitchCase: 1 }],
+      "@stylistic/comma-dangle": ["error", "always-multiline"],
+      "@stylistic/no-trailing-spaces": "error",
+      "@stylistic/no-multiple-empty-lines": ["error", { max: 1 }],
+      "@stylistic/max-len": ["error", { code: 180, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
+      eqeqeq: "error",
+      "prefer-const": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones }],
+      // TypeScript checks these, and they are slow.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["*/src/**/*.ts", "*/src/**/*.tsx"],
+    rules: { "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }] },
+  },
+  // React's rules would take any function named use… for a hook.
+  { ignores: ["frontend/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+])

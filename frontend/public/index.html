@@ -1,0 +1,20 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#003366" />
+    <title>Running Race Finder</title>
+    <style id="expo-reset">
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; background: #003366; }
+      #root { display: flex; flex: 1; }
+      :focus-visible { outline: 2px solid #FFCC00; box-shadow: 0 0 0 4px #003366 !important; }
+      * { scrollbar-width: thin; scrollbar-color: #6F8FB3 transparent; }
+    </style>
+  </head>
+  <body>
+    <noscript>Running Race Finder needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import Screen from "@/components/layout/Screen"
+
+const CalendarPage = () => <Screen title="My calendar" />
+
+export default CalendarPage

@@ -1,0 +1,5 @@
+import Screen from "@/components/layout/Screen"
+
+const FeedPage = () => <Screen title="Feed" />
+
+export default FeedPage

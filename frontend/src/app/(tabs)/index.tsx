@@ -1,0 +1,5 @@
+import Screen from "@/components/layout/Screen"
+
+const DiscoverPage = () => <Screen title="Discover" />
+
+export default DiscoverPage

@@ -1,0 +1,6 @@
+import AppShell from "@/components/layout/AppShell"
+import Providers from "@/components/layout/Providers"
+
+const RootLayout = () => <Providers><AppShell /></Providers>
+
+export default RootLayout

@@ -1,0 +1,43 @@
+import { dateIn, instantAt, timeIn, zoneName } from "@racefinder/shared/rules/time"
+import { useState } from "react"
+import { type FieldValues, useController } from "react-hook-form"
+import DateBox from "./DateBox"
+import FieldFrame, { type FieldProps } from "./FieldFrame"
+import TimeBox from "./TimeBox"
+
+interface WallClock {
+  date: string
+  time: string
+}
+
+const EMPTY: WallClock = { date: "", time: "" }
+
+// Half-typed text is held as "", which every schema refuses.
+const toValue = ({ date, time }: WallClock, zone: string): string | null => date === "" && time === "" ? null : instantAt(date, time, zone)?.toISOString() ?? ""
+
+/** Holds an ISO instant, or null while empty. It is typed and shown in the venue's zone, whatever the device's. */
+const DateTimeField = <Values extends FieldValues>({ control, name, label, zone, hint = zoneName(zone) }: FieldProps<Values> & { zone: string }) => {
+  const { field: { ref, value, onChange }, fieldState: { error } } = useController({ control, name })
+  const [typed, setTyped] = useState(EMPTY)
+  const shown = value ? { date: dateIn(value, zone), time: timeIn(value, zone) } : value === "" ? typed : EMPTY
+  const skipped = value === "" && instantAt(shown.date, shown.time, "UTC") !== null
+
+  const change = (part: Partial<WallClock>): void => {
+    setTyped({ ...shown, ...part })
+    onChange(toValue({ ...shown, ...part }, zone))
+  }
+  return (
+    <FieldFrame label={label} hint={hint} error={skipped ? "The clocks skip this time on that day" : error?.message}>
+      <DateBox
+        ref={ref}
+        label={`${label}, date`}
+        invalid={!!error}
+        value={shown.date}
+        onChange={(date) => change({ date })}
+        beside={<TimeBox label={`${label}, time`} invalid={!!error} value={shown.time} onChange={(time) => change({ time })} />}
+      />
+    </FieldFrame>
+  )
+}
+
+export default DateTimeField

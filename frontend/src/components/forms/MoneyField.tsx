@@ -1,0 +1,17 @@
+import { parseAmount, plainAmount } from "@racefinder/shared/rules/money"
+import type { FieldValues } from "react-hook-form"
+import NumberField, { type NumberFieldProps } from "./NumberField"
+
+/** Typed in whole units, held in the currency's smallest. */
+const MoneyField = <Values extends FieldValues>({ currency, label, ...props }: NumberFieldProps<Values> & { currency: string }) => (
+  <NumberField
+    label={`${label} (${currency})`}
+    inputMode="decimal"
+    parse={(typed) => parseAmount(typed, currency)}
+    format={(minorUnits) => plainAmount(minorUnits, currency)}
+    unreadable={`Enter an amount, such as ${plainAmount(2500, currency)}`}
+    {...props}
+  />
+)
+
+export default MoneyField

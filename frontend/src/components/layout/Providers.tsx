@@ -1,0 +1,26 @@
+import { QueryClientProvider } from "@tanstack/react-query"
+import { type ReactNode, useEffect } from "react"
+import { Provider } from "react-redux"
+import ConfirmationHost from "@/components/ui/ConfirmationHost"
+import Toast from "@/components/ui/Toast"
+import { queryClient } from "@/store/queryClient"
+import { restoreSession } from "@/store/session"
+import { store } from "@/store/store"
+import GestureRoot from "./GestureRoot"
+
+const Providers = ({ children }: { children: ReactNode }) => {
+  useEffect(() => void restoreSession(), [])
+  return (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <GestureRoot>
+          {children}
+          <ConfirmationHost />
+        </GestureRoot>
+        <Toast />
+      </QueryClientProvider>
+    </Provider>
+  )
+}
+
+export default Providers

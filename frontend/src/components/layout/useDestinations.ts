@@ -1,0 +1,35 @@
+import { links } from "@racefinder/shared/rules/links"
+import { usePathname } from "expo-router"
+import type { IconName } from "@/components/ui/icons"
+import { useUserId } from "@/hooks/useSession"
+
+export interface Destination {
+  label: string
+  icon: IconName
+  href: string
+  current: boolean
+  unread?: number
+}
+
+/** The main places of the app. The side rail has room for two more than the tab bar. */
+export const useDestinations = (withExtras: boolean): Destination[] => {
+  const pathname = usePathname()
+  const signedIn = useUserId() !== null
+  const extras: Omit<Destination, "current">[] = [
+    { label: "People", icon: "people", href: links.people },
+    { label: "Direct races", icon: "finish", href: links.dashboard },
+  ]
+  const places: typeof extras = [
+    { label: "Discover", icon: "discover", href: links.discover },
+    { label: "Calendar", icon: "calendar", href: links.calendar },
+    { label: "Feed", icon: "feed", href: links.feed },
+    { label: "Chats", icon: "chat", href: links.chats },
+    ...withExtras ? extras : [],
+    { label: "More", icon: "menu", href: links.more },
+  ]
+  return places.map((place) => ({
+    ...place,
+    href: signedIn || place.href === links.discover ? place.href : links.signIn(place.href),
+    current: pathname === place.href || pathname.startsWith(`${place.href}/`),
+  }))
+}

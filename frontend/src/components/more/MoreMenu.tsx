@@ -1,0 +1,34 @@
+import { links } from "@racefinder/shared/rules/links"
+import Column from "@/components/ui/Column"
+import Avatar from "@/components/ui/Avatar"
+import Button from "@/components/ui/Button"
+import ListRow from "@/components/ui/ListRow"
+import Section from "@/components/ui/Section"
+import { useAccount, useSignOut } from "@/hooks/useSession"
+
+const MoreMenu = () => {
+  const { data: account } = useAccount()
+  const signOut = useSignOut()
+  return (
+    <>
+      <Column gap="sm">
+        {account && <ListRow leading={<Avatar person={account} size={48} />} title={account.displayName} detail="Account and profile" href={links.account} />}
+        <ListRow icon="people" title="People" detail="Find and follow friends" href={links.people} />
+        <ListRow icon="finish" title="Director dashboard" detail="Create and run your own races" href={links.dashboard} />
+      </Column>
+      <Section title="Settings">
+        <ListRow icon="bell" title="Notification settings" href={links.notificationSettings} />
+        <ListRow icon="search" title="New race alerts" href={links.raceSearchAlerts} />
+      </Section>
+      {account?.isOperator && (
+        <Section title="Operator">
+          <ListRow icon="card" title="Fee approvals" href={links.feeApprovals} />
+          <ListRow icon="flag" title="Reported content" href={links.reports} />
+        </Section>
+      )}
+      <Button label="Sign out" icon="signOut" variant="secondary" onPress={signOut} />
+    </>
+  )
+}
+
+export default MoreMenu

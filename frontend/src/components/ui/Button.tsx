@@ -1,0 +1,52 @@
+import { ActivityIndicator, StyleSheet } from "react-native"
+import { useOnline } from "@/hooks/useOnline"
+import { radius, space, TOUCH_TARGET } from "@/theme"
+import Icon from "./Icon"
+import type { IconName } from "./icons"
+import { useSurface } from "./surface"
+import Text from "./Text"
+import Touchable, { type TouchableProps } from "./Touchable"
+
+export interface ButtonProps extends TouchableProps {
+  label: string
+  variant?: "primary" | "secondary" | "plain" | "danger"
+  icon?: IconName
+  busy?: boolean
+  /** Marks a write, which is disabled while offline. */
+  writes?: boolean
+}
+
+const Button = ({ label, variant = "primary", icon, busy, writes, disabled, style, ...props }: ButtonProps) => {
+  const surface = useSurface()
+  const online = useOnline()
+  const { color, ...ground } = {
+    primary: { color: surface.onButton, backgroundColor: surface.button },
+    secondary: { color: surface.link, borderColor: surface.link },
+    plain: { color: surface.link, paddingHorizontal: space.sm },
+    danger: { color: surface.danger, borderColor: surface.danger },
+  }[variant]
+  return (
+    <Touchable aria-busy={busy} disabled={disabled || busy || (writes && !online)} style={[styles.button, ground, style]} {...props}>
+      {busy ? <ActivityIndicator color={color} aria-hidden /> : icon && <Icon name={icon} color={color} />}
+      <Text variant="strong" color={color} center>{label}</Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+  },
+})
+
+export default Button

@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native"
+import { radius, space, TOUCH_TARGET } from "@/theme"
+import Icon from "./Icon"
+import type { IconName } from "./icons"
+import Row from "./Row"
+import { useSurface } from "./surface"
+import Text from "./Text"
+import Touchable, { type TouchableProps } from "./Touchable"
+
+interface Props extends TouchableProps {
+  label: string
+  icon?: IconName
+  /** Makes it a checkbox, or with role="radio" one of a set. */
+  selected?: boolean
+}
+
+const Chip = ({ label, icon, selected, ...props }: Props) => {
+  const surface = useSurface()
+  const color = selected ? surface.onButton : surface.body
+  const ground = selected ? { backgroundColor: surface.button, borderColor: surface.button } : { backgroundColor: surface.inset, borderColor: surface.rule }
+  return (
+    <Touchable {...selected !== undefined && { role: "checkbox", "aria-checked": selected }} style={styles.target} {...props}>
+      <Row gap="xs" justify="center" style={[styles.chip, ground]}>
+        {icon && <Icon name={icon} size={15} color={color} />}
+        <Text variant="label" color={color}>{label}</Text>
+      </Row>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
+  chip: { minHeight: 36, paddingHorizontal: space.md + 2, borderRadius: radius.pill, borderWidth: 1 },
+})
+
+export default Chip

@@ -1,0 +1,32 @@
+import { useEffect, useState } from "react"
+import { type OpenQuestion, showQuestionsWith } from "@/store/confirmation"
+import Button from "./Button"
+import Column from "./Column"
+import Sheet from "./Sheet"
+import Text from "./Text"
+
+/** Shows what askToConfirm asks. */
+const ConfirmationHost = () => {
+  const [question, setQuestion] = useState<OpenQuestion | null>(null)
+  useEffect(() => {
+    showQuestionsWith(setQuestion)
+    return () => showQuestionsWith(undefined)
+  }, [])
+  if (!question) return null
+
+  const answer = (confirmed: boolean): void => {
+    setQuestion(null)
+    question.answer(confirmed)
+  }
+  return (
+    <Sheet title={question.title} onClose={() => answer(false)}>
+      <Text>{question.message}</Text>
+      <Column gap="sm">
+        <Button label={question.confirmLabel} variant={question.destructive ? "danger" : "primary"} onPress={() => answer(true)} />
+        <Button label={question.cancelLabel ?? "Not now"} variant="plain" onPress={() => answer(false)} />
+      </Column>
+    </Sheet>
+  )
+}
+
+export default ConfirmationHost

@@ -1,0 +1,23 @@
+import { dateParts, formatDate } from "@racefinder/shared/rules/time"
+import { StyleSheet, View } from "react-native"
+import { colors, radius, space } from "@/theme"
+import Text from "./Text"
+
+/** "2027-03-25" as a small tear-off calendar. */
+const DateBlock = ({ date }: { date: string }) => {
+  const { weekday, day, month } = dateParts(date)
+  return (
+    <View role="img" aria-label={formatDate(date)} style={styles.block}>
+      <Text variant="caption" color={colors.paleBlue}>{weekday.toUpperCase()}</Text>
+      <Text variant="title" color={colors.yellow} style={styles.day}>{day}</Text>
+      <Text variant="caption" color={colors.white}>{month.toUpperCase()}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  block: { minWidth: 56, alignSelf: "flex-start", alignItems: "center", padding: space.xs + 2, borderRadius: radius.sm, backgroundColor: colors.navy },
+  day: { lineHeight: 30 },
+})
+
+export default DateBlock

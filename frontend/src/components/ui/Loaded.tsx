@@ -1,0 +1,25 @@
+import type { UseQueryResult } from "@tanstack/react-query"
+import type { ReactNode } from "react"
+import { ApiError, messageOf } from "@/services/api"
+import Button from "./Button"
+import EmptyState from "./EmptyState"
+import Spinner from "./Spinner"
+
+export type Loadable<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPaused" | "isFetching"> & { refetch(): unknown }
+
+export const isWithdrawn = (error: unknown): boolean => error instanceof ApiError && (error.status === 403 || error.status === 404)
+
+/** Shows a query's data, or its loading, offline or error state. An older copy outlasts a failure, but not a loss of access. */
+const Loaded = <Data,>({ query, children }: { query: Loadable<Data>, children: (data: Data) => ReactNode }) => {
+  if (isWithdrawn(query.error)) return <EmptyState icon="lock" title="Not available" message={messageOf(query.error)} />
+  if (query.data !== undefined) return children(query.data)
+  if (query.isPaused) return <EmptyState icon="offline" title="You are offline" message="This will load when the connection is back." />
+  if (query.isFetching || !query.error) return <Spinner />
+  return (
+    <EmptyState icon="alert" title="This did not load" message={messageOf(query.error)}>
+      <Button label="Try again" icon="refresh" onPress={() => query.refetch()} />
+    </EmptyState>
+  )
+}
+
+export default Loaded

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react"
+import { radius, space, type Tone, tones } from "@/theme"
+import Column from "./Column"
+import Icon from "./Icon"
+import type { IconName } from "./icons"
+import Row from "./Row"
+import { SurfaceContext } from "./surface"
+import Text from "./Text"
+
+interface Props {
+  tone?: Exclude<Tone, "strong">
+  icon?: IconName
+  title?: string
+  message: string
+  /** Buttons under the text. */
+  children?: ReactNode
+}
+
+const DEFAULT_ICONS = { neutral: "info", accent: "bell", success: "checkCircle", warning: "alert", danger: "alert" } as const
+
+/** A banner within a screen. */
+const Notice = ({ tone = "neutral", icon = DEFAULT_ICONS[tone], title, message, children }: Props) => (
+  <SurfaceContext value="sheet">
+    <Row role={tone === "danger" ? "alert" : undefined} gap="md" align="flex-start" style={{ padding: space.md, borderRadius: radius.md, backgroundColor: tones[tone].ground }}>
+      <Icon name={icon} size={20} color={tones[tone].text} />
+      <Column gap="xs" fill>
+        {title && <Text variant="strong" color={tones[tone].text}>{title}</Text>}
+        <Text variant="small" color={tones[tone].text}>{message}</Text>
+        {children ? <Row wrap>{children}</Row> : null}
+      </Column>
+    </Row>
+  </SurfaceContext>
+)
+
+export default Notice

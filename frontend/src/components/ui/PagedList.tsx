@@ -1,0 +1,47 @@
+import type { Page } from "@racefinder/shared/schemas/common"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { FlatList, type FlatListProps, RefreshControl, View } from "react-native"
+import type { PagedQuery } from "@/hooks/usePagedQuery"
+import { colors, space } from "@/theme"
+import Button from "./Button"
+import Column from "./Column"
+import { useContentInsets } from "./contentInsets"
+import Loaded, { isWithdrawn } from "./Loaded"
+
+interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"> {
+  query: PagedQuery<Page<Item>>
+  keyOf: (item: Item) => string
+  renderItem: (item: Item, index: number) => ReactElement
+  empty: ReactNode
+  /** Scrolls with the list. */
+  header?: ReactNode
+}
+
+/** A virtual list that loads pages as it scrolls. Use it in a Screen with `scroll={false}`. */
+const PagedList = <Item,>({ query, keyOf, renderItem, empty, header, ...props }: Props<Item>) => {
+  const [pulled, setPulled] = useState(false)
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+  }
+  const refresh = (): void => {
+    setPulled(!query.isPaused)
+    void query.refetch().finally(() => setPulled(false))
+  }
+  return (
+    <FlatList
+      data={isWithdrawn(query.error) ? [] : query.data?.items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View style={{ paddingBottom: space.sm }}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null}
+      ListEmptyComponent={<View><Loaded query={query}>{() => empty}</Loaded></View>}
+      ListFooterComponent={query.hasNextPage ? <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={loadMore} /> : null}
+      onEndReached={() => !query.isError && loadMore()}
+      refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.yellow} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentInsets()}
+      {...props}
+    />
+  )
+}
+
+export default PagedList

@@ -1,0 +1,38 @@
+import { Modal, ScrollView, StyleSheet, View } from "react-native"
+import { useIsWide } from "@/hooks/useIsWide"
+import { colors, radius, space } from "@/theme"
+import Column from "./Column"
+import SheetHeader, { type SheetProps } from "./SheetHeader"
+import { SurfaceContext } from "./surface"
+
+// A modal dialog holds the keyboard's focus and closes on Escape, and spares browsers the animation libraries.
+const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
+  const isWide = useIsWide()
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.stage, isWide && styles.centered]}>
+        <View style={styles.backdrop} onPointerUp={onClose} />
+        <SurfaceContext value="sheet">
+          <View style={[styles.sheet, isWide && styles.dialog]}>
+            <View style={styles.header}><SheetHeader title={title} onClose={onClose} /></View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+            {footer ? <Column gap="sm" style={styles.footer}>{footer}</Column> : null}
+          </View>
+        </SurfaceContext>
+      </View>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: "flex-end" },
+  centered: { justifyContent: "center", alignItems: "center" },
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
+  sheet: { maxHeight: "92%", borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg, backgroundColor: colors.white },
+  dialog: { width: 540, borderRadius: radius.lg },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { padding: space.lg, paddingTop: space.sm },
+})
+
+export default Sheet

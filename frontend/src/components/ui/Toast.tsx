@@ -1,0 +1,44 @@
+import { useEffect } from "react"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { toastDismissed } from "@/reducers/toastSlice"
+import { useAppDispatch, useAppSelector } from "@/store/store"
+import { colors, contentWidths, radius, space } from "@/theme"
+import Notice from "./Notice"
+import TopLayer from "./TopLayer"
+import Touchable from "./Touchable"
+
+const SHOWN_MS = { success: 3000, accent: 6000, danger: 8000 }
+
+const Toast = () => {
+  const toast = useAppSelector((state) => state.toast)
+  const dispatch = useAppDispatch()
+  const { top } = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (!toast) return
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join(". "))
+    const timer = setTimeout(() => dispatch(toastDismissed()), SHOWN_MS[toast.tone])
+    return () => clearTimeout(timer)
+  }, [toast, dispatch])
+
+  return (
+    <TopLayer>
+      <View role="status" style={[styles.lane, { top: top + space.sm }]}>
+        {toast && (
+          <Touchable href={toast.link} onPress={() => dispatch(toastDismissed())} style={styles.toast}>
+            <Notice tone={toast.tone} title={toast.title} message={toast.message} />
+          </Touchable>
+        )}
+      </View>
+    </TopLayer>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Clear of the header's buttons on both sides.
+  lane: { position: "absolute", left: 56, right: 56, zIndex: 10_000, alignItems: "center", pointerEvents: "box-none" },
+  toast: { width: "100%", maxWidth: contentWidths.narrow, borderRadius: radius.md, boxShadow: `0 4px 16px ${colors.scrim}` },
+})
+
+export default Toast

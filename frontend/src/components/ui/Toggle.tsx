@@ -1,0 +1,33 @@
+import { space, TOUCH_TARGET } from "@/theme"
+import Column from "./Column"
+import SwitchKnob from "./SwitchKnob"
+import Text from "./Text"
+import Touchable from "./Touchable"
+
+export interface ToggleProps {
+  label: string
+  hint?: string
+  value: boolean
+  onChange: (value: boolean) => void
+  disabled?: boolean
+}
+
+/** A switch whose whole row can be tapped. */
+const Toggle = ({ label, hint, value, onChange, disabled }: ToggleProps) => (
+  <Touchable
+    role="switch"
+    aria-label={label}
+    aria-checked={value}
+    disabled={disabled}
+    onPress={() => onChange(!value)}
+    style={{ minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: space.md }}
+  >
+    <Column gap="none" fill>
+      <Text variant="strong">{label}</Text>
+      {hint && <Text variant="small" tone="muted">{hint}</Text>}
+    </Column>
+    <SwitchKnob on={value} />
+  </Touchable>
+)
+
+export default Toggle

@@ -1,0 +1,8 @@
+export interface PickedFile {
+  name: string
+  /** For showing a picture before it is uploaded. */
+  uri: string
+  mimeType: string
+  /** Set in a browser. A phone uploads from the uri. */
+  blob?: Blob
+}

@@ -1,0 +1,81 @@
+import { type BodyOf, type Endpoint, fillPath, type ParamsOf, type QueryOf, type ReplyOf } from "@racefinder/shared/api/endpoint"
+import type { RefusalBody } from "@racefinder/shared/schemas/common"
+import axios, { isAxiosError } from "axios"
+import { SERVER_URL } from "@/config"
+import type { PickedFile } from "@/device/files.types"
+
+const TIMEOUT_MS = 15_000
+const UPLOAD_TIMEOUT_MS = 120_000
+
+const http = axios.create({ baseURL: `${SERVER_URL}/api` })
+
+/** A failed call. Its message is fit to show; `status` is 0 when no answer came. */
+export class ApiError extends Error {
+  constructor(readonly status: number, readonly code: string, message: string, readonly fields: Record<string, string> = {}) {
+    super(message)
+  }
+}
+
+interface ApiLink {
+  currentToken(): string | null
+  onUnauthorized(): void
+  onNoAnswer(): void
+}
+
+let link: ApiLink | undefined
+
+export const linkApi = (callbacks: ApiLink): void => {
+  link = callbacks
+}
+
+const toApiError = (error: unknown): unknown => {
+  if (!isAxiosError<Partial<RefusalBody>>(error) || error.code === "ERR_CANCELED") return error
+  const { response } = error
+  const refusal = response?.data?.error
+  if (response && refusal) return new ApiError(response.status, refusal.code, refusal.message, refusal.fields)
+  if (response) return new ApiError(response.status, "failed", "The server could not answer. Please try again.")
+  return error.code === "ECONNABORTED" || error.code === "ETIMEDOUT"
+    ? new ApiError(0, "timeout", "The server took too long to answer. Please try again.")
+    : new ApiError(0, "unreachable", "The server cannot be reached. Check your connection and try again.")
+}
+
+const toFormData = ({ blob, uri, name, mimeType }: PickedFile, fields: object = {}): FormData => {
+  const form = new FormData()
+  for (const [field, value] of Object.entries(fields)) if (value !== undefined) form.append(field, String(value))
+  // React Native reads the file itself from an object of this shape.
+  form.append("file", blob ?? { uri, name, type: mimeType } as unknown as Blob, name)
+  return form
+}
+
+interface RequestParts<E extends Endpoint> {
+  params?: ParamsOf<E>
+  query?: QueryOf<E>
+  body?: BodyOf<E>
+  file?: PickedFile
+  signal?: AbortSignal
+}
+
+export const request = async <E extends Endpoint>(endpoint: E, { params, query, body, file, signal }: RequestParts<E> = {}): Promise<ReplyOf<E>> => {
+  const token = link?.currentToken()
+  try {
+    const response = await http.request<ReplyOf<E>>({
+      method: endpoint.method,
+      url: fillPath(endpoint.path, params),
+      params: query,
+      data: file ? toFormData(file, body as object | undefined) : body,
+      headers: { Authorization: token ? `Bearer ${token}` : undefined, ...file && { "Content-Type": "multipart/form-data" } },
+      timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      // A file stays text even when it holds JSON.
+      transformResponse: endpoint.reply === "file" ? (content: string, _headers, status = 200) => status < 400 ? content : JSON.parse(content) as unknown : undefined,
+      signal,
+    })
+    return response.data
+  } catch (cause) {
+    const error = toApiError(cause)
+    if (error instanceof ApiError && error.code === "unauthorized" && token && token === link?.currentToken()) link.onUnauthorized()
+    if (error instanceof ApiError && (error.status === 0 || error.status > 500)) link?.onNoAnswer()
+    throw error
+  }
+}
+
+export const messageOf = (error: unknown): string => error instanceof Error ? error.message : "Something went wrong. Please try again."

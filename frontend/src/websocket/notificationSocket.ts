@@ -1,0 +1,3 @@
+import type { SocketArea } from "./connection"
+
+export const notificationSocket: SocketArea = { frames: {} }

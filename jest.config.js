@@ -1,0 +1,44 @@
+const path = require("node:path")
+
+const onNode = {
+  testEnvironment: "node",
+  transform: { "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" }, module: { type: "commonjs" } }] },
+}
+
+const NATIVE_SOURCE_PACKAGES = "(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@gorhom|standard-navigation|@reduxjs|immer|react-redux|d3-.*|internmap"
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: path.join(__dirname, "frontend"),
+  testMatch: ["<rootDir>/src/**/__tests__/*.test.ts?(x)", "<rootDir>/tests/*.test.ts?(x)"],
+  globalSetup: "<rootDir>/tests/support/startServer.js",
+  globalTeardown: "<rootDir>/tests/support/stopServer.js",
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phoneStandIns.js"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // Its Node build makes real HTTP requests.
+    "^axios$": path.join(__dirname, "node_modules/axios/dist/node/axios.cjs"),
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${NATIVE_SOURCE_PACKAGES})/)`],
+})
+
+module.exports = {
+  testTimeout: 120_000,
+  // Each embedded database takes several hundred megabytes.
+  maxWorkers: Math.min(4, require("node:os").availableParallelism()),
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    { ...onNode, displayName: "shared", rootDir: path.join(__dirname, "shared") },
+    {
+      ...onNode,
+      displayName: "backend",
+      rootDir: path.join(__dirname, "backend"),
+      globalSetup: "<rootDir>/tests/support/makeSnapshot.js",
+      resolver: "<rootDir>/tests/support/resolver.js",
+      transformIgnorePatterns: ["node_modules", "/dist/"],
+    },
+    onPhone("ios"),
+    onPhone("android"),
+  ],
+}

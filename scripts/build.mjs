@@ -1,0 +1,3 @@
+import { prepareApp } from "./lib/prepare.mjs"
+
+await prepareApp()

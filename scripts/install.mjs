@@ -1,0 +1,3 @@
+import { prepareSources } from "./lib/prepare.mjs"
+
+await prepareSources()

@@ -1,0 +1,18 @@
+import { ensureServerBuilt } from "./buildServer.mjs"
+import { ensureWebBuilt } from "./buildWeb.mjs"
+import { ensureInstalled } from "./install.mjs"
+
+/** All that the tests under jest need. */
+export const prepareSources = async () => {
+  await ensureInstalled()
+}
+
+export const prepareServer = async () => {
+  await prepareSources()
+  await ensureServerBuilt()
+}
+
+export const prepareApp = async () => {
+  await prepareServer()
+  await ensureWebBuilt()
+}

@@ -1,0 +1,5 @@
+import { prepareApp } from "./lib/prepare.mjs"
+import { runTool } from "./lib/run.mjs"
+
+await prepareApp()
+runTool("@playwright/test/cli", ["test", "--config", "e2e/playwright.config.ts", ...process.argv.slice(2)])

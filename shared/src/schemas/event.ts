@@ -1,0 +1,92 @@
+import * as z from "zod"
+import { timestamp } from "./common"
+import { person } from "./user"
+
+export const EVENT_TYPES = ["road", "trail", "triathlon", "meetup"] as const
+export const eventType = z.enum(EVENT_TYPES)
+export type EventType = z.output<typeof eventType>
+
+export const EVENT_STATUSES = ["draft", "published", "cancelled", "completed"] as const
+export const eventStatus = z.enum(EVENT_STATUSES)
+export type EventStatus = z.output<typeof eventStatus>
+
+export const priceStep = z.object({ from: timestamp, feeCents: z.int() })
+export type PriceStep = z.output<typeof priceStep>
+
+export const distance = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  name: z.string(),
+  meters: z.int(),
+  startTime: timestamp,
+  /** The fee before the first price step. */
+  feeCents: z.int(),
+  priceSteps: z.array(priceStep),
+  currentFeeCents: z.int(),
+  nextPrice: priceStep.nullable(),
+  cap: z.int().nullable(),
+  registeredCount: z.int(),
+  /** cap − paid − held, or null without a cap. */
+  placesLeft: z.int().nullable(),
+})
+export type Distance = z.output<typeof distance>
+
+export const merchItem = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  name: z.string(),
+  priceCents: z.int(),
+  sizes: z.array(z.string()),
+  /** Not yet sold. */
+  stock: z.int(),
+  /** Neither sold nor held in a checkout. */
+  available: z.int(),
+})
+export type MerchItem = z.output<typeof merchItem>
+
+export const RACE_ALERT_KINDS = ["hold", "resumed", "safety"] as const
+export const raceAlert = z.object({ kind: z.enum(RACE_ALERT_KINDS), message: z.string(), at: timestamp })
+export type RaceAlert = z.output<typeof raceAlert>
+
+export const eventDetail = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  owner: person,
+  coDirectorIds: z.array(z.string()),
+  title: z.string(),
+  type: eventType,
+  status: eventStatus,
+  startDate: z.string(),
+  timezone: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  geohash: z.string(),
+  placeLabel: z.string(),
+  description: z.string(),
+  coverUrl: z.string().nullable(),
+  registrationClosesAt: timestamp,
+  endsAt: timestamp,
+  currency: z.string(),
+  /** How much a runner who cancels gets back; null when runners cannot cancel. */
+  refundPercent: z.int().nullable(),
+  refundUntil: timestamp.nullable(),
+  minAge: z.int().nullable(),
+  waiverText: z.string().nullable(),
+  waiverVersion: z.int(),
+  /** While set, countdowns and reminders pause. */
+  onHoldSince: timestamp.nullable(),
+  alert: raceAlert.nullable(),
+  version: z.int(),
+  updatedAt: timestamp,
+  distances: z.array(distance),
+  merchItems: z.array(merchItem),
+  friendsAttending: z.array(person),
+  viewer: z.object({
+    saved: z.boolean(),
+    isOwner: z.boolean(),
+    isDirector: z.boolean(),
+    isCrew: z.boolean(),
+    entries: z.array(z.object({ id: z.string(), distanceId: z.string() })),
+  }),
+})
+export type EventDetail = z.output<typeof eventDetail>

@@ -1,0 +1,5 @@
+export const ASSIGNMENT_STATUSES = ["invited", "requested", "confirmed", "declined", "waitlisted", "arrived", "noShow"] as const
+export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number]
+
+/** The statuses that fill a slot and make someone crew. */
+export const SERVING_STATUSES = ["confirmed", "arrived"] as const satisfies AssignmentStatus[]
