@@ -1,15 +1,53 @@
 import type { ExpoConfig } from "expo/config"
 
+const NAVY = "#003366"
+const { APP_ID = "org.example.racefinder", EXPO_PUBLIC_SERVER_URL = "", GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env
+
+// Links to an HTTPS server open in the app. A plain HTTP one is for trying it on a private network.
+const linkHost = /^https:\/\/([^/:]+)/.exec(EXPO_PUBLIC_SERVER_URL)?.[1]
+const CAMERA_REASON = "The camera scans runners' tickets at check-in, and takes photos that you choose to post."
+
 const config: ExpoConfig = {
   name: "Running Race Finder",
   slug: "running-race-finder",
   version: "1.0.0",
   scheme: "racefinder",
-  backgroundColor: "#003366",
-  web: { output: "single", bundler: "metro" },
+  icon: "./assets/icon.png",
+  backgroundColor: NAVY,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: !linkHost } },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", monochromeImage: "./assets/mark.png", backgroundColor: NAVY },
+    allowBackup: false,
+    intentFilters: linkHost ? [{ action: "VIEW", autoVerify: true, category: ["BROWSABLE", "DEFAULT"], data: [{ scheme: "https", host: linkHost }] }] : undefined,
+    // Reminders come on the minute only with this one.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: ["RECORD_AUDIO", "SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"].map((name) => `android.permission.${name}`),
+  },
+  web: { output: "single", bundler: "metro", favicon: "./public/icons/icon-192.png" },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true, default: false } }],
+    ["expo-build-properties", { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: !linkHost } }],
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: NAVY }],
+    ["expo-camera", { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+    ["expo-image-picker", { photosPermission: "Choose photos for your posts, messages and profile.", cameraPermission: CAMERA_REASON, microphonePermission: false }],
+    ["expo-location", {
+      locationWhenInUsePermission: "Your location finds the races near you.",
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    }],
+    ["expo-notifications", { icon: "./public/icons/badge-96.png", color: NAVY }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
+    "expo-background-task",
   ],
+  extra: { googleMaps: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) } },
 }
 
 export default config
