@@ -1,5 +1,6 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import { subquery } from "../../db/queries"
+import { users } from "../../db/schema/accounts"
 
 /** A value, or a column of the surrounding query. */
 export type IdOperand = string | SQLWrapper
@@ -19,3 +20,11 @@ export const isFollowing = (follower: IdOperand, followee: IdOperand): SQL<boole
 export const entriesSharedWith = (viewerId: IdOperand): SQL => sql`(
   select distinct r.event_id, r.user_id from follows f join registrations r on r.user_id = f.followee_id
   where f.follower_id = ${viewerId} and f.approved and r.status = 'paid' and r.show_to_followers)`
+
+/** For a query over `users`: the viewer may know of this person. */
+export const isVisibleTo = (viewerId: string | undefined): SQL<boolean> =>
+  subquery(sql`${users.deletionRequestedAt} is null and ${viewerId ? sql`not ${blockBetween(viewerId, users.id)}` : sql`true`}`)
+
+/** For a query over `users`: the viewer may read this person's own posts. */
+export const sharesPostsWith = (viewerId: string): SQL<boolean> =>
+  subquery(sql`${users.id} = ${viewerId} or not ${users.approveFollowers} or ${isFollowing(viewerId, users.id)}`)

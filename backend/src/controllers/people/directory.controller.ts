@@ -1,0 +1,68 @@
+import { foldForSearch } from "@racefinder/shared/rules/text"
+import { id, optionalText, type Page } from "@racefinder/shared/schemas/common"
+import type { Circle, FollowState, ListedPerson, peopleQuery, Profile } from "@racefinder/shared/schemas/people"
+import { and, eq, gt, isNull, like, ne, type SQL, sql } from "drizzle-orm"
+import * as z from "zod"
+import type { Deps } from "../../core/deps"
+import { found } from "../../core/errors"
+import { readCursor, toPage } from "../../core/paging"
+import { isFollowing, isVisibleTo, sharesPostsWith } from "../../core/permissions/people"
+import { personColumns, toPerson } from "../../core/photos"
+import { subquery } from "../../db/queries"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { events } from "../../db/schema/events"
+import { blocks, follows } from "../../db/schema/people"
+import { registrations } from "../../db/schema/registrations"
+
+const MAX_UPCOMING_RACES = 50
+
+const followStateOf = (viewerId: string): SQL<FollowState> => subquery(sql`coalesce((
+  select case when ${follows.approved} then 'following' else 'requested' end from ${follows}
+  where ${follows.followerId} = ${viewerId} and ${follows.followeeId} = ${users.id}), 'none')`)
+
+const membersOf = (circle: Circle, viewerId: string): SQL => ({
+  following: sql`select ${follows.followeeId} from ${follows} where ${follows.followerId} = ${viewerId}`,
+  followers: sql`select ${follows.followerId} from ${follows} where ${follows.followeeId} = ${viewerId} and ${follows.approved}`,
+  requests: sql`select ${follows.followerId} from ${follows} where ${follows.followeeId} = ${viewerId} and not ${follows.approved}`,
+  blocked: sql`select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}`,
+})[circle]
+
+export const listPeople = async (deps: Deps, viewer: UserRow, { q, circle, limit, cursor }: z.output<typeof peopleQuery>): Promise<Page<ListedPerson>> => {
+  const after = readCursor(z.tuple([optionalText(1000), id]), cursor)
+  const rows = await deps.db.select({ ...personColumns, searchName: users.searchName, followState: followStateOf(viewer.id) }).from(users)
+    .where(and(
+      ne(users.id, viewer.id),
+      circle === "blocked" ? isNull(users.deletionRequestedAt) : isVisibleTo(viewer.id),
+      circle && sql`${users.id} in (${membersOf(circle, viewer.id)})`,
+      // Folding has removed LIKE's own characters.
+      ...foldForSearch(q).split(" ").map((word) => like(users.searchName, `%${word}%`)),
+      after && sql`(${users.searchName}, ${users.id}) > (${after[0]}, ${after[1]})`,
+    ))
+    .orderBy(users.searchName, users.id).limit(limit + 1)
+  const page = toPage(rows, limit, (row) => [row.searchName, row.id])
+  return { ...page, items: page.items.map((row) => ({ ...toPerson(deps, row), followState: row.followState })) }
+}
+
+const sharedUpcomingRaces = ({ db, clock }: Deps, userId: string): Promise<Profile["upcomingRaces"]> =>
+  db.selectDistinct({ id: events.id, title: events.title, type: events.type, startDate: events.startDate, placeLabel: events.placeLabel })
+    .from(registrations).innerJoin(events, eq(events.id, registrations.eventId))
+    .where(and(
+      eq(registrations.userId, userId), eq(registrations.status, "paid"), eq(registrations.showToFollowers, true),
+      eq(events.status, "published"), gt(events.lastStartAt, clock.now()),
+    ))
+    .orderBy(events.startDate).limit(MAX_UPCOMING_RACES)
+
+export const readProfile = async (deps: Deps, viewer: UserRow, userId: string): Promise<Profile> => {
+  const countOfFollows = (side: SQL): SQL<number> => subquery(sql`select count(*)::int from ${follows} where ${side} and ${follows.approved}`)
+  const row = found(await deps.db.select({
+    ...personColumns,
+    isSupporter: sql<boolean>`${users.supporterSince} is not null`,
+    followState: followStateOf(viewer.id),
+    followsYou: isFollowing(users.id, viewer.id),
+    followerCount: countOfFollows(eq(follows.followeeId, userId)),
+    followingCount: countOfFollows(eq(follows.followerId, userId)),
+    postsVisible: sharesPostsWith(viewer.id),
+  }).from(users).where(and(eq(users.id, userId), isVisibleTo(viewer.id))), "person")
+  const seesRaces = row.followState === "following" || userId === viewer.id
+  return { ...row, ...toPerson(deps, row), upcomingRaces: seesRaces ? await sharedUpcomingRaces(deps, userId) : null }
+}

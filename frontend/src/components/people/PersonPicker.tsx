@@ -1,0 +1,52 @@
+import type { Person } from "@racefinder/shared/schemas/user"
+import { useState } from "react"
+import Avatar from "@/components/ui/Avatar"
+import Chip from "@/components/ui/Chip"
+import Column from "@/components/ui/Column"
+import ListRow from "@/components/ui/ListRow"
+import Loaded from "@/components/ui/Loaded"
+import Row from "@/components/ui/Row"
+import SearchField from "@/components/ui/SearchField"
+import Text from "@/components/ui/Text"
+import { usePeople } from "@/hooks/usePeople"
+
+interface Props {
+  label: string
+  chosen: Person[]
+  onChange: (chosen: Person[]) => void
+}
+
+const SUGGESTIONS = 5
+
+/** Chooses people by name. Until something is typed it suggests those whom the user follows. */
+const PersonPicker = ({ label, chosen, onChange }: Props) => {
+  const [typed, setTyped] = useState("")
+  const searching = typed.trim() !== ""
+  const people = usePeople(typed, searching ? undefined : "following")
+
+  const choose = ({ id, displayName, photoUrl }: Person): void => {
+    onChange([...chosen, { id, displayName, photoUrl }])
+    setTyped("")
+  }
+  return (
+    <Column gap="xs">
+      <SearchField label={label} value={typed} onChangeText={setTyped} />
+      <Row wrap style={{ rowGap: 0 }}>
+        {chosen.map((person) => (
+          <Chip key={person.id} icon="close" label={person.displayName} aria-label={`Remove ${person.displayName}`} onPress={() => onChange(chosen.filter((other) => other !== person))} />
+        ))}
+      </Row>
+      {(searching || people.data) && (
+        <Loaded query={people}>
+          {({ items }) => items.length === 0 && searching
+            ? <Text tone="muted">Nobody has that name. They may need to create an account first.</Text>
+            : items.filter((person) => !chosen.some(({ id }) => id === person.id)).slice(0, SUGGESTIONS).map((person) => (
+              <ListRow key={person.id} leading={<Avatar person={person} size={32} />} title={person.displayName} onPress={() => choose(person)} />
+            ))}
+        </Loaded>
+      )}
+    </Column>
+  )
+}
+
+export default PersonPicker
