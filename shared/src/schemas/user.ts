@@ -37,6 +37,8 @@ export const account = person.extend({
   approveFollowers: z.boolean(),
   profileCompleted: z.boolean(),
   isOperator: z.boolean(),
+  /** Why races that this user owns cannot charge fees, or null when they can. */
+  whyNoFees: z.string().nullable(),
   createdAt: timestamp,
   deletionRequestedAt: timestamp.nullable(),
 })

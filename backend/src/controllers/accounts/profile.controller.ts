@@ -4,7 +4,7 @@ import { eq, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { invalid } from "../../core/errors"
-import { hasConfirmedEmail, isOperator } from "../../core/permissions/accounts"
+import { hasConfirmedEmail, isOperator, whyNoFees } from "../../core/permissions/accounts"
 import { toPerson } from "../../core/photos"
 import { onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -17,6 +17,7 @@ export const toAccount = (deps: Deps, user: UserRow): AccountView => ({
   emailConfirmed: hasConfirmedEmail(deps, user),
   profileCompleted: user.profileCompletedAt !== null,
   isOperator: isOperator(deps, user),
+  whyNoFees: whyNoFees(deps, user),
 })
 
 export const updateAccount = async (deps: Deps, user: UserRow, { profileCompleted, notifPrefs, ...changes }: z.output<typeof accountChanges>): Promise<AccountView> => {
