@@ -1,0 +1,21 @@
+import { countdownTo } from "@racefinder/shared/rules/countdown"
+import { countOf } from "@racefinder/shared/rules/text"
+import { type Moment, SECOND } from "@racefinder/shared/rules/time"
+import Badge from "@/components/ui/Badge"
+import { useNow } from "@/hooks/useNow"
+
+interface Props {
+  start: Moment
+  zone: string
+  /** The race is on hold. */
+  paused?: boolean
+}
+
+/** A live badge, such as "12 days to go". It shows nothing once the start has passed. */
+const Countdown = ({ start, zone, paused }: Props) => {
+  const left = countdownTo(start, useNow(10 * SECOND), zone)
+  if (paused) return <Badge icon="pause" tone="warning" label="On hold" />
+  return left && <Badge icon="stopwatch" tone={left.unit === "day" ? "strong" : "accent"} label={`${countOf(left.value, left.unit)} to go`} />
+}
+
+export default Countdown
