@@ -1,3 +1,8 @@
-import type { Route } from "./route"
+import { placesApi } from "@racefinder/shared/api/places"
+import { placeAt, searchPlaces } from "../controllers/places/places.controller"
+import { route } from "./route"
 
-export const discoverRoutes: Route[] = []
+export const discoverRoutes = [
+  route(placesApi.find, ({ query }) => searchPlaces(query)),
+  route(placesApi.at, ({ query }) => placeAt(query)),
+]

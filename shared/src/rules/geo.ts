@@ -5,7 +5,9 @@ export interface Point {
 
 export const EARTH_RADIUS_KM = 6371.0088
 
-const radians = (degrees: number): number => degrees * Math.PI / 180
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * Math.PI / 180
+
+export const radians = (degrees: number): number => degrees * Math.PI / 180
 
 export const greatCircleKm = (from: Point, to: Point): number => {
   const haversine = Math.sin(radians(to.lat - from.lat) / 2) ** 2

@@ -1,0 +1,54 @@
+import type { Place } from "@racefinder/shared/schemas/place"
+import { useState } from "react"
+import FieldFrame, { type FrameProps } from "@/components/forms/FieldFrame"
+import TextBox from "@/components/forms/TextBox"
+import Button from "@/components/ui/Button"
+import Row from "@/components/ui/Row"
+import { useLocate, usePlaceMatches } from "@/hooks/usePlaces"
+import PlaceMatches from "./PlaceMatches"
+
+interface Props extends FrameProps {
+  value: Pick<Place, "label"> | null
+  onChange: (place: Place) => void
+  autoFocus?: boolean
+}
+
+/** Chooses a town, a postal code or the device's position. */
+const PlaceSearch = ({ value, onChange, autoFocus, error, ...frame }: Props) => {
+  // Null while the field shows the chosen place.
+  const [typed, setTyped] = useState<string | null>(null)
+  const matches = usePlaceMatches(typed ?? "")
+  const choose = (place: Place): void => {
+    setTyped(null)
+    onChange(place)
+  }
+  const locate = useLocate(choose)
+  const [best] = typed && !matches.isPlaceholderData ? matches.data?.items ?? [] : []
+
+  return (
+    <FieldFrame {...frame} error={locate.error?.message ?? error}>
+      <TextBox
+        label={frame.label}
+        placeholder="Town or postal code"
+        value={typed ?? value?.label ?? ""}
+        onChangeText={(text) => {
+          locate.reset()
+          setTyped(text)
+        }}
+        onSubmitEditing={() => best && choose(best)}
+        invalid={!!error}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoComplete="off"
+        selectTextOnFocus
+        enterKeyHint="search"
+        maxLength={200}
+      />
+      {typed?.trim()
+        ? <PlaceMatches query={matches} onChoose={choose} />
+        : <Row><Button label="Use my location" icon="locate" variant="plain" writes busy={locate.isPending} onPress={() => locate.mutate()} /></Row>}
+    </FieldFrame>
+  )
+}
+
+export default PlaceSearch

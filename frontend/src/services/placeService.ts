@@ -1,0 +1,6 @@
+import { placesApi } from "@racefinder/shared/api/places"
+import type { Point } from "@racefinder/shared/rules/geo"
+import { request } from "./api"
+
+export const fetchPlaces = (q: string) => request(placesApi.find, { query: { q, limit: 6 } })
+export const fetchPlaceAt = ({ lat, lon }: Point) => request(placesApi.at, { query: { lat, lon } })

@@ -1,0 +1,17 @@
+import * as z from "zod"
+import { latitude, longitude, MAX_PAGE_SIZE, pageOf, queryNumber, text } from "../schemas/common"
+import { place } from "../schemas/place"
+import { endpoint } from "./endpoint"
+
+export const placesApi = {
+  find: endpoint({
+    method: "get", path: "/places", summary: "Find a town or a postal code", access: "public",
+    query: z.object({ q: text(200), limit: queryNumber(z.int().min(1).max(MAX_PAGE_SIZE)).default(8) }),
+    reply: pageOf(place),
+  }),
+  at: endpoint({
+    method: "get", path: "/places/at", summary: "Name a point after the nearest town, and give its time zone", access: "public",
+    query: z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) }),
+    reply: place,
+  }),
+}
