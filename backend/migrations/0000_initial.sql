@@ -271,6 +271,70 @@ CREATE TABLE "sweep_turns" (
 	"next_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text,
+	"kind" text DEFAULT 'text' NOT NULL,
+	"text" text NOT NULL,
+	"search_text" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"mentions" jsonb NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "thread_marks" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"has_written" boolean DEFAULT false NOT NULL,
+	"acknowledged_round" integer DEFAULT 0 NOT NULL,
+	"acknowledged_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_marks_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"purpose" text DEFAULT 'discussion' NOT NULL,
+	"event_id" uuid,
+	"title" text DEFAULT '' NOT NULL,
+	"search_title" text DEFAULT '' NOT NULL,
+	"author_id" uuid NOT NULL,
+	"once_key" text,
+	"audience" text,
+	"audience_role" text,
+	"audience_shift_id" uuid,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"notice_due_at" timestamp (3) with time zone,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"locked" boolean DEFAULT false NOT NULL,
+	"round" integer DEFAULT 1 NOT NULL,
+	"nudged_at" timestamp (3) with time zone,
+	"urgency" text,
+	"claimed_by_id" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_onceKey_unique" UNIQUE("once_key"),
+	CONSTRAINT "threads_kind" CHECK ("threads"."kind" in ('direct', 'group', 'directorBoard')),
+	CONSTRAINT "threads_board_has_audience" CHECK (num_nonnulls("threads"."event_id", "threads"."audience") = case when "threads"."kind" = 'directorBoard' then 2 else 0 end)
+);
+--> statement-breakpoint
 CREATE TABLE "assignments" (
 	"shift_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -329,6 +393,16 @@ ALTER TABLE "registrations" ADD CONSTRAINT "registrations_distance" FOREIGN KEY 
 ALTER TABLE "results" ADD CONSTRAINT "results_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_distance_id_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."distances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_marks" ADD CONSTRAINT "thread_marks_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_marks" ADD CONSTRAINT "thread_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_audience_shift_id_shifts_id_fk" FOREIGN KEY ("audience_shift_id") REFERENCES "public"."shifts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_claimed_by_id_users_id_fk" FOREIGN KEY ("claimed_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +436,14 @@ CREATE INDEX "registrations_by_event" ON "registrations" USING btree ("event_id"
 CREATE INDEX "registrations_by_user" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "registrations_holds" ON "registrations" USING btree ("distance_id","hold_expires_at") WHERE "registrations"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "results_by_place" ON "results" USING btree ("event_id","distance_id","place","bib");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_by_revision" ON "messages" USING btree ("thread_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint
+CREATE INDEX "thread_marks_by_user" ON "thread_marks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "thread_members_by_user" ON "thread_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "threads_by_event" ON "threads" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "threads_by_shift" ON "threads" USING btree ("audience_shift_id") WHERE "threads"."audience_shift_id" is not null;--> statement-breakpoint
+CREATE INDEX "threads_to_notice" ON "threads" USING btree ("notice_due_at") WHERE "threads"."notice_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "assignments_by_user" ON "assignments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "shifts_by_event" ON "shifts" USING btree ("event_id","starts_at");--> statement-breakpoint
 CREATE INDEX "shifts_by_start" ON "shifts" USING btree ("starts_at");--> statement-breakpoint

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto"
+import { EventEmitter } from "node:events"
 import type { EventSubject, UserSubject } from "@racefinder/shared/schemas/frames"
 import { sql } from "drizzle-orm"
 import { afterCommit } from "../db/afterCommit"
@@ -22,6 +24,11 @@ export const sessionsEnded = signal<{ userId: string }>("sessionsEnded")
 export interface Live {
   /** Delivered when `tx` commits, in commit order. */
   publish<Payload>(tx: Db, signal: Signal<Payload>, payload: Payload): Promise<void>
+  /** Delivered to this instance alone, straight after the commit. It skips the database, so it may be of any size. */
+  publishHere<Payload>(tx: Db, signal: Signal<Payload>, payload: Payload): void
+  here: EventEmitter<{ signal: [name: string, payload: unknown] }>
+  /** Lets an instance recognise a signal of its own. */
+  instanceId: string
   /** After the commit, screens that show this part of the event ask for it again. */
   touchEvent(tx: Db, eventId: string, ...subjects: EventSubject[]): void
   /** After the commit, these users' screens ask for this data again. */
@@ -64,7 +71,11 @@ export const createLive = (db: Db, log: Log): Live => {
     timer ??= setTimeout(flush, GATHER_MS)
   })
 
+  const here: Live["here"] = new EventEmitter()
   return {
+    here,
+    instanceId: randomUUID(),
+    publishHere: (tx, { name }, payload) => afterCommit(tx, () => here.emit("signal", name, payload)),
     publish: (tx, { name }, payload) => send(tx, [[name, payload]]),
     touchEvent: (tx, eventId, ...subjects) => gather(tx, eventsChanged.name, subjects, [eventId]),
     touchUsers: (tx, userIds, ...subjects) => gather(tx, usersChanged.name, subjects, userIds),

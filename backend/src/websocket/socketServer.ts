@@ -41,10 +41,9 @@ const answerFrame = async (context: SocketContext, handlers: SocketHandler[], co
   }
 }
 
-const signalRunner = (context: SocketContext, handlers: SocketHandler[]): ((notice: string) => void) => {
+const signalRunner = (context: SocketContext, handlers: SocketHandler[]): ((name: string, payload: unknown) => void) => {
   const lastRun = new Map<SocketHandler, Promise<unknown>>()
-  return (notice) => {
-    const [name, payload] = JSON.parse(notice) as [string, unknown]
+  return (name, payload) => {
     for (const handler of handlers) {
       if (!("signalName" in handler) || handler.signalName !== name) continue
       lastRun.set(handler, Promise.resolve(lastRun.get(handler))
@@ -101,7 +100,9 @@ export const attachSocketServer = async (server: Server, deps: Deps, database: D
 
   // Clients answer a restart by reconnecting and asking for what they missed.
   const restartClients = (): void => sockets.clients.forEach((socket) => socket.close(SERVICE_RESTART))
-  await database.listen(LIVE_CHANNEL, signalRunner(context, handlers), restartClients)
+  const runSignal = signalRunner(context, handlers)
+  deps.live.here.on("signal", runSignal)
+  await database.listen(LIVE_CHANNEL, (notice) => runSignal(...JSON.parse(notice) as [string, unknown]), restartClients)
 
   const heartbeat = setInterval(() => sockets.clients.forEach((socket) => {
     if (silent.has(socket)) return socket.terminate()

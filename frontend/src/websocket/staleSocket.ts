@@ -21,7 +21,7 @@ export const watchEvent = (eventId: string): (() => void) => {
 const REFETCH_GAP_MS = 1000
 const refetching = new Map<string, { again: boolean }>()
 
-const refetch = async (queryKey: string[]): Promise<void> => {
+export const refetchSoon = async (queryKey: string[]): Promise<void> => {
   const name = queryKey.join()
   const underWay = refetching.get(name)
   if (underWay) return void (underWay.again = true)
@@ -31,12 +31,12 @@ const refetch = async (queryKey: string[]): Promise<void> => {
   turn.again = queryClient.isFetching({ queryKey }) > 0
   await Promise.all([queryClient.invalidateQueries({ queryKey }), new Promise((resolve) => setTimeout(resolve, REFETCH_GAP_MS))])
   refetching.delete(name)
-  if (turn.again) await refetch(queryKey)
+  if (turn.again) await refetchSoon(queryKey)
 }
 
 export const staleSocket: SocketArea = {
   frames: {
-    stale: ({ subject, eventId }: StaleFrame) => void refetch(eventId ? [subject, eventId] : [subject]),
+    stale: ({ subject, eventId }: StaleFrame) => void refetchSoon(eventId ? [subject, eventId] : [subject]),
   },
   onOpen() {
     for (const eventId of watcherCounts.keys()) sendFrame({ type: "watch", eventId })

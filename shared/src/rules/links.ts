@@ -18,6 +18,7 @@ export const links = {
   person: (id: string) => `/people/${id}`,
   post: (id: string) => `/posts/${id}`,
   thread: (id: string) => `/threads/${id}`,
+  message: (threadId: string, seq: number) => `/threads/${threadId}?at=${seq}`,
   ticket: (registrationId: string) => `/tickets/${registrationId}`,
   goal: (registrationId: string) => `/tickets/${registrationId}/goal`,
   shift: (id: string) => `/shifts/${id}`,

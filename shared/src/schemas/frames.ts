@@ -8,7 +8,7 @@ export const CREW_EVENT_SUBJECTS = ["crew", "board", "entrants", "broadcasts"] a
 export type EventSubject = (typeof PUBLIC_EVENT_SUBJECTS)[number] | (typeof CREW_EVENT_SUBJECTS)[number]
 
 /** A user's own data. */
-export type UserSubject = "me" | "calendar" | "registrations" | "notifications" | "threads" | "people" | "myShifts" | "directing"
+export type UserSubject = "me" | "calendar" | "registrations" | "notifications" | "threads" | "chats" | "people" | "myShifts" | "directing"
 
 export const watchFrame = z.object({ type: z.literal("watch"), eventId: id })
 export const unwatchFrame = z.object({ type: z.literal("unwatch"), eventId: id })
