@@ -260,6 +260,53 @@ CREATE TABLE "results" (
 	CONSTRAINT "results_time_if_finished" CHECK (("results"."status" = 'finished') = ("results"."finish_seconds" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "race_alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"kind" text NOT NULL,
+	"message" text NOT NULL,
+	"recipient_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "race_alerts_kind" CHECK ("race_alerts"."kind" in ('hold', 'resumed', 'safety'))
+);
+--> statement-breakpoint
+CREATE TABLE "race_announcements" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL,
+	"announced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_turns" (
+	"key" text PRIMARY KEY NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_changes" (
+	"event_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"change" jsonb NOT NULL,
+	"announced_at" timestamp (3) with time zone,
+	CONSTRAINT "schedule_changes_event_id_version_pk" PRIMARY KEY("event_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "search_alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"place_label" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"radius_km" double precision NOT NULL,
+	"type" text,
+	"min_meters" integer,
+	"max_meters" integer,
+	"from_date" date,
+	"to_date" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "search_alerts_once" UNIQUE NULLS NOT DISTINCT("user_id","lat","lon","radius_km","type","min_meters","max_meters","from_date","to_date"),
+	CONSTRAINT "search_alerts_radius" CHECK ("search_alerts"."radius_km" > 0 and "search_alerts"."radius_km" <= 500)
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -393,6 +440,11 @@ ALTER TABLE "registrations" ADD CONSTRAINT "registrations_distance" FOREIGN KEY 
 ALTER TABLE "results" ADD CONSTRAINT "results_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "results" ADD CONSTRAINT "results_distance_id_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."distances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "race_alerts" ADD CONSTRAINT "race_alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "race_alerts" ADD CONSTRAINT "race_alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "race_announcements" ADD CONSTRAINT "race_announcements_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_changes" ADD CONSTRAINT "schedule_changes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_alerts" ADD CONSTRAINT "search_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_marks" ADD CONSTRAINT "thread_marks_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -436,6 +488,8 @@ CREATE INDEX "registrations_by_event" ON "registrations" USING btree ("event_id"
 CREATE INDEX "registrations_by_user" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "registrations_holds" ON "registrations" USING btree ("distance_id","hold_expires_at") WHERE "registrations"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "results_by_place" ON "results" USING btree ("event_id","distance_id","place","bib");--> statement-breakpoint
+CREATE INDEX "race_alerts_by_event" ON "race_alerts" USING btree ("event_id","created_at");--> statement-breakpoint
+CREATE INDEX "race_announcements_waiting" ON "race_announcements" USING btree ("queued_at") WHERE "race_announcements"."announced_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_by_revision" ON "messages" USING btree ("thread_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint
