@@ -387,8 +387,26 @@ CREATE TABLE "assignments" (
 	"user_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"status_since" timestamp (3) with time zone NOT NULL,
+	"turn" bigserial NOT NULL,
+	"approved" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "assignments_shift_id_user_id_pk" PRIMARY KEY("shift_id","user_id"),
 	CONSTRAINT "assignments_status" CHECK ("assignments"."status" in ('invited', 'requested', 'confirmed', 'declined', 'waitlisted', 'arrived', 'noShow'))
+);
+--> statement-breakpoint
+CREATE TABLE "crew_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"token" text NOT NULL,
+	"email" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "crew_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "crew_removals" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "crew_removals_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -403,6 +421,7 @@ CREATE TABLE "shifts" (
 	"meeting_point" text DEFAULT '' NOT NULL,
 	"instructions" text DEFAULT '' NOT NULL,
 	"lead_id" uuid,
+	"help_asked_at" timestamp (3) with time zone,
 	CONSTRAINT "shifts_end_after_start" CHECK ("shifts"."ends_at" > "shifts"."starts_at"),
 	CONSTRAINT "shifts_have_slots" CHECK ("shifts"."slots" > 0)
 );
@@ -457,6 +476,10 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_audience_shift_id_shifts_id_fk" FO
 ALTER TABLE "threads" ADD CONSTRAINT "threads_claimed_by_id_users_id_fk" FOREIGN KEY ("claimed_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_links" ADD CONSTRAINT "crew_links_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_links" ADD CONSTRAINT "crew_links_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_removals" ADD CONSTRAINT "crew_removals_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_removals" ADD CONSTRAINT "crew_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_lead_id_users_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_by_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
@@ -499,6 +522,8 @@ CREATE INDEX "threads_by_event" ON "threads" USING btree ("event_id");--> statem
 CREATE INDEX "threads_by_shift" ON "threads" USING btree ("audience_shift_id") WHERE "threads"."audience_shift_id" is not null;--> statement-breakpoint
 CREATE INDEX "threads_to_notice" ON "threads" USING btree ("notice_due_at") WHERE "threads"."notice_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "assignments_by_user" ON "assignments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "crew_links_by_event" ON "crew_links" USING btree ("event_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "crew_links_one_per_address" ON "crew_links" USING btree ("shift_id","email");--> statement-breakpoint
 CREATE INDEX "shifts_by_event" ON "shifts" USING btree ("event_id","starts_at");--> statement-breakpoint
 CREATE INDEX "shifts_by_start" ON "shifts" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "shifts_by_lead" ON "shifts" USING btree ("lead_id");
