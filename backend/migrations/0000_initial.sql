@@ -490,6 +490,7 @@ CREATE INDEX "distances_by_start" ON "distances" USING btree ("start_time");--> 
 CREATE INDEX "events_by_owner" ON "events" USING btree ("owner_id","start_date");--> statement-breakpoint
 CREATE INDEX "events_by_end" ON "events" USING btree ("ends_at") WHERE "events"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "events_by_close" ON "events" USING btree ("registration_closes_at") WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_place" ON "events" USING btree ("geohash" text_pattern_ops,"last_start_at","start_date","lat","lon","first_start_at","registration_closes_at","id","type","distance_meters") WHERE "events"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "events_by_publication" ON "events" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "merch_items_by_event" ON "merch_items" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "saves_by_event" ON "saves" USING btree ("event_id");--> statement-breakpoint

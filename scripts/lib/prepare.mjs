@@ -1,3 +1,4 @@
+import { ensurePlacesBuilt } from "./buildPlaces.mjs"
 import { ensureServerBuilt } from "./buildServer.mjs"
 import { ensureWebBuilt } from "./buildWeb.mjs"
 import { ensureInstalled } from "./install.mjs"
@@ -5,6 +6,7 @@ import { ensureInstalled } from "./install.mjs"
 /** All that the tests under jest need. */
 export const prepareSources = async () => {
   await ensureInstalled()
+  await ensurePlacesBuilt()
 }
 
 export const prepareServer = async () => {

@@ -49,6 +49,11 @@ export const events = pgTable("events", {
   index("events_by_owner").on(event.ownerId, event.startDate),
   index("events_by_end").on(event.endsAt).where(sql`${event.status} = 'published'`),
   index("events_by_close").on(event.registrationClosesAt).where(sql`${event.status} = 'published'`),
+  // Holds every column that a search filters or sorts by, so that only the page's own rows are read from the table.
+  index("events_by_place").on(
+    event.geohash.op("text_pattern_ops"), event.lastStartAt, event.startDate, event.lat, event.lon,
+    event.firstStartAt, event.registrationClosesAt, event.id, event.type, event.distanceMeters,
+  ).where(sql`${event.status} = 'published'`),
   index("events_by_publication").on(event.publishedAt),
 ])
 export type EventRow = typeof events.$inferSelect
