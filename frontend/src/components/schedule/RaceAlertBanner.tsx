@@ -1,0 +1,30 @@
+import { HOLD_WORDS, RACE_ALERT_HEADINGS } from "@racefinder/shared/rules/raceAlerts"
+import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import type { EventDetail, RaceAlert } from "@racefinder/shared/schemas/event"
+import Column from "@/components/ui/Column"
+import Notice from "@/components/ui/Notice"
+
+export const RACE_ALERT_LOOKS = {
+  hold: { tone: "warning", icon: "pause" },
+  resumed: { tone: "success", icon: "checkCircle" },
+  safety: { tone: "danger", icon: "alert" },
+} as const
+
+interface Props {
+  event: Pick<EventDetail, "status" | "timezone" | "onHoldSince" | "alert">
+}
+
+/** The director's latest alert. A hold stays in view under a later safety message. */
+const RaceAlertBanner = ({ event: { status, timezone, onHoldSince, alert } }: Props) => {
+  const shown: RaceAlert[] = alert ? [alert] : []
+  if (onHoldSince && alert?.kind !== "hold") shown.push({ kind: "hold", message: HOLD_WORDS, at: onHoldSince })
+  return status === "published" && shown.length > 0 && (
+    <Column gap="sm" aria-live="polite">
+      {shown.map(({ kind, message, at }) => (
+        <Notice key={kind} {...RACE_ALERT_LOOKS[kind]} title={`${RACE_ALERT_HEADINGS[kind]} · ${formatDayAndTime(at, timezone)}`} message={message} />
+      ))}
+    </Column>
+  )
+}
+
+export default RaceAlertBanner
