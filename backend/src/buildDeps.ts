@@ -4,6 +4,7 @@ import { allJobs } from "./jobs"
 import { isSubscriber } from "./jobs/job"
 import { createLive } from "./services/live"
 import { createMailer } from "./services/mailer"
+import { openGateway } from "./services/payments/openGateway"
 import { openQueue } from "./services/queue"
 import { createRateLimiter, noRateLimits } from "./services/rateLimiter"
 import { keptSecret } from "./services/secrets"
@@ -17,6 +18,7 @@ export const buildDeps = async (base: Pick<Deps, "settings" | "publicUrl" | "clo
     queue: await openQueue(database, allJobs.filter(isSubscriber), log),
     live: createLive(database.db, log),
     mailer: createMailer(settings, publicUrl),
+    payments: await openGateway(settings, database.db),
     rateLimiter: settings.RATE_LIMITS ? createRateLimiter(database) : noRateLimits,
     signer: createSigner(await keptSecret(settings.DATA_DIR, "links"), clock),
   }

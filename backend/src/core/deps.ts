@@ -3,6 +3,7 @@ import type { Clock } from "../services/clock"
 import type { Live } from "../services/live"
 import type { Log } from "../services/log"
 import type { Mailer } from "../services/mailer"
+import type { PaymentGateway } from "../services/payments/gateway"
 import type { Queue } from "../services/queue"
 import type { RateLimiter } from "../services/rateLimiter"
 import type { Signer } from "../services/signer"
@@ -19,6 +20,8 @@ export interface Deps {
   queue: Queue
   live: Live
   mailer: Mailer
+  /** Null in production without PAYMENT_GATEWAY. */
+  payments: PaymentGateway | null
   rateLimiter: RateLimiter
   signer: Signer
 }
