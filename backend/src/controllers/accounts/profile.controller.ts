@@ -1,34 +1,52 @@
 import { foldForSearch } from "@racefinder/shared/rules/text"
-import type { account, accountChanges } from "@racefinder/shared/schemas/user"
+import type { Account, account, accountChanges } from "@racefinder/shared/schemas/user"
 import { eq, sql } from "drizzle-orm"
+import type { PgUpdateSetSource } from "drizzle-orm/pg-core"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { invalid } from "../../core/errors"
-import { hasConfirmedEmail, isOperator, whyNoFees } from "../../core/permissions/accounts"
+import { feesNeedApproval, hasConfirmedEmail, isOperator, whyNoFees } from "../../core/permissions/accounts"
+import { requireOwnPhotos } from "../../core/permissions/photos"
 import { toPerson } from "../../core/photos"
+import type { Db } from "../../db/database"
 import { onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 
 export type AccountView = z.input<typeof account>
 
+const feeApprovalOf = (user: UserRow): Account["feeApproval"] => user.feesApprovedAt ? "approved" : user.feesRequestedAt ? "requested" : "unasked"
+
 export const toAccount = (deps: Deps, user: UserRow): AccountView => ({
   ...user,
   ...toPerson(deps, user),
   emailConfirmed: hasConfirmedEmail(deps, user),
+  hasPassword: user.passwordHash !== null,
   profileCompleted: user.profileCompletedAt !== null,
   isOperator: isOperator(deps, user),
   whyNoFees: whyNoFees(deps, user),
+  feeApproval: feesNeedApproval(deps) ? feeApprovalOf(user) : null,
 })
 
-export const updateAccount = async (deps: Deps, user: UserRow, { profileCompleted, notifPrefs, ...changes }: z.output<typeof accountChanges>): Promise<AccountView> => {
-  const { homeLat, homeLon, displayName } = { ...user, ...changes }
+/** Changes a user's row, and refreshes their open screens. */
+export const changeUser = async ({ live }: Deps, tx: Db, userId: string, changes: PgUpdateSetSource<typeof users>): Promise<UserRow> => {
+  const changed = onlyRow(await tx.update(users).set(changes).where(eq(users.id, userId)).returning())
+  live.touchUsers(tx, [userId], "me")
+  return changed
+}
+
+export const updateAccount = (deps: Deps, user: UserRow, input: z.output<typeof accountChanges>): Promise<AccountView> => deps.db.transaction(async (tx) => {
+  if (Object.keys(input).length === 0) return toAccount(deps, user)
+  const { profileCompleted, notifPrefs, ...changes } = input
+  const { homeLat, homeLon } = { ...user, ...changes }
   if ((homeLat === null) !== (homeLon === null)) throw invalid({ homeLat: "Give both homeLat and homeLon, or neither" })
-  const updated = onlyRow(await deps.db.update(users).set({
+  if (changes.photoId) await requireOwnPhotos(tx, user, [changes.photoId], "photoId")
+  const moved = homeLat !== user.homeLat || homeLon !== user.homeLon
+  return toAccount(deps, await changeUser(deps, tx, user.id, {
+    // The old place's name must not stay on a new point.
+    homeLabel: moved ? null : undefined,
     ...changes,
-    searchName: foldForSearch(displayName),
+    searchName: changes.displayName && foldForSearch(changes.displayName),
     notifPrefs: notifPrefs && sql`${users.notifPrefs} || ${JSON.stringify(notifPrefs)}::text::jsonb`,
     profileCompletedAt: profileCompleted && deps.clock.now(),
-  }).where(eq(users.id, user.id)).returning())
-  deps.live.touchUsers(deps.db, [user.id], "me")
-  return toAccount(deps, updated)
-}
+  }))
+})

@@ -16,6 +16,9 @@ export const requireOperator = (deps: Deps, user: UserRow): void => {
   if (!isOperator(deps, user)) throw forbidden("Only this site's operators can do this.")
 }
 
+/** Approval matters only where real money can move. */
+export const feesNeedApproval = ({ settings }: Deps): boolean => settings.production && Boolean(settings.PAYMENT_GATEWAY)
+
 /** Why this owner's events cannot charge fees, or null when they can. */
 export const whyNoFees = ({ settings }: Deps, owner: Pick<UserRow, "feesApprovedAt">): string | null => {
   if (!settings.production) return null
