@@ -1,0 +1,15 @@
+import Badge from "@/components/ui/Badge"
+import Button from "@/components/ui/Button"
+import { useAction } from "@/hooks/useAction"
+import { useAccount } from "@/hooks/useSession"
+import { askForFees } from "@/services/accountService"
+
+/** Shows only where the operator's approval would let this user charge fees. */
+const AskForFeesButton = () => {
+  const approval = useAccount().data?.feeApproval
+  const ask = useAction(askForFees, { refreshes: [["me"]], success: "The operator has your request. You will hear by email." })
+  if (approval === "requested") return <Badge label="Waiting for the operator" icon="clock" />
+  return approval === "unasked" && <Button label="Ask for approval" variant="secondary" writes busy={ask.isPending} onPress={() => ask.run()} />
+}
+
+export default AskForFeesButton

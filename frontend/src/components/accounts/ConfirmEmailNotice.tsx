@@ -1,0 +1,18 @@
+import Button from "@/components/ui/Button"
+import Notice from "@/components/ui/Notice"
+import { useAction } from "@/hooks/useAction"
+import { useAccount } from "@/hooks/useSession"
+import { resendConfirmation } from "@/services/accountService"
+
+/** Shows only while the user's address is unconfirmed. */
+const ConfirmEmailNotice = () => {
+  const { data: account } = useAccount()
+  const resend = useAction(resendConfirmation, { success: "A new link is on its way." })
+  return account?.emailConfirmed === false && (
+    <Notice tone="warning" icon="mail" title="Confirm your email address" message={`Open the link that we sent to ${account.email}. You need it to publish a race or email people.`}>
+      <Button label="Send it again" variant="secondary" writes busy={resend.isPending} onPress={() => resend.run()} />
+    </Notice>
+  )
+}
+
+export default ConfirmEmailNotice

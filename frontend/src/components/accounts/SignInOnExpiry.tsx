@@ -1,0 +1,21 @@
+import { links } from "@racefinder/shared/rules/links"
+import { router, useUnstableGlobalHref } from "expo-router"
+import { useEffect, useEffectEvent } from "react"
+import { useAppSelector } from "@/store/store"
+
+const LEADS_TO_A_SESSION = /^\/(sign-in|reset-password)/
+
+/** Returns to Sign in when the server ends the session, also from a page that visitors may see. */
+const SignInOnExpiry = () => {
+  const expired = useAppSelector((state) => state.session.expired)
+  const here = useUnstableGlobalHref()
+  const leave = useEffectEvent(() => {
+    if (!LEADS_TO_A_SESSION.test(here)) router.replace(links.signIn(here))
+  })
+  useEffect(() => {
+    if (expired) leave()
+  }, [expired])
+  return null
+}
+
+export default SignInOnExpiry
