@@ -28,6 +28,7 @@ const variables = z.object({
   OIDC_CLIENT_SECRET: z.string().optional(),
   OIDC_NAME: z.string().optional(),
   PAYMENT_GATEWAY: z.string().optional(),
+  PURCHASE_VERIFIER: z.string().optional(),
   PUSH_RELAY_URL: webAddress.optional(),
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
 })
@@ -45,6 +46,7 @@ const conflictsIn = (settings: Settings): string[] => {
     [settings.production && !settings.RATE_LIMITS, "RATE_LIMITS=off is refused in production"],
     [settings.production && settings.ANY_EMAIL_SIGN_IN, "ANY_EMAIL_SIGN_IN is refused in production"],
     [Boolean(settings.OIDC_ISSUER) !== Boolean(settings.OIDC_CLIENT_ID), "OIDC_ISSUER and OIDC_CLIENT_ID must be set together"],
+    [settings.OIDC_ISSUER?.startsWith("http:") && !isPrivateHost(new URL(settings.OIDC_ISSUER).hostname), "OIDC_ISSUER must be https:// unless it is on a private network"],
   ]
   return rules.filter(([broken]) => broken).map(([, message]) => message)
 }
