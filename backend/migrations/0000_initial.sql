@@ -424,23 +424,17 @@ CREATE TABLE "race_alerts" (
 	CONSTRAINT "race_alerts_kind" CHECK ("race_alerts"."kind" in ('hold', 'resumed', 'safety'))
 );
 --> statement-breakpoint
-CREATE TABLE "race_announcements" (
-	"event_id" uuid PRIMARY KEY NOT NULL,
-	"queued_at" timestamp (3) with time zone NOT NULL,
-	"announced_at" timestamp (3) with time zone
-);
---> statement-breakpoint
 CREATE TABLE "reminder_turns" (
 	"key" text PRIMARY KEY NOT NULL,
 	"taken_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "schedule_changes" (
+CREATE TABLE "schedule_notices" (
 	"event_id" uuid NOT NULL,
-	"version" integer NOT NULL,
-	"change" jsonb NOT NULL,
-	"announced_at" timestamp (3) with time zone,
-	CONSTRAINT "schedule_changes_event_id_version_pk" PRIMARY KEY("event_id","version")
+	"sequence" integer NOT NULL,
+	"facts" jsonb NOT NULL,
+	"announced_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "schedule_notices_event_id_sequence_pk" PRIMARY KEY("event_id","sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "search_alerts" (
@@ -630,8 +624,7 @@ ALTER TABLE "results" ADD CONSTRAINT "results_event_id_events_id_fk" FOREIGN KEY
 ALTER TABLE "results" ADD CONSTRAINT "results_distance_id_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."distances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "race_alerts" ADD CONSTRAINT "race_alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "race_alerts" ADD CONSTRAINT "race_alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "race_announcements" ADD CONSTRAINT "race_announcements_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "schedule_changes" ADD CONSTRAINT "schedule_changes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_notices" ADD CONSTRAINT "schedule_notices_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_alerts" ADD CONSTRAINT "search_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -700,7 +693,6 @@ CREATE UNIQUE INDEX "waiting_list_once" ON "waiting_list" USING btree ("distance
 CREATE INDEX "waiting_list_by_user" ON "waiting_list" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "results_by_place" ON "results" USING btree ("event_id","distance_id","place","bib");--> statement-breakpoint
 CREATE INDEX "race_alerts_by_event" ON "race_alerts" USING btree ("event_id","created_at");--> statement-breakpoint
-CREATE INDEX "race_announcements_waiting" ON "race_announcements" USING btree ("queued_at") WHERE "race_announcements"."announced_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_by_revision" ON "messages" USING btree ("thread_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint

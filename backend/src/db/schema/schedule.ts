@@ -25,20 +25,20 @@ export const searchAlerts = pgTable("search_alerts", {
 ])
 export type SearchAlertRow = typeof searchAlerts.$inferSelect
 
-/** Published races, waiting to be matched against the alerts until `announcedAt` is set. */
-export const raceAnnouncements = pgTable("race_announcements", {
-  eventId: partOf(() => events.id).primaryKey(),
-  queuedAt: moment().notNull(),
-  announcedAt: moment(),
-}, (row) => [index("race_announcements_waiting").on(row.queuedAt).where(sql`${row.announcedAt} is null`)])
+/** One fact of a race's schedule, as it was and as it is. A start's subject is its distance's id, and its values are instants. */
+export interface ScheduleFact {
+  subject: "date" | "venue" | string
+  from: string
+  to: string
+}
 
-/** Each change to a published race's schedule, so that a notice can say what its reader last knew. */
-export const scheduleChanges = pgTable("schedule_changes", {
+/** What each schedule notice said, so that the next one can start from what its reader last knew. */
+export const scheduleNotices = pgTable("schedule_notices", {
   eventId: partOf(() => events.id),
-  version: integer().notNull(),
-  change: jsonb().notNull(),
-  announcedAt: moment(),
-}, (row) => [primaryKey({ columns: [row.eventId, row.version] })])
+  sequence: integer().notNull(),
+  facts: jsonb().$type<ScheduleFact[]>().notNull(),
+  announcedAt: moment().notNull(),
+}, (row) => [primaryKey({ columns: [row.eventId, row.sequence] })])
 
 export const raceAlerts = pgTable("race_alerts", {
   id: primaryId(),
