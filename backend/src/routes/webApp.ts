@@ -1,15 +1,19 @@
 import { readFile } from "node:fs/promises"
 import path from "node:path"
+import { id } from "@racefinder/shared/schemas/common"
 import { Router } from "express"
 import serveCompressed from "express-static-gzip"
+import { withRacePreview } from "../controllers/sharing/preview.controller"
+import { robotsText, sitemapIndex, sitemapPart } from "../controllers/sharing/sitemap.controller"
 import type { Deps } from "../core/deps"
 import { notFound } from "../core/errors"
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}\./
+const RACE_PAGE = /^\/events\/([^/]+)\/?$/
 
 /** Serves the web build. Any other page is the app's shell, which routes in the browser. */
-export const createWebAppRouter = ({ settings }: Deps): Router => Router()
-  .use(serveCompressed(settings.WEB_DIR, {
+export const createWebAppRouter = (deps: Deps): Router => Router()
+  .use(serveCompressed(deps.settings.WEB_DIR, {
     index: false,
     enableBrotli: true,
     orderPreference: ["br"],
@@ -19,7 +23,12 @@ export const createWebAppRouter = ({ settings }: Deps): Router => Router()
       setHeaders: (response, file) => response.setHeader("Cache-Control", NAMED_BY_CONTENT.test(file) ? "public, max-age=31536000, immutable" : "no-cache"),
     },
   }))
+  .get("/robots.txt", (_request, response) => response.type("text").send(robotsText(deps)))
+  .get("/sitemap.xml", async (_request, response) => response.type("xml").send(await sitemapIndex(deps)))
+  .get("/sitemap-:part.xml", async (request, response) => response.type("xml").send(await sitemapPart(deps, request.params.part)))
   .get("/{*page}", async (request, response) => {
     if (/^\/(_expo|assets)\//.test(request.path)) throw notFound("file")
-    response.set("Cache-Control", "no-cache").type("html").send(await readFile(path.join(settings.WEB_DIR, "index.html")))
+    const shell = await readFile(path.join(deps.settings.WEB_DIR, "index.html"), "utf8")
+    const eventId = id.safeParse(RACE_PAGE.exec(request.path)?.[1]).data
+    response.set("Cache-Control", "no-cache").type("html").send(eventId ? await withRacePreview(deps, shell, eventId) : shell)
   })

@@ -5,12 +5,13 @@ import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { requireVisibleEvent } from "../../core/permissions/events"
 import { entriesSharedWith } from "../../core/permissions/people"
-import { personColumns, photoUrl, toPerson } from "../../core/photos"
+import { personColumns, toPerson } from "../../core/photos"
 import { onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { coDirectors, distances, merchItems, saves } from "../../db/schema/events"
 import { registrations } from "../../db/schema/registrations"
 import { merchAvailable, placesLeft } from "../registrations/availability"
+import { coverUrl } from "./cover.controller"
 
 export const readEvent = async (deps: Deps, user: UserRow | null, eventId: string): Promise<z.input<typeof eventDetail>> => {
   const { db } = deps
@@ -30,7 +31,7 @@ export const readEvent = async (deps: Deps, user: UserRow | null, eventId: strin
     ...event,
     owner: toPerson(deps, owner),
     coDirectorIds: partners.map((partner) => partner.userId),
-    coverUrl: event.coverId && photoUrl(deps, event.coverId),
+    coverUrl: coverUrl(deps, event),
     distances: distanceRows.map((distance) => ({ ...distance, currentFeeCents: feeAt(distance, now), nextPrice: nextPriceAfter(distance, now) })),
     merchItems: merch,
     friendsAttending: friends.map((friend) => toPerson(deps, friend)),

@@ -1,0 +1,61 @@
+import { type Circle, pointAway } from "@racefinder/shared/rules/geo"
+import { TILE_SIZE, toScreen } from "@racefinder/shared/rules/mercator"
+import { Platform, StyleSheet, View } from "react-native"
+import Svg, { Path, Text as SvgText } from "react-native-svg"
+import { colors } from "@/theme"
+import DragSurface from "./DragSurface"
+import type { GroundProps, Viewport } from "./map.types"
+import MapFootnote from "./MapFootnote"
+import { MAP_COLORS, RING } from "./mapLook"
+import MarkerLayer from "./MarkerLayer"
+import { placeTownLabels } from "./townLabels"
+import { useTiles } from "./useTiles"
+
+const RING_POINTS = 90
+const LABEL_FONT = Platform.OS === "web" ? "system-ui, sans-serif" : undefined
+
+// Far from the equator a circle on the globe is an egg on the map.
+const ringPath = (ring: Circle, view: Viewport): string => {
+  const { x: centreX, y: centreY } = toScreen(ring, view.camera, view)
+  return `M${Array.from({ length: RING_POINTS }, (_, step) => {
+    const { x, y } = toScreen(pointAway(ring, ring.radiusKm, step * 360 / RING_POINTS), { ...ring, zoom: view.camera.zoom }, { width: 0, height: 0 })
+    return `${centreX + x} ${centreY + y}`
+  }).join("L")}Z`
+}
+
+/** A map made from the server's own data: coasts, borders and towns. */
+const DrawnGround = (props: GroundProps) => {
+  const { ring, width, height } = props
+  const tiles = useTiles(props)
+  return (
+    <DragSurface {...props} ground={(
+      <>
+        {tiles.map(({ key, left, top, size, tile }) => (
+          // Whole pixels, or hairlines show between the tiles.
+          <View key={key} style={[styles.tile, { left: Math.floor(left), top: Math.floor(top) }]}>
+            <Svg width={Math.ceil(size) + 1} height={Math.ceil(size) + 1} viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}>
+              <Path d={tile.land} fill={MAP_COLORS.land} stroke={MAP_COLORS.border} strokeLinejoin="round" />
+              <Path d={tile.builtUp} fill={MAP_COLORS.builtUp} />
+            </Svg>
+          </View>
+        ))}
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          {ring && <Path d={ringPath(ring, props)} {...RING} />}
+          {placeTownLabels(tiles.flatMap(({ tile }) => tile.towns), props).map(({ key, name, fontSize, x, y }) => (
+            <SvgText key={key} x={x} y={y + fontSize / 3} textAnchor="middle" fontFamily={LABEL_FONT} fontSize={fontSize}
+              fontWeight={fontSize > 11 ? "700" : "400"} fill={fontSize > 13 ? colors.navy : colors.slate}>{name}</SvgText>
+          ))}
+        </Svg>
+      </>
+    )}>
+      <MarkerLayer {...props} />
+      <MapFootnote camera={props.camera} />
+    </DragSurface>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: { position: "absolute", backgroundColor: MAP_COLORS.water },
+})
+
+export default DrawnGround

@@ -1,0 +1,50 @@
+import type { Point } from "@racefinder/shared/rules/geo"
+import type { Camera } from "@racefinder/shared/rules/mercator"
+import { useEffect, useRef, useState } from "react"
+import { StyleSheet } from "react-native"
+import GoogleMap, { Circle, type Camera as GoogleCamera, type LatLng, Marker, PROVIDER_GOOGLE } from "react-native-maps"
+import type { GroundProps } from "./map.types"
+import { RING } from "./mapLook"
+import MarkerFace from "./MarkerFace"
+
+const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon })
+const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude })
+const toGoogleCamera = (camera: Camera): GoogleCamera => ({ center: toLatLng(camera), zoom: camera.zoom, heading: 0, pitch: 0 })
+
+const GooglePhoneGround = ({ camera, markers, ring, still, onMove, onPress }: GroundProps) => {
+  const map = useRef<GoogleMap>(null)
+  const [firstCamera] = useState(() => toGoogleCamera(camera))
+  const { lat, lon, zoom } = camera
+  useEffect(() => map.current?.animateCamera(toGoogleCamera({ lat, lon, zoom })), [lat, lon, zoom])
+
+  const reportMove = async (): Promise<void> => {
+    const seen = await map.current?.getCamera()
+    if (seen) onMove({ ...toPoint(seen.center), zoom: seen.zoom ?? zoom })
+  }
+
+  return (
+    <GoogleMap
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialCamera={firstCamera}
+      scrollEnabled={!still}
+      zoomEnabled={!still}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={(_region, { isGesture }) => isGesture && void reportMove()}
+      onPress={({ nativeEvent }) => nativeEvent.action !== "marker-press" && onPress?.(toPoint(nativeEvent.coordinate))}
+    >
+      {ring && <Circle center={toLatLng(ring)} radius={ring.radiusKm * 1000} strokeColor={RING.stroke} strokeWidth={RING.strokeWidth} fillColor={RING.fill} />}
+      {markers.map((marker) => (
+        <Marker key={`${marker.lat} ${marker.lon}`} coordinate={toLatLng(marker)} anchor={{ x: 0.5, y: 0.5 }} accessibilityLabel={marker.label} onPress={marker.onPress}>
+          <MarkerFace marker={marker} />
+        </Marker>
+      ))}
+    </GoogleMap>
+  )
+}
+
+export default GooglePhoneGround

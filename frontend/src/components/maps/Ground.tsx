@@ -1,0 +1,14 @@
+import Constants from "expo-constants"
+import { lazy } from "react"
+import { Platform } from "react-native"
+import DrawnGround from "./DrawnGround"
+import type { GroundProps } from "./map.types"
+
+const GooglePhoneGround = lazy(() => import("./GooglePhoneGround"))
+
+// Without a key, Google's view ends the app on Android.
+const builtWithKey = (): boolean => (Constants.expoConfig?.extra?.googleMaps as Record<string, boolean> | undefined)?.[Platform.OS] === true
+
+const Ground = (props: GroundProps) => builtWithKey() ? <GooglePhoneGround {...props} /> : <DrawnGround {...props} />
+
+export default Ground

@@ -1,0 +1,19 @@
+import { lazy, useState } from "react"
+import { useSite } from "@/hooks/useSite"
+import DrawnGround from "./DrawnGround"
+import type { GroundProps } from "./map.types"
+import MarkerLayer from "./MarkerLayer"
+
+const GoogleWebGround = lazy(() => import("./GoogleWebGround"))
+
+const Ground = (props: GroundProps) => {
+  const site = useSite()
+  // A blocker or a firewall may keep Google's script from loading.
+  const [googleFailed, setGoogleFailed] = useState(false)
+  if (!site) return null
+  return site.googleMapsKey && !googleFailed
+    ? <><GoogleWebGround {...props} apiKey={site.googleMapsKey} onFailure={() => setGoogleFailed(true)} /><MarkerLayer {...props} /></>
+    : <DrawnGround {...props} />
+}
+
+export default Ground

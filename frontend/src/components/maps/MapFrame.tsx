@@ -1,0 +1,50 @@
+import type { Circle } from "@racefinder/shared/rules/geo"
+import { type Camera, clamp, kmPerPixel, MAX_ZOOM, MIN_ZOOM, type Size } from "@racefinder/shared/rules/mercator"
+import { useEffect, useEffectEvent, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import IconButton from "@/components/ui/IconButton"
+import { colors, radius, space } from "@/theme"
+import Ground from "./Ground"
+import type { MapProps } from "./map.types"
+
+const REST_MS = 150
+const FILLED_SHARE = 0.9
+
+const cameraOver = ({ lat, lon, radiusKm }: Circle, { width, height }: Size): Camera => {
+  const wanted = 2 * radiusKm / (FILLED_SHARE * Math.min(width, height))
+  return { lat, lon, zoom: clamp(Math.log2(kmPerPixel({ lat, lon, zoom: 0 }) / wanted), MIN_ZOOM, MAX_ZOOM) }
+}
+
+/** Holds the camera, so that every ground behaves alike. */
+const MapFrame = ({ label: _label, focus, onView, children, ...content }: MapProps) => {
+  const [size, setSize] = useState<Size>()
+  const [moved, setMoved] = useState<{ from: Circle, camera: Camera }>()
+  const camera = moved?.from === focus ? moved.camera : size && cameraOver(focus, size)
+  const move = (to: Camera): void => setMoved({ from: focus, camera: { ...to, zoom: clamp(to.zoom, MIN_ZOOM, MAX_ZOOM) } })
+
+  const reportView = useEffectEvent(() => camera && size && onView?.({ camera, ...size }))
+  useEffect(() => {
+    const timer = setTimeout(() => reportView(), REST_MS)
+    return () => clearTimeout(timer)
+  }, [focus, moved, size])
+
+  return (
+    // A screen under another one is laid out with no size, and keeps its last.
+    <View testID="map" style={StyleSheet.absoluteFill} onLayout={({ nativeEvent: { layout: { width, height } } }) => width * height > 0 && setSize({ width, height })}>
+      {camera && size && <Ground {...content} {...size} camera={camera} onMove={move} />}
+      {camera && (
+        <View style={styles.zoom}>
+          <IconButton icon="add" label="Zoom in" disabled={camera.zoom >= MAX_ZOOM} onPress={() => move({ ...camera, zoom: camera.zoom + 1 })} />
+          <IconButton icon="minus" label="Zoom out" disabled={camera.zoom <= MIN_ZOOM} onPress={() => move({ ...camera, zoom: camera.zoom - 1 })} />
+        </View>
+      )}
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  zoom: { position: "absolute", top: space.sm, right: space.sm, borderRadius: radius.md, backgroundColor: colors.white, boxShadow: `0 1px 4px ${colors.outline}` },
+})
+
+export default MapFrame

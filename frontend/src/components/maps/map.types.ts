@@ -1,0 +1,40 @@
+import type { Circle, Point } from "@racefinder/shared/rules/geo"
+import type { Camera, Size } from "@racefinder/shared/rules/mercator"
+import type { ReactNode } from "react"
+import type { IconName } from "@/components/ui/icons"
+
+export interface MapMarker extends Point {
+  label: string
+  /** An icon for one thing, or the number of many. */
+  face: IconName | number
+  selected?: boolean
+  onPress?: () => void
+}
+
+interface MapContent {
+  markers: MapMarker[]
+  ring?: Circle
+  /** A tap on the ground. */
+  onPress?: (point: Point) => void
+  /** Takes no gestures, so that the page around it scrolls. */
+  still?: boolean
+}
+
+export interface Viewport extends Size {
+  camera: Camera
+}
+
+/** What each way of drawing a map is given. */
+export interface GroundProps extends MapContent, Viewport {
+  onMove: (camera: Camera) => void
+}
+
+export interface MapProps extends MapContent {
+  label: string
+  /** What to show. The map returns to it whenever this is a new object. */
+  focus: Circle
+  /** Called once the map has come to rest. */
+  onView?: (view: Viewport) => void
+  /** Drawn over the map. */
+  children?: ReactNode
+}

@@ -1,0 +1,41 @@
+import { project, TILE_SIZE, worldWidth } from "@racefinder/shared/rules/mercator"
+import type { MapTile } from "@racefinder/shared/schemas/place"
+import { useQueries, useQueryClient } from "@tanstack/react-query"
+import { fetchMapTile } from "@/services/placeService"
+import type { Viewport } from "./map.types"
+
+export interface PlacedTile {
+  key: string
+  left: number
+  top: number
+  size: number
+  tile: MapTile
+}
+
+const range = (from: number, to: number): number[] => Array.from({ length: Math.max(0, Math.floor(to) - Math.floor(from) + 1) }, (_, step) => Math.floor(from) + step)
+
+const slotsAt = (level: number, { camera, width, height }: Viewport) => {
+  const across = 2 ** level
+  const size = worldWidth(camera.zoom) / across
+  const centre = project(camera)
+  const [left, top] = [centre.x * across - width / 2 / size, centre.y * across - height / 2 / size]
+  return range(Math.max(0, top), Math.min(across - 1, top + height / size)).flatMap((row) => range(left, left + width / size).map((column) => {
+    const address = { level, column: (column % across + across) % across, row }
+    return { key: `${level} ${column} ${row}`, queryKey: ["mapTile", address] as const, left: (column - left) * size, top: (row - top) * size, size }
+  }))
+}
+
+/** The tiles in view, in the order to draw them. While some are on their way, those of the next levels stand in. */
+export const useTiles = (view: Viewport): PlacedTile[] => {
+  const queryClient = useQueryClient()
+  const level = Math.max(0, Math.round(Math.log2(worldWidth(view.camera.zoom) / TILE_SIZE)))
+  const wanted = slotsAt(level, view)
+  // A wide view of the whole world shows a tile twice.
+  const distinct = new Map(wanted.map(({ queryKey }) => [JSON.stringify(queryKey), queryKey]))
+  const queries = useQueries({ queries: [...distinct.values()].map((queryKey) => ({ queryKey, queryFn: () => fetchMapTile(queryKey[1]), staleTime: "static" as const })) })
+  const standIns = queries.every(({ data }) => data) ? [] : [level - 1, level + 1].filter((other) => other >= 0).flatMap((other) => slotsAt(other, view))
+  return [...standIns, ...wanted].flatMap(({ queryKey, ...slot }) => {
+    const tile = queryClient.getQueryData<MapTile>(queryKey)
+    return tile ? [{ ...slot, tile }] : []
+  })
+}
