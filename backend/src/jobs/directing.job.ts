@@ -1,3 +1,4 @@
-import type { Job } from "./job"
+import { completeEndedEvents } from "../controllers/directing/lifecycle.controller"
+import { every } from "./job"
 
-export const directingJobs: Job[] = []
+export const directingJobs = [every(60, "completeEndedEvents", completeEndedEvents)]

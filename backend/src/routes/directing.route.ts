@@ -1,13 +1,28 @@
 import { directingApi } from "@racefinder/shared/api/directing"
+import { handOver, stepDown } from "../controllers/directing/coDirectors.controller"
 import { createEvent } from "../controllers/directing/create.controller"
-import { publishEvent } from "../controllers/directing/lifecycle.controller"
+import { listDirectedEvents } from "../controllers/directing/dashboard.controller"
+import { duplicateEvent } from "../controllers/directing/duplicate.controller"
+import { editDistance, editEvent } from "../controllers/directing/edit.controller"
+import { cancelEvent, deleteDraft, publishEvent } from "../controllers/directing/lifecycle.controller"
+import { readEventSetup } from "../controllers/directing/setup.controller"
 import { readEvent } from "../controllers/events/eventDetail.controller"
+import { found } from "../core/errors"
 import { route } from "./route"
 
 export const directingRoutes = [
+  route(directingApi.list, ({ deps, user, query }) => listDirectedEvents(deps, user, query)),
+  route(directingApi.setup, ({ deps, user, params }) => readEventSetup(deps, user, params.id)),
   route(directingApi.create, async ({ deps, user, body }) => readEvent(deps, user, await createEvent(deps, user, body))),
-  route(directingApi.publish, async ({ deps, user, params }) => {
-    await publishEvent(deps, user, params.id)
-    return readEvent(deps, user, params.id)
+  route(directingApi.duplicate, async ({ deps, user, params, body }) => readEvent(deps, user, await duplicateEvent(deps, user, params.id, body.startDate))),
+  route(directingApi.update, ({ deps, user, params, body }) => editEvent(deps, user, params.id, body).then(() => readEvent(deps, user, params.id))),
+  route(directingApi.publish, ({ deps, user, params }) => publishEvent(deps, user, params.id).then(() => readEvent(deps, user, params.id))),
+  route(directingApi.cancel, ({ deps, user, params, body }) => cancelEvent(deps, user, params.id, body.reason).then(() => readEvent(deps, user, params.id))),
+  route(directingApi.handOver, ({ deps, user, params, body }) => handOver(deps, user, params.id, body.userId).then(() => readEvent(deps, user, params.id))),
+  route(directingApi.updateDistance, async ({ deps, user, params, body }) => {
+    const { distances } = await readEvent(deps, user, await editDistance(deps, user, params.id, body))
+    return found(distances.filter(({ id }) => id === params.id), "distance")
   }),
+  route(directingApi.remove, ({ deps, user, params }) => deleteDraft(deps, user, params.id)),
+  route(directingApi.stepDown, ({ deps, user, params }) => stepDown(deps, user, params.id)),
 ]

@@ -1,22 +1,62 @@
+import { randomUUID } from "node:crypto"
 import zoneAt from "@photostructure/tz-lookup"
 import type { EventInput } from "@racefinder/shared/schemas/eventInput"
 import type { Deps } from "../../core/deps"
+import { requireFeesAllowed } from "../../core/permissions/directing"
+import { throttle } from "../../core/rateLimits"
+import type { Db } from "../../db/database"
 import { onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
-import { distances, events, merchItems } from "../../db/schema/events"
+import { events, waivers } from "../../db/schema/events"
+import type { RateLimit } from "../../services/rateLimiter"
+import { setCoDirectors } from "./coDirectors.controller"
 import { derivedColumns } from "./derivedColumns"
+import { planParts } from "./planParts"
+import { chargingFields, requireKnownCurrency } from "./pricing"
+import { upsertParts } from "./storeParts"
+import { raceDate, requireSoundTimetable } from "./timetable"
 
-export const createEvent = ({ db, clock }: Deps, owner: UserRow, input: EventInput): Promise<string> => db.transaction(async (tx) => {
-  const now = clock.now()
-  const { id: eventId } = onlyRow(await tx.insert(events).values({
-    ...input,
-    ...derivedColumns(input, input.distances),
-    timezone: input.timezone ?? zoneAt(input.lat, input.lon),
-    ownerId: owner.id,
+const NEW_EVENTS: RateLimit = { name: "new races", points: 500, seconds: 3600 }
+
+export const throttleNewEvents = (deps: Deps, user: UserRow): Promise<void> => throttle(deps, NEW_EVENTS, user.id)
+
+/** A new draft's row, with everything that follows from the input. */
+export const newEventRow = (ownerId: string, input: EventInput, now: Date) => {
+  const { distances, merchItems, coDirectorIds, ...fields } = input
+  const derived = derivedColumns(input, distances)
+  const timezone = input.timezone ?? zoneAt(input.lat, input.lon)
+  return {
+    ...fields,
+    ...derived,
+    id: randomUUID(),
+    ownerId,
+    timezone,
+    startDate: raceDate(derived.firstStartAt, timezone, input.startDate),
+    registrationClosesAt: input.registrationClosesAt ?? derived.firstStartAt,
+    waiverText: input.waiverText || null,
+    waiverVersion: input.waiverText ? 1 : 0,
     createdAt: now,
     updatedAt: now,
-  }).returning({ id: events.id }))
-  await tx.insert(distances).values(input.distances.map((distance, position) => ({ ...distance, eventId, position })))
-  if (input.merchItems.length > 0) await tx.insert(merchItems).values(input.merchItems.map((item, position) => ({ ...item, eventId, position })))
-  return eventId
-})
+  } satisfies typeof events.$inferInsert
+}
+
+export const insertEvent = async (deps: Deps, tx: Db, owner: UserRow, input: EventInput): Promise<string> => {
+  const row = newEventRow(owner.id, input, deps.clock.now())
+  requireSoundTimetable(row)
+  const event = onlyRow(await tx.insert(events).values(row).returning())
+  await upsertParts(tx, planParts(event.id, { distances: [], merchItems: [] }, input))
+  if (event.waiverText) await tx.insert(waivers).values({ eventId: event.id, version: event.waiverVersion, text: event.waiverText })
+  if (input.coDirectorIds) await setCoDirectors(deps, tx, owner, { event, isOwner: true, isDirector: true, isCrew: true }, input.coDirectorIds)
+  deps.live.touchUsers(tx, [owner.id], "directing")
+  return event.id
+}
+
+export const createEvent = async (deps: Deps, owner: UserRow, input: EventInput): Promise<string> => {
+  requireKnownCurrency(input.currency)
+  await throttleNewEvents(deps, owner)
+  return deps.db.transaction(async (tx) => {
+    await requireFeesAllowed(deps, tx, owner.id, chargingFields(input))
+    //PHOTO
+    return insertEvent(deps, tx, owner, input)
+  })
+}

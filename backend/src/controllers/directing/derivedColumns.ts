@@ -1,9 +1,8 @@
+import { DEFAULT_EVENT_DURATION } from "@racefinder/shared/rules/eventTimes"
 import { foldForSearch } from "@racefinder/shared/rules/text"
-import { HOUR, shifted } from "@racefinder/shared/rules/time"
+import { shifted } from "@racefinder/shared/rules/time"
 import ngeohash from "ngeohash"
 import type { DistanceRow, EventRow } from "../../db/schema/events"
-
-const DEFAULT_DURATION = 48 * HOUR
 
 type Source = Pick<EventRow, "title" | "placeLabel" | "lat" | "lon"> & { customEndsAt?: Date | null }
 type Derived = Pick<EventRow, "geohash" | "searchText" | "distanceMeters" | "firstStartAt" | "lastStartAt" | "endsAt">
@@ -18,6 +17,6 @@ export const derivedColumns = (event: Source, distances: Pick<DistanceRow, "mete
     distanceMeters: distances.map((distance) => distance.meters),
     firstStartAt: new Date(Math.min(...starts)),
     lastStartAt,
-    endsAt: event.customEndsAt ?? shifted(lastStartAt, DEFAULT_DURATION),
+    endsAt: event.customEndsAt ?? shifted(lastStartAt, DEFAULT_EVENT_DURATION),
   }
 }

@@ -1,0 +1,32 @@
+import { DAY, dateIn, daysBetween, formatDate, shifted } from "@racefinder/shared/rules/time"
+import { invalid } from "../../core/errors"
+import type { EventRow } from "../../db/schema/events"
+
+type Starts = Pick<EventRow, "firstStartAt" | "lastStartAt">
+
+/** The day of the first start at the venue. A client that worked it out in another zone may be a day off, but no more. */
+export const raceDate = (firstStartAt: Date, zone: string, stated?: string): string => {
+  const date = dateIn(firstStartAt, zone)
+  if (stated && Math.abs(daysBetween(stated, date)) > 1) throw invalid({ startDate: `The first start is on ${formatDate(date)}` })
+  return date
+}
+
+/**
+ * Where the close of entries goes when the starts move and the director names no new one. It keeps its distance from the start,
+ * except that closed entries do not reopen, and a deadline days ahead ignores a change of minutes.
+ */
+export const closeAfterMove = (before: Starts & Pick<EventRow, "registrationClosesAt">, after: Starts, now: Date): Date => {
+  const close = before.registrationClosesAt
+  const anchor = close > before.firstStartAt ? "lastStartAt" : "firstStartAt"
+  const lead = before[anchor].getTime() - close.getTime()
+  const shift = after[anchor].getTime() - before[anchor].getTime()
+  const follows = shift !== 0 && close > now && (lead < DAY || Math.abs(shift) >= DAY / 2)
+  if (!follows) return lead >= 0 && close > after[anchor] ? after[anchor] : shift < 0 && lead < 0 ? shifted(close, shift) : close
+  const moved = shifted(close, shift)
+  return moved <= now && lead > 0 ? after[anchor] : moved
+}
+
+export const requireSoundTimetable = (event: Pick<EventRow, "lastStartAt" | "endsAt" | "registrationClosesAt">): void => {
+  if (event.endsAt <= event.lastStartAt) throw invalid({ customEndsAt: "The race must end after its last start" })
+  if (event.registrationClosesAt > event.endsAt) throw invalid({ registrationClosesAt: "Entries must close before the race is over" })
+}

@@ -1,0 +1,30 @@
+import Papa from "papaparse"
+import { UnreadableSheet } from "./sheet"
+
+const SEPARATORS = [",", ";", "\t", "|"]
+const ROWS_SAMPLED = 60
+
+const decode = (content: Buffer): string => {
+  try {
+    const text = new TextDecoder("utf-8", { fatal: true }).decode(content)
+    if (!text.includes("\0")) return text
+  } catch {
+    // Refused below.
+  }
+  throw new UnreadableSheet("This is not an xlsx file or UTF-8 text. In your spreadsheet program, save it as “CSV UTF-8” or as xlsx")
+}
+
+/** How many cells fall into rows of one width. Papa's own guess is misled by title rows and decimal commas. */
+const regularity = (text: string, delimiter: string): number => {
+  const widths = Papa.parse<string[]>(text, { delimiter, preview: ROWS_SAMPLED, skipEmptyLines: true }).data.map((cells) => cells.length).filter((width) => width > 1)
+  return Math.max(0, ...widths.map((width) => width * widths.filter((other) => other === width).length))
+}
+
+export const readCsv = (content: Buffer): string[][] => {
+  const text = decode(content).replace(/\r\n?/g, "\n")
+  const scores = SEPARATORS.map((separator) => regularity(text, separator))
+  const { data, errors: [fault] } = Papa.parse<string[]>(text, { delimiter: SEPARATORS[scores.indexOf(Math.max(...scores))], newline: "\n" })
+  // An open quote swallows the rows after it.
+  if (fault) throw new UnreadableSheet(`A quotation mark in row ${(fault.row ?? 0) + 1} is out of place or never closed`)
+  return data
+}

@@ -1,0 +1,15 @@
+import { addDaysToDate, dateIn, DAY, HOUR, instantAt, type Moment, shifted, timeIn } from "./time"
+
+/** How long after its last start an event ends, unless its director says otherwise. */
+export const DEFAULT_EVENT_DURATION = 48 * HOUR
+
+/** Like instantAt, but a time that the clocks skip becomes the one an hour later. */
+const instantNear = (date: string, time: string, zone: string): Date =>
+  instantAt(date, time, zone) ?? shifted(instantAt(addDaysToDate(date, -1), time, zone) ?? NaN, DAY)
+
+/** The same time of day at the venue, some days later and perhaps in another zone. */
+export const sameTimeOfDay = (moment: Moment, zone: string, { days = 0, toZone = zone }: { days?: number, toZone?: string }): Date =>
+  days === 0 && toZone === zone ? new Date(moment) : instantNear(addDaysToDate(dateIn(moment, zone), days), timeIn(moment, zone), toZone)
+
+/** The same weekday, 52 weeks on. */
+export const sameDayNextYear = (date: string): string => addDaysToDate(date, 364)

@@ -1,0 +1,45 @@
+import * as z from "zod"
+import { queryFlag } from "./common"
+import { eventType } from "./event"
+import { currencyCode } from "./eventInput"
+
+export const MAX_IMPORT_ROWS = 5000
+export const MAX_IMPORT_BYTES = 5 * 1024 * 1024
+
+export const dateOrder = z.enum(["dayFirst", "monthFirst"])
+export type DateOrder = z.output<typeof dateOrder>
+
+export const importQuery = z.object({ publish: queryFlag.default(false) })
+
+export const importOptions = z.object({
+  /** Needed when the file has fees. */
+  currency: currencyCode.or(z.literal("")).optional(),
+  /** Needed when the file's dates can be read both ways, as 03/04/2028 can. */
+  dateOrder: dateOrder.optional(),
+})
+export type ImportOptions = z.output<typeof importOptions>
+
+export const rowError = z.object({ row: z.int(), message: z.string() })
+export type RowError = z.output<typeof rowError>
+
+/** `created` and `skipped` count races, not rows. A race with a faulty row is in neither. */
+export const importOutcome = z.object({ created: z.int(), skipped: z.int(), errors: z.array(rowError) })
+export type ImportOutcome = z.output<typeof importOutcome>
+
+export const importPreview = importOutcome.extend({
+  hasFees: z.boolean(),
+  /** A date that can be read both ways, when nothing in the file says which is meant. */
+  ambiguousDate: z.object({ row: z.int(), text: z.string(), dayFirst: z.string(), monthFirst: z.string() }).nullable(),
+  /** The first of the races that would be created. */
+  sample: z.array(z.object({
+    row: z.int(),
+    title: z.string(),
+    type: eventType,
+    startDate: z.string(),
+    timezone: z.string(),
+    placeLabel: z.string(),
+    currency: z.string(),
+    distances: z.array(z.object({ name: z.string(), time: z.string(), feeCents: z.int() })),
+  })),
+})
+export type ImportPreview = z.output<typeof importPreview>
