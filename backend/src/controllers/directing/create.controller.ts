@@ -3,6 +3,7 @@ import zoneAt from "@photostructure/tz-lookup"
 import type { EventInput } from "@racefinder/shared/schemas/eventInput"
 import type { Deps } from "../../core/deps"
 import { requireFeesAllowed } from "../../core/permissions/directing"
+import { requireOwnPhotos } from "../../core/permissions/photos"
 import { throttle } from "../../core/rateLimits"
 import type { Db } from "../../db/database"
 import { onlyRow } from "../../db/queries"
@@ -56,7 +57,7 @@ export const createEvent = async (deps: Deps, owner: UserRow, input: EventInput)
   await throttleNewEvents(deps, owner)
   return deps.db.transaction(async (tx) => {
     await requireFeesAllowed(deps, tx, owner.id, chargingFields(input))
-    //PHOTO
+    if (input.coverId) await requireOwnPhotos(tx, owner, [input.coverId], "coverId")
     return insertEvent(deps, tx, owner, input)
   })
 }

@@ -4,6 +4,7 @@ import type { Deps } from "../../core/deps"
 import { conflict, found, invalid, Refusal } from "../../core/errors"
 import { requireFeesAllowed } from "../../core/permissions/directing"
 import { requireDirector } from "../../core/permissions/events"
+import { requireOwnPhotos } from "../../core/permissions/photos"
 import { throttle } from "../../core/rateLimits"
 import type { Db } from "../../db/database"
 import type { UserRow } from "../../db/schema/accounts"
@@ -47,7 +48,7 @@ export const applyEventChanges = async (
     if (sales.involvesMoney) throw invalid({ currency: `Entries have been sold in ${before.currency}, so it cannot change` })
     await dropLapsedCheckouts(tx, eventId)
   }
-  //PHOTO
+  if (after.coverId && after.coverId !== before.coverId) await requireOwnPhotos(tx, user, [after.coverId], "coverId")
 
   await tx.update(events).set(after).where(eq(events.id, eventId))
   await deleteRemovedParts(tx, eventId, oldParts, parts)

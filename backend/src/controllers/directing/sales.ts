@@ -1,11 +1,11 @@
-import { type SQL, sql } from "drizzle-orm"
+import { sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { selectRows } from "../../db/queries"
 
 export interface PartSales {
   /** Someone has paid for it, even if they got their money back. */
   bought: boolean
-  /** How many are in checkouts now. */
+  /** How many are in checkouts, or on offer to the waiting list. */
   held: number
 }
 
@@ -22,15 +22,23 @@ const UNSOLD: PartSales = { bought: false, held: 0 }
 export const NO_SALES: Sales = { of: () => UNSOLD, boughtIds: [], involvesMoney: false }
 
 export const readSales = async (db: Db, eventId: string, now: Date): Promise<Sales> => {
-  const isHeld: SQL = sql`(r.status = 'pending' and r.hold_expires_at > ${now.toISOString()})`
-  const wasBought: SQL = sql`(r.paid_at is not null or r.status in ('paid', 'refunded'))`
+  const moment = now.toISOString()
   const parts = await selectRows<PartSales & { id: string, money: boolean }>(db, sql`
-    select part.id, bool_or(${wasBought}) as bought, coalesce(sum(part.qty) filter (where ${isHeld}), 0)::int as held,
-      bool_or(r.amount_cents > 0) as money
-    from registrations r
-    cross join lateral (select r.distance_id as id, 1 as qty union all select item_id, qty from merch_lines where registration_id = r.id) part
-    where r.event_id = ${eventId} and (${wasBought} or ${isHeld})
-    group by part.id`)
+    with entry as (
+      select r.id, r.distance_id, r.amount_cents, coalesce(r.held_until > ${moment}, false) as is_held,
+        r.paid_at is not null or r.status in ('paid', 'refunded') or exists (
+          select 1 from payments p where p.registration_id = r.id and p.status <> 'charging' and (p.status = 'succeeded' or p.check_at is not null)
+        ) as was_bought
+      from registrations r where r.event_id = ${eventId}
+    ), claim as (
+      select part.id, was_bought, is_held::int * part.qty as held, amount_cents > 0 as money
+      from entry cross join lateral (select distance_id as id, 1 as qty union all select item_id, qty from merch_lines where registration_id = entry.id) part
+      where was_bought or is_held
+      union all select p.to_distance_id, false, 1, true from payments p where p.event_id = ${eventId} and p.status = 'charging' and p.to_distance_id is not null
+      union all select d.id, false, 1, false from distances d join waiting_list w on w.distance_id = d.id
+      where d.event_id = ${eventId} and w.status = 'offered' and w.offer_expires_at > ${moment}
+    )
+    select id, bool_or(was_bought) as bought, sum(held)::int as held, bool_or(money) as money from claim group by id`)
   return {
     of: (partId) => parts.find((part) => part.id === partId) ?? UNSOLD,
     boughtIds: parts.filter((part) => part.bought).map((part) => part.id),

@@ -1,7 +1,8 @@
-import { and, eq, isNull, or, sql } from "drizzle-orm"
+import { and, eq, inArray, isNull, or, sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { isAnyOf } from "../../db/queries"
 import { distances, merchItems } from "../../db/schema/events"
+import { payments } from "../../db/schema/payments"
 import { merchLines, registrations } from "../../db/schema/registrations"
 import type { EventParts } from "./eventParts"
 import { removedFrom } from "./planParts"
@@ -26,8 +27,10 @@ export const deleteRemovedParts = async (tx: Db, eventId: string, before: EventP
   const itemIds = removedFrom(before.merchItems, after.merchItems).map(({ id }) => id)
   if (distanceIds.length + itemIds.length === 0) return
   const ordersItem = sql`${registrations.id} in (select ${merchLines.registrationId} from ${merchLines} where ${isAnyOf(merchLines.itemId, itemIds)})`
-  await tx.delete(registrations)
-    .where(and(eq(registrations.eventId, eventId), isNull(registrations.paidAt), or(isAnyOf(registrations.distanceId, distanceIds), ordersItem)))
+  const isAbandoned = and(eq(registrations.eventId, eventId), isNull(registrations.paidAt), or(isAnyOf(registrations.distanceId, distanceIds), ordersItem))
+  const tookNoMoney = inArray(payments.status, ["declined", "abandoned"])
+  await tx.delete(payments).where(and(tookNoMoney, inArray(payments.registrationId, tx.select({ id: registrations.id }).from(registrations).where(isAbandoned))))
+  await tx.delete(registrations).where(isAbandoned)
   await tx.delete(distances).where(isAnyOf(distances.id, distanceIds))
   await tx.delete(merchItems).where(isAnyOf(merchItems.id, itemIds))
 }
