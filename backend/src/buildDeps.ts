@@ -6,11 +6,8 @@ import { isSubscriber } from "./jobs/job"
 import { createIdentityProvider } from "./services/identityProvider"
 import { createLive } from "./services/live"
 import { createMailer } from "./services/mailer"
-<<<<<<< Updated upstream
 import { openGateway } from "./services/payments/openGateway"
-=======
 import { loadPurchaseVerifier } from "./services/purchaseVerifier"
->>>>>>> Stashed changes
 import { openQueue } from "./services/queue"
 import { createRateLimiter, noRateLimits } from "./services/rateLimiter"
 import { keptSecret } from "./services/secrets"
@@ -24,12 +21,9 @@ export const buildDeps = async (base: Pick<Deps, "settings" | "publicUrl" | "clo
     queue: await openQueue(database, allJobs.filter(isSubscriber), log),
     live: createLive(database.db, log),
     mailer: createMailer(settings, publicUrl),
-<<<<<<< Updated upstream
     payments: await openGateway(settings, database.db),
-=======
     identityProvider: createIdentityProvider(settings, publicUrl + links.signInReturn),
     verifyPurchase: loadPurchaseVerifier(settings),
->>>>>>> Stashed changes
     rateLimiter: settings.RATE_LIMITS ? createRateLimiter(database) : noRateLimits,
     signer: createSigner(await keptSecret(settings.DATA_DIR, "links"), clock),
   }

@@ -4,11 +4,8 @@ import type { IdentityProvider } from "../services/identityProvider"
 import type { Live } from "../services/live"
 import type { Log } from "../services/log"
 import type { Mailer } from "../services/mailer"
-<<<<<<< Updated upstream
 import type { PaymentGateway } from "../services/payments/gateway"
-=======
 import type { PurchaseVerifier } from "../services/purchaseVerifier"
->>>>>>> Stashed changes
 import type { Queue } from "../services/queue"
 import type { RateLimiter } from "../services/rateLimiter"
 import type { Signer } from "../services/signer"
@@ -25,13 +22,10 @@ export interface Deps {
   queue: Queue
   live: Live
   mailer: Mailer
-<<<<<<< Updated upstream
   /** Null in production without PAYMENT_GATEWAY. */
   payments: PaymentGateway | null
-=======
   identityProvider: IdentityProvider | null
   verifyPurchase: PurchaseVerifier
->>>>>>> Stashed changes
   rateLimiter: RateLimiter
   signer: Signer
 }

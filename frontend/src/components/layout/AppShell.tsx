@@ -2,6 +2,7 @@ import { BarlowCondensed_700Bold } from "@expo-google-fonts/barlow-condensed/700
 import { useFonts } from "expo-font"
 import { StatusBar } from "expo-status-bar"
 import { Platform, View } from "react-native"
+import SignInOnExpiry from "@/components/accounts/SignInOnExpiry"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useSocketConnection } from "@/hooks/useLive"
 import { useAppSelector } from "@/store/store"
@@ -23,6 +24,7 @@ const AppShell = () => {
       <StatusBar style="light" />
       {ready && isWide && <SideRail />}
       {ready && <View style={layout.fill}><PageStack /></View>}
+      {ready && <SignInOnExpiry />}
     </View>
   )
 }

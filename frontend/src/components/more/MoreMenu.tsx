@@ -1,16 +1,20 @@
 import { links } from "@racefinder/shared/rules/links"
+import ConfirmEmailNotice from "@/components/accounts/ConfirmEmailNotice"
 import Column from "@/components/ui/Column"
 import Avatar from "@/components/ui/Avatar"
 import Button from "@/components/ui/Button"
 import ListRow from "@/components/ui/ListRow"
 import Section from "@/components/ui/Section"
+import { usePurchasesOffered } from "@/hooks/usePurchases"
 import { useAccount, useSignOut } from "@/hooks/useSession"
 
 const MoreMenu = () => {
   const { data: account } = useAccount()
   const signOut = useSignOut()
+  const purchasesOffered = usePurchasesOffered()
   return (
     <>
+      <ConfirmEmailNotice />
       <Column gap="sm">
         {account && <ListRow leading={<Avatar person={account} size={48} />} title={account.displayName} detail="Account and profile" href={links.account} />}
         <ListRow icon="people" title="People" detail="Find and follow friends" href={links.people} />
@@ -19,6 +23,7 @@ const MoreMenu = () => {
       <Section title="Settings">
         <ListRow icon="bell" title="Notification settings" href={links.notificationSettings} />
         <ListRow icon="search" title="New race alerts" href={links.raceSearchAlerts} />
+        {purchasesOffered && <ListRow icon="star" title="Supporter badge" href={links.supporter} />}
       </Section>
       {account?.isOperator && (
         <Section title="Operator">
