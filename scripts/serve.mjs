@@ -1,5 +1,5 @@
-import { prepareApp } from "./lib/prepare.mjs"
+import { prepareApp, prepareServer } from "./lib/prepare.mjs"
 
-await prepareApp()
-console.log("\n▸ Starting the server")
+await (["backup", "restore"].includes(process.argv[2]) ? prepareServer() : prepareApp())
+console.log("\n▸ Starting")
 await import("../dist/server/index.js")

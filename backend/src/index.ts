@@ -1,21 +1,66 @@
+import { parseArgs } from "node:util"
+import { version } from "../../package.json"
+import { backUp } from "./backup/backUp"
+import { restore } from "./backup/restore"
 import { describeDemo, seedDemo } from "./demo"
-import { startServer } from "./server"
+import { SAMPLE_ACCOUNTS } from "./demo/cast"
+import { type ServerOptions, startServer } from "./server"
 import { describeError } from "./services/log"
-import { readSettings, StartupError } from "./settings"
+import { readSettings, type Settings, StartupError } from "./settings"
 
-const serve = async (demo: boolean): Promise<void> => {
-  const settings = readSettings({ DATA_DIR: demo ? ".data/demo" : undefined, ...process.env })
-  if (demo && settings.production) throw new StartupError("The demo does not run in production.")
-  const server = await startServer(settings, { prepare: demo ? seedDemo : undefined })
+const USAGE = `Usage: running-race-finder [command]
+
+Commands:
+  start           Serve the app with your own data (the default)
+  demo            Serve it with made-up races and sample accounts
+  backup <file>   Write the database, the photos and the secrets to a .tar.gz
+  restore <file>  Load a backup into an empty database, embedded or on a server
+
+Options:
+  -h, --help      Show this text
+  -v, --version   Show the version
+
+Settings are environment variables. docs/production.md has them all.
+  PORT, HOST      Where to listen (3000 and 127.0.0.1)
+  DATA_DIR        Embedded database, photos, secrets and mail (./.data/app)
+  DATABASE_URL    A PostgreSQL server, in place of the embedded database
+  PUBLIC_URL      The address that users open`
+
+const serve = async (settings: Settings, options?: ServerOptions): Promise<void> => {
+  const server = await startServer(settings, options)
   server.workers.start()
+  // A second Ctrl-C, or the copy that npm passes on, must not cut the shutdown short.
+  let stopping: Promise<never> | undefined
+  const stop = (): void => void (stopping ??= server.stop().then(() => process.exit(0)))
+  process.on("SIGINT", stop).on("SIGTERM", stop)
+  console.log(`Data is kept in ${settings.DATA_DIR}`)
   console.log(`Running Race Finder is ready at ${server.deps.publicUrl}${settings.PUBLIC_URL ? ` (port ${server.port})` : ""}`)
-  if (demo) console.log(describeDemo())
-
-  const stop = (): void => void server.stop().then(() => process.exit(0))
-  process.once("SIGINT", stop).once("SIGTERM", stop)
 }
 
-serve(process.argv[2] === "demo").catch((error: unknown) => {
+const serveDemo = async (): Promise<void> => {
+  const settings = readSettings({ DATA_DIR: ".data/demo", OPERATOR_EMAILS: SAMPLE_ACCOUNTS.director.email, ...process.env })
+  if (settings.production) throw new StartupError("The demo does not run in production.")
+  await serve(settings, { prepare: seedDemo })
+  console.log(describeDemo())
+}
+
+const run = async (): Promise<void> => {
+  const { values, positionals: [command = "start", file, surplus] } = parseArgs({
+    allowPositionals: true,
+    strict: false,
+    options: { help: { type: "boolean", short: "h" }, version: { type: "boolean", short: "v" } },
+  })
+  if (values.help || values.version) return console.log(values.help ? USAGE : version)
+  const understood = Object.keys(values).length === 0 && !surplus
+
+  if (understood && !file && command === "start") return serve(readSettings(process.env))
+  if (understood && !file && command === "demo") return serveDemo()
+  if (understood && file && command === "backup") return backUp(readSettings(process.env), file).then(() => console.log(`Backed up to ${file}`))
+  if (understood && file && command === "restore") return restore(readSettings(process.env), file).then(() => console.log(`Restored ${file}`))
+  throw new StartupError(USAGE)
+}
+
+run().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : describeError(error).stack)
   process.exit(1)
 })

@@ -8,6 +8,7 @@ import type { Database } from "./db/database"
 import { openDatabase } from "./db/open"
 import { allJobs } from "./jobs"
 import { createWorkers, type Workers } from "./jobs/workers"
+import { MIGRATIONS_DIR } from "./paths"
 import { type Clock, systemClock } from "./services/clock"
 import { createLog, type Log } from "./services/log"
 import { type Settings, StartupError } from "./settings"
@@ -60,6 +61,7 @@ export const startServer = async (settings: Settings, options: ServerOptions = {
   const port = await listen(http, settings)
 
   const database = options.database ?? await openDatabase(settings, log)
+  await database.migrate(MIGRATIONS_DIR)
   const deps = await buildDeps({ settings, clock, log, publicUrl: settings.PUBLIC_URL ?? `http://localhost:${port}` }, database)
   const workers = createWorkers(deps, allJobs)
   await options.prepare?.(deps, workers)

@@ -4,7 +4,7 @@ import { ROOT } from "./run.mjs"
 import { whenChanged } from "./whenChanged.mjs"
 
 export const ensureServerBuilt = () =>
-  whenChanged({ label: "Building the server", inputs: ["backend/src", "shared/src", "package-lock.json"], stamp: "dist/.server" }, async () => {
+  whenChanged({ label: "Building the server", inputs: ["backend/src", "shared/src", "package.json", "package-lock.json"], stamp: "dist/.server" }, async () => {
     const { build } = await import("esbuild")
     // The root's dependencies carry native code or WebAssembly; all the rest is bundled.
     const { dependencies } = JSON.parse(readFileSync(path.join(ROOT, "package.json"), "utf8"))

@@ -17,6 +17,8 @@ export interface Database {
   query<Row>(statement: Statement): Promise<{ rows: Row[] }>
   /** `onGap` is called after a reconnection, since notices sent meanwhile are lost. */
   listen(channel: string, onNotice: (payload: string) => void, onGap: () => void): Promise<void>
+  /** Applies the migrations in this folder that the database lacks. */
+  migrate(folder: string): Promise<void>
   /** Runs set-up work on one instance at a time. */
   exclusively(work: () => Promise<void>): Promise<void>
   close(): Promise<void>

@@ -1,7 +1,6 @@
 import { drizzle } from "drizzle-orm/node-postgres"
 import { migrate } from "drizzle-orm/node-postgres/migrator"
 import pg from "pg"
-import { MIGRATIONS_DIR } from "../paths"
 import { describeError, type Log } from "../services/log"
 import { StartupError } from "../settings"
 import { withCommitCallbacks } from "./afterCommit"
@@ -68,7 +67,6 @@ export const openPostgres = async (url: string, poolSize: number, log: Log): Pro
     throw new StartupError(`The server at DATABASE_URL cannot be reached: ${describeError(error).message}`)
   })
   const db = drizzle(pool, DRIZZLE_OPTIONS)
-  await exclusively(() => migrate(db, { migrationsFolder: MIGRATIONS_DIR }))
 
   const listeners: (() => Promise<void>)[] = []
   return {
@@ -78,6 +76,7 @@ export const openPostgres = async (url: string, poolSize: number, log: Log): Pro
     async listen(channel, onNotice, onGap) {
       listeners.push(await keepListening(config, channel, onNotice, onGap))
     },
+    migrate: (migrationsFolder) => exclusively(() => migrate(db, { migrationsFolder })),
     exclusively,
     async close() {
       await Promise.all([...listeners.map((stop) => stop()), pool.end()])

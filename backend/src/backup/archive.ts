@@ -1,0 +1,39 @@
+import { existsSync } from "node:fs"
+import { cp, mkdir, mkdtemp, rm } from "node:fs/promises"
+import path from "node:path"
+import * as z from "zod"
+import type { Database } from "../db/database"
+import { openDatabase } from "../db/open"
+import { createLog } from "../services/log"
+import type { Settings } from "../settings"
+
+/** A backup is a .tar.gz of this manifest, one file of JSON lines for each table, and the kept folders. */
+export const manifest = z.object({
+  format: z.literal(1),
+  /** How many migrations the database had. */
+  migrations: z.int().min(1),
+  tables: z.array(z.string().regex(/^\w+\.\w+$/)),
+})
+export type Manifest = z.output<typeof manifest>
+
+export const MANIFEST_FILE = "manifest.json"
+export const rowsFile = (folder: string, table: string): string => path.join(folder, `${table}.jsonl`)
+
+export const copyKeptFolders = async (from: string, to: string): Promise<void> => {
+  for (const name of ["media", "secrets"]) {
+    if (existsSync(path.join(from, name))) await cp(path.join(from, name), path.join(to, name), { recursive: true })
+  }
+}
+
+/** Gives `work` the database as it is, unmigrated, and a scratch folder on the data's own disk. */
+export const withWorkbench = async (settings: Settings, work: (database: Database, scratch: string) => Promise<void>): Promise<void> => {
+  const database = await openDatabase(settings, createLog(settings.LOG_LEVEL))
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 })
+  const scratch = await mkdtemp(path.join(settings.DATA_DIR, "backup-"))
+  try {
+    await work(database, scratch)
+  } finally {
+    await rm(scratch, { recursive: true })
+    await database.close()
+  }
+}
