@@ -1,11 +1,10 @@
 import { links } from "@racefinder/shared/rules/links"
+import { isSameSearch } from "@racefinder/shared/rules/searchAlerts"
 import type { SavedSearch } from "@racefinder/shared/schemas/searchAlert"
 import { useUnstableGlobalHref } from "expo-router"
 import Button, { type ButtonProps } from "@/components/ui/Button"
 import { useSaveSearchAlert, useSearchAlerts } from "@/hooks/useSearchAlerts"
 import { useUserId } from "@/hooks/useSession"
-
-const CRITERIA = ["lat", "lon", "radiusKm", "type", "minMeters", "maxMeters", "from", "to"] as const
 
 /** Saves the search as a new-race alert, and leads to the alerts once it is one. */
 const AlertMeButton = ({ search, variant = "plain" }: { search: SavedSearch, variant?: ButtonProps["variant"] }) => {
@@ -15,7 +14,7 @@ const AlertMeButton = ({ search, variant = "plain" }: { search: SavedSearch, var
   const save = useSaveSearchAlert()
 
   if (!signedIn) return <Button label="Alert me" icon="bell" variant={variant} href={links.signIn(here)} />
-  return alerts?.some((alert) => CRITERIA.every((field) => alert[field] === (search[field] ?? null)))
+  return alerts?.some((alert) => isSameSearch(alert, search))
     ? <Button label="Alert on" icon="check" variant={variant} href={links.raceSearchAlerts} />
     : <Button label="Alert me" icon="bell" variant={variant} writes busy={save.isPending} onPress={() => save.run(search)} />
 }

@@ -1,0 +1,87 @@
+import { links } from "@racefinder/shared/rules/links"
+import { HOLD_WORDS } from "@racefinder/shared/rules/raceAlerts"
+import { expectedFinish } from "@racefinder/shared/rules/raceLength"
+import { DAY, shifted } from "@racefinder/shared/rules/time"
+import type { CalendarFeed } from "@racefinder/shared/schemas/calendar"
+import { and, eq, isNull, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import { found, notFound } from "../../core/errors"
+import { requireVisibleEvent } from "../../core/permissions/events"
+import { onlyRow } from "../../db/queries"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { distances } from "../../db/schema/events"
+import { registrations } from "../../db/schema/registrations"
+import { type ICalendarEntry, toICalendar } from "../../services/icalendar"
+import { randomToken } from "../../services/secrets"
+import { type CalendarRow, isCertain, selectCalendar } from "./calendarRows"
+
+const FEED_REACHES_BACK = 366 * DAY
+const MAX_FEED_ENTRIES = 2000
+
+export const describeFeed = ({ publicUrl }: Deps, { calendarFeedKey }: Pick<UserRow, "calendarFeedKey">): CalendarFeed =>
+  ({ url: calendarFeedKey && `${publicUrl}/api/calendar.ics?token=${calendarFeedKey}` })
+
+/** An address that exists already stays, so that a second device does not cut off the first. */
+export const openFeed = async (deps: Deps, user: UserRow): Promise<CalendarFeed> => describeFeed(deps, onlyRow(
+  await deps.db.update(users).set({ calendarFeedKey: sql`coalesce(${users.calendarFeedKey}, ${randomToken()})` }).where(eq(users.id, user.id)).returning()))
+
+export const revokeFeed = async ({ db }: Deps, user: UserRow): Promise<CalendarFeed> => {
+  await db.update(users).set({ calendarFeedKey: null }).where(eq(users.id, user.id))
+  return { url: null }
+}
+
+const wordsFor = ({ id, eventId, title, description, entry, shift }: CalendarRow): { name: string, notes: (string | false | null)[], link: string } => {
+  if (!shift) return { name: title, notes: [description], link: entry ? links.ticket(id) : links.event(eventId) }
+  const notes = [shift.meetingPoint && `Meet at ${shift.meetingPoint}`, shift.leadName && `Lead: ${shift.leadName}`, shift.instructions]
+  return { name: `${shift.role} at ${title}`, notes, link: links.shift(id) }
+}
+
+const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow): ICalendarEntry => {
+  const { name, notes, link } = wordsFor(row)
+  const cancelled = row.eventStatus === "cancelled"
+  const onHold = row.eventStatus === "published" && row.onHoldSince !== null
+  return {
+    uid: row.subjectId,
+    // Some calendars ignore the status, so the title says it too.
+    title: cancelled ? `Cancelled: ${name}` : name,
+    description: [onHold && HOLD_WORDS, ...notes].filter(Boolean).join("\n"),
+    start: new Date(row.startTime),
+    end: new Date(row.endTime),
+    place: row,
+    url: publicUrl + link,
+    version: row.version,
+    updatedAt: new Date(row.updatedAt),
+    status: cancelled ? "cancelled" : onHold || row.kind === "saved" ? "tentative" : "confirmed",
+  }
+}
+
+export const readFeed = async (deps: Deps, token: string): Promise<string> => {
+  const owner = found(await deps.db.select({ id: users.id }).from(users).where(and(eq(users.calendarFeedKey, token), isNull(users.deletionRequestedAt))), "calendar")
+  const rows = await selectCalendar(deps.db, sql`line.user_id = ${owner.id} and ${isCertain}
+    and line.end_time > ${shifted(deps.clock.now(), -FEED_REACHES_BACK).toISOString()}`, sql`order by line.start_time desc limit ${MAX_FEED_ENTRIES}`)
+  return toICalendar(rows.map((row) => toFeedEntry(deps, row)), "My races")
+}
+
+/** The distance asked for, or else the reader's own entries, or else the whole race as one entry. */
+export const readEventFile = async ({ db, publicUrl }: Deps, user: UserRow | null, eventId: string, distanceId?: string): Promise<string> => {
+  const { event } = await requireVisibleEvent(db, user, eventId)
+  const all = await db.select().from(distances).where(eq(distances.eventId, eventId)).orderBy(distances.startTime)
+  const wanted = distanceId || !user ? [{ distanceId }] : await db.select({ distanceId: registrations.distanceId }).from(registrations)
+    .where(and(eq(registrations.eventId, eventId), eq(registrations.userId, user.id), eq(registrations.status, "paid")))
+  const chosen = all.filter((distance) => wanted.some((one) => one.distanceId === distance.id))
+  if (distanceId && chosen.length === 0) throw notFound("distance")
+
+  const common = {
+    title: event.title,
+    description: event.description,
+    place: event,
+    url: publicUrl + links.event(eventId),
+    version: event.version,
+    updatedAt: event.updatedAt,
+    status: event.status === "cancelled" ? "cancelled" as const : undefined,
+  }
+  const finishes = all.map(({ startTime, meters }) => expectedFinish(startTime, meters).getTime())
+  return toICalendar(chosen.length > 0
+    ? chosen.map(({ id, startTime, meters }) => ({ ...common, uid: id, start: startTime, end: expectedFinish(startTime, meters) }))
+    : [{ ...common, uid: eventId, start: event.firstStartAt, end: new Date(Math.max(...finishes)) }])
+}

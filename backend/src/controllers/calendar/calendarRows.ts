@@ -1,0 +1,87 @@
+import { SHORTEST_RACE_SECONDS, SLOWEST_SECONDS_PER_METER } from "@racefinder/shared/rules/raceLength"
+import { ON_DUTY } from "@racefinder/shared/rules/reminders"
+import { type CalendarItem, calendarItem } from "@racefinder/shared/schemas/calendar"
+import { type SQL, sql } from "drizzle-orm"
+import type { Db } from "../../db/database"
+import { selectRows } from "../../db/queries"
+
+/**
+ * Holds for entry `r` of event `e` while it is paid, and afterwards if it was the event's cancellation that ended it.
+ * A free entry has no refund to tell by.
+ */
+export const entryStands = sql`(r.status = 'paid' or (e.status = 'cancelled' and r.paid_at is not null and (
+  exists (select 1 from refunds owed where owed.registration_id = r.id and owed.reason = 'eventCancelled')
+  or (r.amount_cents = 0 and r.refund_requested_at >= e.updated_at))))`
+
+const expectedFinish = (start: SQL, meters: SQL): SQL => sql`
+  ${start} + make_interval(secs => greatest(${sql.raw(String(SHORTEST_RACE_SECONDS))}, round(${meters} * ${sql.raw(String(SLOWEST_SECONDS_PER_METER))})))`
+
+/**
+ * Everyone's calendar, as rows of (user_id, kind, id, event_id, subject_id, start_time, end_time, shift_status).
+ * The subject is what a start belongs to: a distance, a shift or an event. A condition on the user or the subject reaches each branch's index.
+ */
+export const calendarLines = sql`(
+  select r.user_id, 'registered' as kind, r.id, r.event_id, r.distance_id as subject_id,
+      d.start_time, ${expectedFinish(sql`d.start_time`, sql`d.meters`)} as end_time, null::text as shift_status
+    from registrations r join distances d on d.id = r.distance_id join events e on e.id = r.event_id
+    where r.user_id is not null and ${entryStands}
+  union all
+  select s.user_id, 'saved', e.id, e.id, e.id,
+      e.first_start_at, (select max(${expectedFinish(sql`d.start_time`, sql`d.meters`)}) from distances d where d.event_id = e.id), null
+    from saves s join events e on e.id = s.event_id
+    where not exists (select 1 from registrations r where r.user_id = s.user_id and r.event_id = e.id and ${entryStands})
+  union all
+  select a.user_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, a.status
+    from assignments a join shifts s on s.id = a.shift_id
+    where a.status not in ('declined', 'noShow') and a.user_id is distinct from s.lead_id
+  union all
+  select s.lead_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, 'leading'
+    from shifts s where s.lead_id is not null)`
+
+/** Leaves out the shifts that someone is only invited to or waiting for. */
+export const isCertain = sql`(line.kind <> 'shift' or line.shift_status in ${[...ON_DUTY]})`
+
+const refundOfEntry = sql`(
+  select json_build_object(
+    'state', case when r.status = 'refunded' then 'refunded' when bool_or(owed.confirmed_at is null and owed.failures > 0) then 'failed' else 'pending' end,
+    'amountCents', coalesce(sum(owed.amount_cents), r.amount_cents), 'currency', e.currency)
+  from refunds owed where owed.registration_id = r.id and owed.reason = 'eventCancelled')`
+
+const entryOfLine = sql`json_build_object(
+  'distanceId', d.id, 'distanceName', d.name, 'meters', d.meters, 'bib', r.bib, 'checkedIn', r.checked_in_at is not null,
+  'goalSeconds', r.goal_seconds, 'goalNote', r.goal_note,
+  'refund', case when e.status = 'cancelled' and r.amount_cents > 0 then ${refundOfEntry} end,
+  'result', case when result.registration_id is not null then json_build_object(
+    'status', result.status, 'disqualified', result.disqualified, 'finishSeconds', result.finish_seconds, 'place', result.place) end)`
+
+const shiftOfLine = sql`json_build_object(
+  'role', s.role, 'status', line.shift_status, 'meetingPoint', s.meeting_point, 'instructions', s.instructions,
+  'leadName', (select display_name from users where users.id = s.lead_id and users.deletion_requested_at is null))`
+
+export interface CalendarRow extends CalendarItem {
+  userId: string
+  subjectId: string
+  description: string
+  lat: number
+  lon: number
+  version: number
+  updatedAt: string
+}
+
+/** `where` and `rest` may name `line`, the event `e` and the published `result`. */
+export const selectCalendar = async (db: Db, where: SQL, rest: SQL = sql``): Promise<CalendarRow[]> => {
+  const rows = await selectRows<CalendarRow>(db, sql`
+    select line.user_id as "userId", line.subject_id as "subjectId", line.id, line.kind, line.start_time as "startTime", line.end_time as "endTime",
+      e.id as "eventId", e.title, e.type, e.status as "eventStatus", e.timezone, e.place_label as "placeLabel", e.lat, e.lon, e.description,
+      e.registration_closes_at as "registrationClosesAt", e.on_hold_since as "onHoldSince", e.alert, e.version, e.updated_at as "updatedAt",
+      case when line.kind = 'registered' then ${entryOfLine} end as entry,
+      case when line.kind = 'shift' then ${shiftOfLine} end as shift
+    from ${calendarLines} line
+    join events e on e.id = line.event_id and e.published_at is not null
+    left join registrations r on r.id = line.id
+    left join distances d on d.id = r.distance_id
+    left join results result on result.registration_id = r.id and e.results_published_at is not null
+    left join shifts s on s.id = line.id
+    where ${where} ${rest}`)
+  return rows.map((row) => ({ ...row, ...calendarItem.parse(row) }))
+}
