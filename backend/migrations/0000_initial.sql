@@ -691,7 +691,7 @@ CREATE INDEX "registrations_holds" ON "registrations" USING btree ("distance_id"
 CREATE INDEX "registrations_by_discount" ON "registrations" USING btree ("discount_code_id") WHERE "registrations"."discount_code_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "waiting_list_once" ON "waiting_list" USING btree ("distance_id","user_id") WHERE "waiting_list"."status" in ('waiting', 'offered');--> statement-breakpoint
 CREATE INDEX "waiting_list_by_user" ON "waiting_list" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "results_by_place" ON "results" USING btree ("event_id","distance_id","place","bib");--> statement-breakpoint
+CREATE INDEX "results_by_place" ON "results" USING btree ("event_id","distance_id",coalesce("place", case "status" when 'dnf' then 2000000000 else 2000000001 end),"bib");--> statement-breakpoint
 CREATE INDEX "race_alerts_by_event" ON "race_alerts" USING btree ("event_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_by_revision" ON "messages" USING btree ("thread_id","revision");--> statement-breakpoint

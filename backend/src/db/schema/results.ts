@@ -1,10 +1,14 @@
-import { sql } from "drizzle-orm"
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import { boolean, check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { oneOf, partOf } from "../columns"
 import { distances, events } from "./events"
 import { registrations } from "./registrations"
 
 const STATUSES = ["finished", "dnf", "dns"] as const
+
+/** Sorts finishers by place, then DNF, then DNS. */
+export const standingOf = ({ place, status }: { place: SQLWrapper, status: SQLWrapper }): SQL<number> =>
+  sql`coalesce(${place}, case ${status} when 'dnf' then 2000000000 else 2000000001 end)`
 
 /** Public once the event's resultsPublishedAt is set. */
 export const results = pgTable("results", {
@@ -19,5 +23,5 @@ export const results = pgTable("results", {
 }, (result) => [
   check("results_status", oneOf(result.status, STATUSES)),
   check("results_time_if_finished", sql`(${result.status} = 'finished') = (${result.finishSeconds} is not null)`),
-  index("results_by_place").on(result.eventId, result.distanceId, result.place, result.bib),
+  index("results_by_place").on(result.eventId, result.distanceId, standingOf(result), result.bib),
 ])
