@@ -1,11 +1,13 @@
 import { DAY, shifted } from "@racefinder/shared/rules/time"
-import { and, eq, gt, sql } from "drizzle-orm"
+import { and, eq, gt, ne, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
+import { signInRequired } from "../../core/errors"
 import type { Db } from "../../db/database"
 import { preparedOnce } from "../../db/queries"
 import { sessions, type UserRow, users } from "../../db/schema/accounts"
 import { sessionsEnded } from "../../services/live"
 import { randomToken, sha256 } from "../../services/secrets"
+import { type AccountView, toAccount } from "./profile.controller"
 
 const SESSION_LIFETIME = 365 * DAY
 
@@ -14,11 +16,20 @@ export interface Session {
   user: UserRow
 }
 
-export const startSession = async ({ clock }: Deps, tx: Db, userId: string): Promise<string> => {
+export interface SignedInView {
+  token: string
+  user: AccountView
+}
+
+/** Signs in a user whose credentials were checked against this row. */
+export const startSession = async (deps: Deps, tx: Db, user: UserRow): Promise<SignedInView> => {
+  // A reset or a deletion since the check has ended all sessions, and this one must not outlive it.
+  const [current] = await tx.select().from(users).where(eq(users.id, user.id)).for("share")
+  if (!current || current.deletionRequestedAt || current.passwordHash !== user.passwordHash) throw signInRequired()
   const token = randomToken()
-  const now = clock.now()
-  await tx.insert(sessions).values({ userId, tokenHash: sha256(token), createdAt: now, expiresAt: shifted(now, SESSION_LIFETIME) })
-  return token
+  const now = deps.clock.now()
+  await tx.insert(sessions).values({ userId: user.id, tokenHash: sha256(token), createdAt: now, expiresAt: shifted(now, SESSION_LIFETIME) })
+  return { token, user: toAccount(deps, current) }
 }
 
 const sessionByToken = preparedOnce((db) => db
@@ -37,3 +48,9 @@ export const endSession = ({ db, live }: Deps, userId: string, sessionId: string
   await tx.delete(sessions).where(eq(sessions.id, sessionId))
   await live.publish(tx, sessionsEnded, { userId })
 })
+
+/** Signs the user out everywhere, or everywhere else. */
+export const endAllSessions = async ({ live }: Deps, tx: Db, userId: string, keptSessionId?: string): Promise<void> => {
+  await tx.delete(sessions).where(and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined))
+  await live.publish(tx, sessionsEnded, { userId })
+}

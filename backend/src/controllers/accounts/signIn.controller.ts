@@ -1,32 +1,43 @@
-import { foldForSearch } from "@racefinder/shared/rules/text"
-import type { signedIn, signInInput, signUpInput } from "@racefinder/shared/schemas/user"
-import bcrypt from "bcrypt"
-import { eq } from "drizzle-orm"
+import type { signInInput, signUpInput } from "@racefinder/shared/schemas/user"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { Refusal } from "../../core/errors"
-import { users } from "../../db/schema/accounts"
-import { toAccount } from "./profile.controller"
-import { startSession } from "./sessions.controller"
+import type { UserRow } from "../../db/schema/accounts"
+import { mailConfirmation } from "./confirmation.controller"
+import { asPasswordGuess, SIGN_UPS, throttleMailTo, throttleNetwork } from "./limits"
+import { BEING_DELETED, insertUser, userByEmail } from "./newUser"
+import { hashPassword, passwordMatches } from "./passwordHash"
+import { type SignedInView, startSession } from "./sessions.controller"
 
-const BCRYPT_COST = 10
+const STAND_IN = { email: "stand-in@example.com", displayName: "Local Runner" }
 
-export const signUp = async (deps: Deps, { email, password, displayName }: z.output<typeof signUpInput>): Promise<z.input<typeof signedIn>> => {
-  const passwordHash = await bcrypt.hash(password, BCRYPT_COST)
+const emailTaken = (holder: UserRow | undefined): Refusal => {
+  const message = holder?.deletionRequestedAt ? BEING_DELETED : "An account with this email address exists. Sign in, or reset its password."
+  return new Refusal(409, "email_taken", message, { email: message })
+}
+
+export const signUp = async (deps: Deps, ip: string, { email, password, displayName }: z.output<typeof signUpInput>): Promise<SignedInView> => {
+  await throttleNetwork(deps, SIGN_UPS, ip)
+  const holder = await userByEmail(deps.db, email)
+  if (holder) throw emailTaken(holder)
+  if (deps.settings.production) await throttleMailTo(deps, email)
+  const passwordHash = await hashPassword(password)
   return deps.db.transaction(async (tx) => {
-    const [user] = await tx.insert(users)
-      .values({ email, passwordHash, displayName, searchName: foldForSearch(displayName), createdAt: deps.clock.now() })
-      .onConflictDoNothing().returning()
-    const taken = "An account with this email address exists. Sign in, or reset its password."
-    if (!user) throw new Refusal(409, "email_taken", taken, { email: taken })
-    return { token: await startSession(deps, tx, user.id), user: toAccount(deps, user) }
+    const user = await insertUser(deps, tx, { email, passwordHash, displayName })
+    if (!user) throw emailTaken(undefined)
+    await mailConfirmation(deps, tx, user)
+    return startSession(deps, tx, user)
   })
 }
 
-export const signIn = async (deps: Deps, { email, password }: z.output<typeof signInInput>): Promise<z.input<typeof signedIn>> => {
-  const [user] = await deps.db.select().from(users).where(eq(users.email, email))
-  if (!user?.passwordHash || !await bcrypt.compare(password, user.passwordHash)) {
-    throw new Refusal(401, "wrong_credentials", "The email address or the password is wrong.")
-  }
-  return { token: await startSession(deps, deps.db, user.id), user: toAccount(deps, user) }
+const standInUser = async (deps: Deps): Promise<UserRow | undefined> => await insertUser(deps, deps.db, STAND_IN) ?? userByEmail(deps.db, STAND_IN.email)
+
+export const signIn = async (deps: Deps, ip: string, { email, password }: z.output<typeof signInInput>): Promise<SignedInView> => {
+  const holder = await userByEmail(deps.db, email)
+  const matches = (): Promise<boolean> => passwordMatches(password, holder?.passwordHash)
+  const user = deps.settings.ANY_EMAIL_SIGN_IN
+    ? await matches() ? holder : await standInUser(deps)
+    : await asPasswordGuess(deps, email, ip, matches) && holder
+  if (!user) throw new Refusal(401, "wrong_credentials", "The email address or the password is wrong.")
+  return deps.db.transaction((tx) => startSession(deps, tx, user))
 }

@@ -1,25 +1,26 @@
-import { links } from "@racefinder/shared/rules/links"
 import { signInInput } from "@racefinder/shared/schemas/user"
-import { router } from "expo-router"
+import { useState } from "react"
 import SubmitButton from "@/components/forms/SubmitButton"
-import TextField from "@/components/forms/TextField"
-import Card from "@/components/ui/Card"
+import Button from "@/components/ui/Button"
+import { enterApp } from "@/hooks/useSignIn"
 import { useZodForm } from "@/hooks/useZodForm"
 import { signIn } from "@/services/accountService"
-import { openSession } from "@/store/session"
+import EmailField from "./EmailField"
+import ForgotPasswordSheet from "./ForgotPasswordSheet"
+import PasswordField from "./PasswordField"
 
 const SignInForm = ({ next }: { next?: string }) => {
-  const { control, submitWith } = useZodForm(signInInput, { email: "", password: "" })
-  const submit = submitWith(async (values) => {
-    await openSession(await signIn(values))
-    router.replace(next ?? links.discover)
-  })
+  const { control, submitWith, getValues, setFocus } = useZodForm(signInInput, { email: "", password: "" })
+  const [forgot, setForgot] = useState(false)
+  const submit = submitWith(async (values) => enterApp(await signIn(values), next))
   return (
-    <Card>
-      <TextField control={control} name="email" label="Email" inputMode="email" autoComplete="email" autoCapitalize="none" />
-      <TextField control={control} name="password" label="Password" secureTextEntry autoComplete="current-password" onSubmitEditing={submit} />
+    <>
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
+      <PasswordField control={control} name="password" label="Password" onSubmit={submit} />
       <SubmitButton control={control} label="Sign in" onPress={submit} />
-    </Card>
+      <Button label="Forgot your password?" variant="plain" onPress={() => setForgot(true)} />
+      {forgot && <ForgotPasswordSheet email={getValues("email")} onClose={() => setForgot(false)} />}
+    </>
   )
 }
 

@@ -1,0 +1,49 @@
+import type { DeletionOutlook } from "@racefinder/shared/schemas/deletion"
+import { and, eq, gt, isNull, notExists, or, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import { conflict } from "../../core/errors"
+import type { Db } from "../../db/database"
+import { identities, type UserRow } from "../../db/schema/accounts"
+import { coDirectors, distances, events } from "../../db/schema/events"
+import { follows } from "../../db/schema/people"
+import { registrations } from "../../db/schema/registrations"
+import { changeUser } from "./profile.controller"
+import { endAllSessions } from "./sessions.controller"
+
+const liveEventsOf = (db: Db, userId: string): Promise<DeletionOutlook["liveEvents"]> => db
+  .select({ id: events.id, title: events.title, startDate: events.startDate }).from(events)
+  .where(and(eq(events.ownerId, userId), eq(events.status, "published"))).orderBy(events.startDate, events.id).limit(100)
+
+export const deletionOutlook = async ({ db, clock }: Deps, user: UserRow): Promise<DeletionOutlook> => ({
+  liveEvents: await liveEventsOf(db, user.id),
+  upcomingEntries: await db.select({ id: registrations.id, title: events.title, startDate: events.startDate }).from(registrations)
+    .innerJoin(distances, eq(distances.id, registrations.distanceId))
+    .innerJoin(events, eq(events.id, registrations.eventId))
+    .where(and(eq(registrations.userId, user.id), eq(registrations.status, "paid"), eq(events.status, "published"), gt(distances.startTime, clock.now())))
+    .orderBy(distances.startTime).limit(100),
+})
+
+/** A draft that others have worked on passes to one of them. The rest go with their owner. */
+const settleDrafts = async (tx: Db, userId: string): Promise<void> => {
+  const ownDrafts = and(eq(events.ownerId, userId), isNull(events.publishedAt))
+  const heir = tx.select({ userId: coDirectors.userId }).from(coDirectors).where(eq(coDirectors.eventId, events.id)).orderBy(coDirectors.userId).limit(1)
+  await tx.delete(events).where(and(ownDrafts, notExists(heir)))
+  await tx.execute(sql`
+    with passed as (${tx.update(events).set({ ownerId: sql`${heir}`, version: sql`${events.version} + 1` }).where(ownDrafts).returning({ id: events.id, ownerId: events.ownerId }).getSQL()})
+    delete from co_directors co using passed where co.event_id = passed.id and co.user_id = passed.owner_id`)
+}
+
+/** Closes the account and frees what others could use. What it holds is erased later, by `eraseClosedAccounts`. */
+export const requestDeletion = (deps: Deps, user: UserRow): Promise<void> => deps.db.transaction(async (tx) => {
+  // Makes a co-director who is publishing one of the drafts finish first.
+  await tx.select({ id: events.id }).from(events).where(and(eq(events.ownerId, user.id), eq(events.status, "draft"))).for("update")
+  const [live, ...moreLive] = await liveEventsOf(tx, user.id)
+  if (live) throw conflict("owns_live_event", `First hand over or cancel ${live.title}${moreLive.length > 0 ? " and your other published races" : ""}.`)
+
+  await changeUser(deps, tx, user.id, { deletionRequestedAt: deps.clock.now(), passwordHash: null, calendarFeedKey: null, photoId: null, phone: null })
+  await tx.delete(identities).where(eq(identities.userId, user.id))
+  await endAllSessions(deps, tx, user.id)
+  await tx.delete(follows).where(or(eq(follows.followerId, user.id), eq(follows.followeeId, user.id)))
+  await tx.delete(coDirectors).where(eq(coDirectors.userId, user.id))
+  await settleDrafts(tx, user.id)
+})

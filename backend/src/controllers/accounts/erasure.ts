@@ -1,0 +1,86 @@
+import { DAY, shifted } from "@racefinder/shared/rules/time"
+import { and, eq, getTableColumns, isNull, lt, ne, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import type { Db } from "../../db/database"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { saves } from "../../db/schema/events"
+import { comments, posts, reports } from "../../db/schema/feed"
+import { media } from "../../db/schema/media"
+import { deliveries, emailOptOuts, mutedEvents, notifications } from "../../db/schema/notifications"
+import { blocks, follows } from "../../db/schema/people"
+import { registrations, waitingList } from "../../db/schema/registrations"
+import { searchAlerts } from "../../db/schema/schedule"
+import { crewLinks, crewRemovals } from "../../db/schema/volunteers"
+import { randomToken } from "../../services/secrets"
+import { removePhotos } from "../media/unusedPhotos"
+
+const DELETED_NAME = "Deleted user"
+
+// Long enough for charges, refunds and notices that were under way to finish, so that none writes the name back.
+const SETTLING_TIME = DAY
+
+/** A row goes when this column holds the user. */
+const OWNING_COLUMNS = [
+  posts.authorId, comments.authorId, reports.reporterId, saves.userId, searchAlerts.userId, waitingList.userId, crewRemovals.userId, mutedEvents.userId,
+  emailOptOuts.userId, follows.followerId, follows.followeeId, blocks.blockerId, blocks.blockedId,
+]
+
+/** Their own notices go, and so do those about them. What they told entrants as a director belongs to the race, and stays. */
+const eraseNotices = (tx: Db, userId: string): Promise<unknown> => {
+  const aboutThem = and(eq(notifications.actorId, userId), ne(notifications.category, "schedule"), isNull(notifications.broadcastId))
+  return tx.execute(sql`
+    with erased as (delete from ${notifications} where ${notifications.userId} = ${userId} or ${aboutThem} returning id)
+    delete from ${deliveries} where ${deliveries.notificationId} in (select id from erased)`)
+}
+
+/** Mail to or from them that is still waiting, and jobs about them that failed for good. */
+const eraseJobs = async (tx: Db, { id, email }: UserRow): Promise<void> => {
+  const holds = (value: string) => sql`jsonb_path_exists(data, '$.** ? (@ == $value)', jsonb_build_object('value', ${value}::text))`
+  for (const table of [sql`pgboss.job`, sql`pgboss.archive`]) await tx.execute(sql`delete from ${table} where ${holds(email)} or (state = 'failed' and ${holds(id)})`)
+}
+
+/** The entry stays for its payment and its result, and says nothing of who it was. */
+const anonymiseEntries = (tx: Db, userId: string): Promise<unknown> => tx.update(registrations).set({
+  athleteName: DELETED_NAME,
+  searchName: "",
+  birthDate: null,
+  gender: null,
+  emergencyContact: null,
+  guardianName: null,
+  email: null,
+  shirtSize: null,
+  goalSeconds: null,
+  goalNote: null,
+  showToFollowers: false,
+  ticketCode: randomToken(),
+}).where(eq(registrations.userId, userId))
+
+/** Every column is reset unless it is named here, so that one added later cannot be forgotten. */
+const emptyRow = ({ clock }: Deps, tx: Db, { id, createdAt, deletionRequestedAt }: UserRow): Promise<unknown> => tx.update(users).set({
+  ...Object.fromEntries(Object.keys(getTableColumns(users)).map((column) => [column, sql`default`])),
+  id: undefined,
+  email: `${id}@deleted.invalid`,
+  displayName: DELETED_NAME,
+  searchName: "",
+  createdAt,
+  deletionRequestedAt,
+  erasedAt: clock.now(),
+}).where(eq(users.id, id))
+
+const erase = async (deps: Deps, user: UserRow): Promise<void> => {
+  await removePhotos(deps, eq(media.ownerId, user.id))
+  await deps.db.transaction(async (tx) => {
+    for (const column of OWNING_COLUMNS) await tx.delete(column.table).where(eq(column, user.id))
+    await tx.delete(crewLinks).where(eq(crewLinks.email, user.email))
+    await eraseNotices(tx, user.id)
+    await eraseJobs(tx, user)
+    await anonymiseEntries(tx, user.id)
+    await emptyRow(deps, tx, user)
+  })
+}
+
+export const eraseClosedAccounts = async (deps: Deps): Promise<void> => {
+  const due = await deps.db.select().from(users).where(and(lt(users.deletionRequestedAt, shifted(deps.clock.now(), -SETTLING_TIME)), isNull(users.erasedAt)))
+  // One that fails is tried again at the next sweep, and holds up nobody else's.
+  for (const user of due) await erase(deps, user).catch((err: unknown) => deps.log.error({ err, userId: user.id }, "could not erase an account"))
+}

@@ -1,0 +1,44 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { Account } from "@racefinder/shared/schemas/user"
+import { useState } from "react"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { saveFile } from "@/device/saveFile"
+import { useAction } from "@/hooks/useAction"
+import { useSignOut } from "@/hooks/useSession"
+import { fetchOwnData } from "@/services/accountService"
+import AskForFeesButton from "./AskForFeesButton"
+import ChangePasswordSheet from "./ChangePasswordSheet"
+
+const AccountSettings = ({ account }: { account: Account }) => {
+  const [changingPassword, setChangingPassword] = useState(false)
+  const download = useAction(async () => saveFile("my-data.json", await fetchOwnData(), "application/json"))
+  const signOut = useSignOut()
+  const passwordLabel = account.hasPassword ? "Change password" : "Set a password"
+  return (
+    <>
+      <Card title="Signing in">
+        <Fact icon="mail">{account.email}</Fact>
+        <Button label={passwordLabel} icon="lock" variant="secondary" writes onPress={() => setChangingPassword(true)} />
+        <Button label="Sign out" icon="signOut" variant="secondary" onPress={signOut} />
+      </Card>
+      {account.feeApproval && (
+        <Card title="Entry fees">
+          <Text>{account.whyNoFees ?? "Races that you own can charge fees."}</Text>
+          {account.whyNoFees && <Row><AskForFeesButton /></Row>}
+        </Card>
+      )}
+      <Card title="Your data">
+        <Text tone="muted">Get your profile, entries, posts, messages and photo links in one file, or have them deleted.</Text>
+        <Button label="Download my data" icon="download" variant="secondary" writes busy={download.isPending} onPress={() => download.run()} />
+        <Button label="Delete my account" icon="delete" variant="danger" href={links.deleteAccount} />
+      </Card>
+      {changingPassword && <ChangePasswordSheet title={passwordLabel} hasPassword={account.hasPassword} onClose={() => setChangingPassword(false)} />}
+    </>
+  )
+}
+
+export default AccountSettings

@@ -1,0 +1,33 @@
+import { links } from "@racefinder/shared/rules/links"
+import { useQuery } from "@tanstack/react-query"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import Loaded from "@/components/ui/Loaded"
+import { confirmEmail } from "@/services/accountService"
+import ConfirmEmailNotice from "./ConfirmEmailNotice"
+
+const EmailConfirmation = ({ token }: { token: string }) => {
+  const confirmation = useQuery({
+    queryKey: ["emailConfirmation", token],
+    queryFn: async ({ client }) => {
+      const account = await confirmEmail(token)
+      client.setQueryData(["me"], account)
+      return account
+    },
+  })
+  return (
+    <>
+      <Loaded query={confirmation}>
+        {({ email }) => (
+          <EmptyState icon="checkCircle" title="Your address is confirmed" message={`${email} can now publish races and write to entrants.`}>
+            <Button label="Find a race" href={links.discover} />
+            <Button label="Create a race" variant="plain" href={links.dashboard} />
+          </EmptyState>
+        )}
+      </Loaded>
+      {confirmation.isError && <ConfirmEmailNotice />}
+    </>
+  )
+}
+
+export default EmailConfirmation

@@ -1,0 +1,8 @@
+import type { FieldValues } from "react-hook-form"
+import type { FieldProps } from "@/components/forms/FieldFrame"
+import TextField from "@/components/forms/TextField"
+
+const EmailField = <Values extends FieldValues>(props: Omit<FieldProps<Values>, "label"> & { onSubmitEditing?: () => void }) =>
+  <TextField label="Email" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />
+
+export default EmailField

@@ -1,0 +1,30 @@
+import type { Account } from "@racefinder/shared/schemas/user"
+import Avatar from "@/components/ui/Avatar"
+import Button from "@/components/ui/Button"
+import Column from "@/components/ui/Column"
+import Row from "@/components/ui/Row"
+import { useAction } from "@/hooks/useAction"
+import { usePickPhotos } from "@/hooks/usePickPhotos"
+import { useSaveAccount } from "@/hooks/useSession"
+import { type DraftPhoto, uploadPhotos } from "@/services/mediaService"
+
+const ProfilePhoto = ({ account }: { account: Account }) => {
+  const pick = usePickPhotos()
+  const saveAccount = useSaveAccount()
+  const save = useAction(async (photos: DraftPhoto[]) => saveAccount({ photoId: (await uploadPhotos(photos))[0] ?? null }))
+  const choose = async (): Promise<void> => {
+    const picked = await pick(1)
+    if (picked.length > 0) save.run(picked)
+  }
+  return (
+    <Row gap="lg">
+      <Avatar person={account} size={88} />
+      <Column gap="none" align="flex-start" fill>
+        <Button label={account.photoUrl ? "Change photo" : "Add a photo"} icon="camera" variant="secondary" writes busy={save.isPending} onPress={choose} />
+        {account.photoUrl && <Button label="Remove photo" variant="plain" writes disabled={save.isPending} onPress={() => save.run([])} />}
+      </Column>
+    </Row>
+  )
+}
+
+export default ProfilePhoto

@@ -1,0 +1,52 @@
+import { links } from "@racefinder/shared/rules/links"
+import { nextPage } from "@racefinder/shared/rules/nextPage"
+import { useState } from "react"
+import GoTo from "@/components/layout/GoTo"
+import Screen from "@/components/layout/Screen"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Notice from "@/components/ui/Notice"
+import Text from "@/components/ui/Text"
+import { useIsWide } from "@/hooks/useIsWide"
+import { useUserId } from "@/hooks/useSession"
+import { useSocialSignIn } from "@/hooks/useSignIn"
+import { useAppSelector } from "@/store/store"
+import { space } from "@/theme"
+import Pitch from "./Pitch"
+import SignInForm from "./SignInForm"
+import SignUpForm from "./SignUpForm"
+
+const SignInScreen = ({ next }: { next?: string }) => {
+  const [isNew, setIsNew] = useState(false)
+  const [arrivedSignedIn] = useState(useUserId() !== null)
+  const signedIn = useUserId() !== null
+  const expired = useAppSelector((state) => state.session.expired)
+  const social = useSocialSignIn(next)
+  const isWide = useIsWide()
+  if (arrivedSignedIn && signedIn) return <GoTo href={nextPage(next)} />
+
+  return (
+    <Screen title={isNew ? "Create an account" : "Sign in"} back={links.discover} width={isWide ? "wide" : "narrow"} bare>
+      <Column gap="lg" style={isWide && { flexDirection: "row", gap: 2 * space.xxl, paddingTop: space.xxl, paddingHorizontal: space.lg }}>
+        <Column fill={isWide}><Pitch full={isWide} /></Column>
+        <Column fill={isWide}>
+          {expired && <Notice tone="warning" message="Your session has ended. Sign in to carry on where you were." />}
+          <Card>
+            {social && (
+              <>
+                <Button label={`Continue with ${social.name}`} icon="shield" variant="secondary" writes busy={social.isPending} onPress={social.start} />
+                <Text variant="small" tone="muted" center>or use your email address</Text>
+              </>
+            )}
+            {isNew ? <SignUpForm next={next} /> : <SignInForm next={next} />}
+          </Card>
+          <Text tone="muted" center>{isNew ? "Been here before?" : "New here?"}</Text>
+          <Button label={isNew ? "I have an account" : "Create an account"} variant="secondary" onPress={() => setIsNew(!isNew)} />
+        </Column>
+      </Column>
+    </Screen>
+  )
+}
+
+export default SignInScreen

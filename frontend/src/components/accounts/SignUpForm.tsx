@@ -1,0 +1,23 @@
+import { signUpInput } from "@racefinder/shared/schemas/user"
+import SubmitButton from "@/components/forms/SubmitButton"
+import TextField from "@/components/forms/TextField"
+import { enterApp } from "@/hooks/useSignIn"
+import { useZodForm } from "@/hooks/useZodForm"
+import { signUp } from "@/services/accountService"
+import EmailField from "./EmailField"
+import PasswordField from "./PasswordField"
+
+const SignUpForm = ({ next }: { next?: string }) => {
+  const { control, submitWith, setFocus } = useZodForm(signUpInput, { displayName: "", email: "", password: "" })
+  const submit = submitWith(async (values) => enterApp(await signUp(values), next))
+  return (
+    <>
+      <TextField control={control} name="displayName" label="Name" autoComplete="name" autoCapitalize="words" onSubmitEditing={() => setFocus("email")} />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
+      <PasswordField control={control} name="password" label="Password" isNew onSubmit={submit} />
+      <SubmitButton control={control} label="Create account" onPress={submit} />
+    </>
+  )
+}
+
+export default SignUpForm

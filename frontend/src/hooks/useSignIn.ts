@@ -1,0 +1,36 @@
+import { links } from "@racefinder/shared/rules/links"
+import { nextPage } from "@racefinder/shared/rules/nextPage"
+import type { SignedIn } from "@racefinder/shared/schemas/user"
+import { useQuery } from "@tanstack/react-query"
+import { router } from "expo-router"
+import { fetchSignInProvider, signInWithCode } from "@/services/accountService"
+import { openSession } from "@/store/session"
+import { useAction } from "./useAction"
+
+/** Its libraries are needed only where a provider is set. */
+export const loadProviderSignIn = () => import("@/device/providerSignIn")
+
+/** Opens the session, then leads to `next`, through profile setup on first use. */
+export const enterApp = async (signedIn: SignedIn, next?: string): Promise<void> => {
+  await openSession(signedIn)
+  const page = nextPage(next)
+  if (signedIn.user.profileCompleted) router.dismissTo(page)
+  else router.replace(links.profileSetup(page === links.discover ? undefined : page))
+}
+
+/** Undefined while no provider is set or reachable. */
+export const useSocialSignIn = (next?: string): { name: string, start(): void, isPending: boolean } | undefined => {
+  const { data, refetch } = useQuery({
+    queryKey: ["signInProvider"],
+    gcTime: 0,
+    async queryFn() {
+      const { provider } = await fetchSignInProvider()
+      return provider && { name: provider.name, ask: await (await loadProviderSignIn()).prepareProviderSignIn(provider) }
+    },
+  })
+  const { run, isPending } = useAction(async () => {
+    const code = await data?.ask().finally(refetch)
+    if (code) await enterApp(await signInWithCode(code), next)
+  })
+  return data ? { name: data.name, start: () => run(), isPending } : undefined
+}
