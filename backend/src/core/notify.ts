@@ -1,21 +1,25 @@
 import type { NotificationCategory } from "@racefinder/shared/schemas/notification"
 import type { Db } from "../db/database"
 import { topic } from "../services/queue"
+import type { Audience } from "./audience"
+import { inChunks } from "../services/chunks"
 import type { Deps } from "./deps"
 
-/** Who is told. It is worked out when the job runs, and a person in several groups is told once. */
-export type Audience =
-  | { kind: "users", userIds: string[] }
-  | { kind: "followers", userId: string }
-  | {
-    kind: "event"
-    eventId: string
-    /** Paid entrants; an empty object means all of them. */
-    entrants?: { distanceIds?: string[], notCheckedIn?: boolean }
-    savers?: boolean
-    /** Directors, leads and volunteers. */
-    crew?: boolean
-  }
+export { type Audience, countAudience } from "./audience"
+
+/** Folds a person's unread notices of the last six hours into one row. */
+export interface NoticeGroup {
+  key: string
+  /** The row's title once it stands for several. `{count}` is their number, and `{others}` one fewer. */
+  title: string
+  /** By default, those of the latest notice. */
+  body?: string
+  link?: string
+  /** How many things this notice stands for by itself. */
+  count?: number
+  /** The first push leaves at once, and later ones gather for this long. An hour by default. */
+  pushGapMinutes?: number
+}
 
 export interface Notice {
   category: NotificationCategory
@@ -30,14 +34,38 @@ export interface Notice {
   actorId?: string
   /** The thread that the text comes from: whoever cannot read the thread does not get or keep the notice. */
   threadId?: string
+  /** A push that had to wait is dropped unless this entry is still paid. */
+  registrationId?: string
   /** "timely" passes quiet hours. "urgent" also passes a muted event and overtakes the queue. */
   priority?: "timely" | "urgent"
-  /** Also sent by email, as an operational message. */
-  email?: boolean
+  /** Also sent by email, as an operational message: to the whole audience, or to those of it who have entered the event. */
+  email?: boolean | "entrants"
+  /** False leaves out the push. */
+  push?: boolean
+  /** An ISO instant after which it is neither written nor pushed. */
+  expiresAt?: string
+  /** Replaces a person's notices of this series that have a lower version and have not left yet. Not together with `group`. */
+  correction?: { series: string, version: number }
+  group?: NoticeGroup
+  /** Counts the outcomes in this broadcast's report. */
+  broadcastId?: string
 }
 
-export const noticeRequested = topic<{ audience: Audience, notice: Notice }>("noticeRequested")
+export interface NoticeRequest {
+  audience: Audience
+  notice: Notice
+}
+
+export const noticesRequested = topic<NoticeRequest[]>("noticesRequested")
+
+const REQUESTS_PER_JOB = 1000
+
+/** Many notices at once. Those for named users are written together, so this suits a personal text for each of thousands. */
+export const notifyMany = async ({ queue }: Deps, tx: Db, requests: NoticeRequest[]): Promise<void> => {
+  const isUrgent = ({ notice }: NoticeRequest): boolean => notice.priority === "urgent"
+  await queue.enqueueMany(tx, noticesRequested, inChunks(requests.filter(isUrgent), REQUESTS_PER_JOB), { lane: "urgent" })
+  await queue.enqueueMany(tx, noticesRequested, inChunks(requests.filter((request) => !isUrgent(request)), REQUESTS_PER_JOB))
+}
 
 /** The one way to notify people. Call it in the transaction that makes the change. */
-export const notify = ({ queue }: Deps, tx: Db, audience: Audience, notice: Notice): Promise<void> =>
-  queue.enqueue(tx, noticeRequested, { audience, notice }, notice.priority === "urgent" ? { lane: "urgent" } : {})
+export const notify = (deps: Deps, tx: Db, audience: Audience, notice: Notice): Promise<void> => notifyMany(deps, tx, [{ audience, notice }])

@@ -1,3 +1,13 @@
-import type { SocketHandler } from "./handler"
+import { notification, type NotificationFrame } from "@racefinder/shared/schemas/notification"
+import { listArrivals } from "../controllers/notifications/inbox.controller"
+import { noticesWritten } from "../controllers/notifications/topics"
+import { onSignal, type SocketHandler } from "./handler"
 
-export const notificationSocketHandlers: SocketHandler[] = []
+export const notificationSocketHandlers: SocketHandler[] = [
+  onSignal(noticesWritten, async ({ deps, hub }, { ids }) => {
+    if (hub.connectedUserIds().length === 0) return
+    for (const { item, alert } of await listArrivals(deps, ids, (userId) => hub.connectionsOf(userId).size > 0)) {
+      hub.sendToUsers<NotificationFrame>([item.userId], { type: "notification", notification: notification.parse(item), alert })
+    }
+  }),
+]

@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { text, timestamp } from "./common"
 
 export const NOTIFICATION_CATEGORIES = ["newRace", "friend", "schedule", "reminder", "director", "volunteer", "board", "chat"] as const
 export const notificationCategory = z.enum(NOTIFICATION_CATEGORIES)
@@ -7,3 +8,44 @@ export type NotificationCategory = z.output<typeof notificationCategory>
 /** A category that is left out is on. */
 export const notifPrefs = z.partialRecord(notificationCategory, z.boolean())
 export type NotifPrefs = z.output<typeof notifPrefs>
+
+export const notification = z.object({
+  id: z.string(),
+  userId: z.string(),
+  /** Names the occasion. A reminder raised by the phone itself has the same one. */
+  key: z.string(),
+  category: notificationCategory,
+  title: z.string(),
+  body: z.string(),
+  link: z.string(),
+  eventId: z.string().nullable(),
+  urgent: z.boolean(),
+  read: z.boolean(),
+  createdAt: timestamp,
+})
+export type Notification = z.output<typeof notification>
+
+export const readReceipt = z.union([
+  z.object({ keys: z.array(text(300)).min(1).max(100) }),
+  /** Everything up to the newest that was seen, so that one arriving meanwhile stays unread. */
+  z.object({ upToId: z.string().regex(/^\d{1,15}$/) }),
+], "Send keys or upToId")
+
+export interface NotificationFrame {
+  type: "notification"
+  notification: Notification
+  /** False when the user's settings silence it. */
+  alert: boolean
+}
+
+/** What a device is handed to show. */
+export interface PushMessage {
+  key: string
+  /** A later message with the same tag takes this one's place on the screen. */
+  tag: string
+  category: NotificationCategory
+  title: string
+  body: string
+  link: string
+  unread: number
+}

@@ -1,0 +1,112 @@
+import { links } from "@racefinder/shared/rules/links"
+import { DAY, MINUTE, shifted } from "@racefinder/shared/rules/time"
+import type { broadcastInput, BroadcastPreview, broadcastPreviewInput } from "@racefinder/shared/schemas/broadcast"
+import { and, eq, gt, isNull, lte, sql } from "drizzle-orm"
+import type * as z from "zod"
+import { type Audience, countAudience, type EntrantFilter, isCurrentEntry, isInAudience, listAudience } from "../../core/audience"
+import type { Deps } from "../../core/deps"
+import { conflict, found, invalid } from "../../core/errors"
+import { requireConfirmedEmail } from "../../core/permissions/accounts"
+import { requireDirector } from "../../core/permissions/events"
+import { throttle } from "../../core/rateLimits"
+import type { Db } from "../../db/database"
+import { onlyRow, selectRows } from "../../db/queries"
+import type { UserRow } from "../../db/schema/accounts"
+import { distances } from "../../db/schema/events"
+import { type BroadcastRow, broadcasts } from "../../db/schema/notifications"
+import type { RateLimit } from "../../services/rateLimiter"
+import { sha256 } from "../../services/secrets"
+import { queueBatches } from "../notifications/fanOut.controller"
+import { hasUnsubscribedFrom, settingsAllow } from "../notifications/wanted"
+
+const MESSAGES_BY_EVENT: RateLimit = { name: "messages for this race", points: 60, seconds: 24 * 3600 }
+const REPEAT_WINDOW = 5 * MINUTE
+const MAX_LEAD = 400 * DAY
+
+type Filter = BroadcastRow["filter"]
+
+const toEntrantFilter = ({ distanceId, notCheckedIn }: Filter): EntrantFilter => ({ distanceIds: distanceId ? [distanceId] : undefined, notCheckedIn })
+
+const audienceOf = (eventId: string, filter: Filter): Audience => ({ kind: "event", eventId, entrants: toEntrantFilter(filter) })
+
+const requireOwnDistance = async (db: Db, eventId: string, { distanceId }: Filter): Promise<void> => {
+  if (distanceId && await db.$count(distances, and(eq(distances.id, distanceId), eq(distances.eventId, eventId))) === 0) {
+    throw invalid({ "filter.distanceId": "Choose one of this race's distances" })
+  }
+}
+
+export const previewBroadcast = async (deps: Deps, user: UserRow, eventId: string, { filter, operational }: z.output<typeof broadcastPreviewInput>): Promise<BroadcastPreview> => {
+  const { event } = await requireDirector(deps.db, user, eventId)
+  await requireOwnDistance(deps.db, eventId, filter)
+  const hasDevice = sql`exists (select 1 from push_devices device where device.user_id = users.id and (platform = 'web' or ${deps.pushRelay !== null}))`
+  return onlyRow(await selectRows<BroadcastPreview>(deps.db, sql`
+    select count(*)::int as "recipientCount",
+      count(*) filter (where ${hasDevice} and ${settingsAllow("director", eventId)})::int as "pushCount",
+      count(*) filter (where ${operational} or not ${hasUnsubscribedFrom(event.ownerId)})::int as "emailCount",
+      (select count(*)::int from registrations where ${isCurrentEntry(eventId, toEntrantFilter(filter))} and user_id is null) as "unreachableCount"
+    from users where ${isInAudience(audienceOf(eventId, filter))}`))
+}
+
+/** Fixes the recipients in the transaction that marks it sent, so the count is exactly who gets it. */
+const dispatch = async (deps: Deps, tx: Db, { id, eventId, filter, channels, subject, body }: BroadcastRow): Promise<BroadcastRow> => {
+  const userIds = await listAudience(tx, audienceOf(eventId, filter))
+  await queueBatches(deps, tx, [{
+    userIds,
+    notice: {
+      category: "director", key: `broadcast:${id}`, title: subject, body, link: links.event(eventId), eventId, broadcastId: id,
+      push: channels.includes("push"), email: channels.includes("email"),
+    },
+  }])
+  deps.live.touchEvent(tx, eventId, "broadcasts")
+  return onlyRow(await tx.update(broadcasts).set({ sentAt: deps.clock.now(), recipientCount: userIds.length }).where(eq(broadcasts.id, id)).returning())
+}
+
+export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string, given: z.output<typeof broadcastInput>): Promise<BroadcastRow> => {
+  const now = deps.clock.now()
+  const input = { ...given, channels: [...new Set(given.channels)].sort().reverse() }
+  const { event } = await requireDirector(deps.db, user, eventId)
+  requireConfirmedEmail(deps, user)
+  if (!event.publishedAt) throw conflict("not_published", "Publish the race first. A draft has no entrants.")
+  if (input.sendAt && (input.sendAt < shifted(now, -MINUTE) || input.sendAt > shifted(now, MAX_LEAD))) throw invalid({ sendAt: "Choose a time in the coming 400 days" })
+  await requireOwnDistance(deps.db, eventId, input.filter)
+  await throttle(deps, MESSAGES_BY_EVENT, eventId)
+
+  const fingerprint = sha256(JSON.stringify(input))
+  return deps.db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${eventId + fingerprint}, 0))`)
+    const [repeated] = await tx.select().from(broadcasts).where(and(
+      eq(broadcasts.eventId, eventId), eq(broadcasts.fingerprint, fingerprint), isNull(broadcasts.cancelledAt), gt(broadcasts.createdAt, shifted(now, -REPEAT_WINDOW)),
+    ))
+    if (repeated) return repeated
+
+    const sendAt = input.sendAt && input.sendAt > now ? input.sendAt : null
+    const recipientCount = sendAt ? await countAudience(tx, audienceOf(eventId, input.filter)) : 0
+    const created = onlyRow(await tx.insert(broadcasts).values({ ...input, eventId, authorId: user.id, fingerprint, recipientCount, createdAt: now, sendAt: sendAt ?? now }).returning())
+    deps.live.touchEvent(tx, eventId, "broadcasts")
+    return sendAt ? created : dispatch(deps, tx, created)
+  })
+}
+
+const isWaiting = and(isNull(broadcasts.sentAt), isNull(broadcasts.cancelledAt))
+
+export const cancelBroadcast = async ({ db, clock, live }: Deps, user: UserRow, broadcastId: string): Promise<void> => {
+  const { eventId } = found(await db.select().from(broadcasts).where(eq(broadcasts.id, broadcastId)), "message")
+  await requireDirector(db, user, eventId)
+  const cancelled = await db.update(broadcasts).set({ cancelledAt: clock.now() }).where(and(eq(broadcasts.id, broadcastId), isNull(broadcasts.sentAt))).returning()
+  if (cancelled.length === 0) throw conflict("already_sent", "This message has been sent.")
+  live.touchEvent(db, eventId, "broadcasts")
+}
+
+/** "See you tomorrow" must not follow a cancellation. */
+export const cancelWaitingBroadcasts = async ({ db, clock, live }: Deps, eventId: string): Promise<void> => {
+  await db.update(broadcasts).set({ cancelledAt: clock.now() }).where(and(eq(broadcasts.eventId, eventId), isWaiting))
+  live.touchEvent(db, eventId, "broadcasts")
+}
+
+export const sendDueBroadcasts = async (deps: Deps): Promise<void> => {
+  const sendOne = (): Promise<unknown> => deps.db.transaction(async (tx) => {
+    const [due] = await tx.select().from(broadcasts).where(and(isWaiting, lte(broadcasts.sendAt, deps.clock.now()))).limit(1).for("update", { skipLocked: true })
+    return due && dispatch(deps, tx, due)
+  })
+  while (await sendOne()) continue
+}

@@ -1,0 +1,66 @@
+import { sql } from "drizzle-orm"
+import pLimit from "p-limit"
+import type { Deps } from "../../core/deps"
+import { isShown } from "../../core/permissions/notifications"
+import { selectRows } from "../../db/queries"
+import type { Letter } from "../../services/letter"
+import { takeTurn, type Verdict } from "./outbox"
+import { idList } from "./series"
+import { unsubscribeUrl } from "./unsubscribe.controller"
+import { hasUnsubscribedFrom, isStillTrue } from "./wanted"
+
+// Leaves room in the mail server's pool for receipts and password resets.
+const LETTERS_AT_ONCE = 2
+
+interface Pending {
+  id: number
+  userId: string
+  to: string
+  title: string
+  body: string
+  link: string
+  raceTitle: string | null
+  /** Whose news this is, when it is not operational. */
+  newsFrom: string | null
+}
+
+const loadPending = ({ db, clock }: Deps, ids: number[]): Promise<Pending[]> => selectRows<Pending>(db, sql`
+  select notifications.id, users.id as "userId", users.email as to, notifications.title, notifications.body, link,
+    case when broadcasts.id is not null then events.title end as "raceTitle", case when not operational then owner_id end as "newsFrom"
+  from notifications join users on users.id = notifications.user_id
+  left join broadcasts on broadcasts.id = notifications.broadcast_id left join events on events.id = broadcasts.event_id
+  where notifications.id = any(${idList(ids)}) and users.deletion_requested_at is null and ${isShown} and ${isStillTrue(clock.now())}
+    and (operational is not false or not ${hasUnsubscribedFrom(sql`events.owner_id`)})`)
+
+const toLetter = (deps: Deps, { userId, to, title, body, link, raceTitle, newsFrom }: Pending): Letter => ({
+  to,
+  subject: title,
+  paragraphs: raceTitle ? [body, `Sent by the directors of ${raceTitle}, which you have entered.`] : [body],
+  action: { label: "Open in Running Race Finder", url: deps.publicUrl + link },
+  unsubscribeUrl: newsFrom ? unsubscribeUrl(deps, userId, newsFrom) : undefined,
+})
+
+// A refused recipient or message stays refused. A refused sign-in or sender is the operator's to fix, so it is tried again.
+const isBounce = (error: unknown): boolean => {
+  const { responseCode = 0, command } = Object(error) as { responseCode?: number, command?: string }
+  return responseCode >= 500 && (command === "RCPT TO" || command === "DATA")
+}
+
+export const sendDueEmails = (deps: Deps): Promise<void> => takeTurn(deps, "email", async (claims) => {
+  const limit = pLimit(LETTERS_AT_ONCE)
+  let outage: unknown
+  const send = async (pending: Pending): Promise<Verdict> => {
+    try {
+      await deps.mailer.send(toLetter(deps, pending))
+      return "handedOver"
+    } catch (error) {
+      if (isBounce(error)) return "failed"
+      outage = error
+      return { retry: { deviceIds: null, reached: false } }
+    }
+  }
+  const pendings = await loadPending(deps, claims.map(({ id }) => id))
+  const verdicts = await Promise.all(pendings.map((pending) => limit(async () => [pending.id, await send(pending)] as const)))
+  if (outage) deps.log.warn({ err: outage }, "the mail server did not take a notification")
+  return new Map(verdicts)
+})

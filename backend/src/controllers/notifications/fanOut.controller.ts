@@ -1,0 +1,38 @@
+import { listAudience } from "../../core/audience"
+import { inChunks } from "../../services/chunks"
+import type { Deps } from "../../core/deps"
+import type { NoticeRequest } from "../../core/notify"
+import type { Db } from "../../db/database"
+import { type Addressed, batchReady } from "./topics"
+import { writeBatch } from "./write.controller"
+
+const BATCH_SIZE = 2500
+
+const intoBatches = (addressed: Addressed[]): Addressed[][] => {
+  const batches: Addressed[][] = []
+  let room = 0
+  for (const { notice, userIds } of addressed) {
+    for (const part of inChunks(userIds, BATCH_SIZE)) {
+      if (part.length > room) {
+        batches.push([])
+        room = BATCH_SIZE
+      }
+      batches.at(-1)?.push({ notice, userIds: part })
+      room -= part.length
+    }
+  }
+  return batches
+}
+
+/** Gives each batch a job, all in one statement: after a crash either every batch is queued, or none is and the caller runs again. */
+export const queueBatches = ({ queue }: Deps, tx: Db, addressed: Addressed[]): Promise<void> =>
+  queue.enqueueMany(tx, batchReady, intoBatches(addressed), addressed.some(({ notice }) => notice.priority === "urgent") ? { lane: "urgent" } : {})
+
+export const fanOut = async (deps: Deps, requests: NoticeRequest[]): Promise<void> => {
+  const addressed: Addressed[] = []
+  for (const { audience, notice } of requests) {
+    addressed.push({ notice, userIds: audience.kind === "users" ? audience.userIds : await listAudience(deps.db, audience) })
+  }
+  const size = addressed.reduce((sum, { userIds }) => sum + userIds.length, 0)
+  await (size > BATCH_SIZE ? queueBatches(deps, deps.db, addressed) : writeBatch(deps, addressed))
+}

@@ -1,0 +1,67 @@
+import { quietUntil } from "@racefinder/shared/rules/quietHours"
+import { DAY, shifted } from "@racefinder/shared/rules/time"
+import type { Page, PageQuery } from "@racefinder/shared/schemas/common"
+import type { notification, readReceipt } from "@racefinder/shared/schemas/notification"
+import { and, desc, eq, gt, inArray, isNotNull, isNull, lt, lte, type SQL, sql } from "drizzle-orm"
+import * as z from "zod"
+import type { Deps } from "../../core/deps"
+import { readCursor, toPage } from "../../core/paging"
+import { isShown } from "../../core/permissions/notifications"
+import type { IdOperand } from "../../core/permissions/people"
+import { markNoticesRead } from "../../core/sentNotices"
+import { onlyRow, selectRows, subquery } from "../../db/queries"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { notifications, pushDevices } from "../../db/schema/notifications"
+import { idList } from "./series"
+import { quietHoursOf } from "./settings.controller"
+import { isAudible, isStillTrue } from "./wanted"
+
+type Item = z.input<typeof notification>
+
+const MAX_MISSED = 10
+
+// A message sent by email alone is listed, but makes no sound.
+const isPushed = sql`not exists (select 1 from broadcasts where broadcasts.id = notifications.broadcast_id and 'push' <> all(broadcasts.channels))`
+
+const toItem = (row: typeof notifications.$inferSelect): Item => ({ ...row, id: String(row.id), urgent: row.priority === "urgent", read: row.readAt !== null })
+
+export const unreadCountOf = (userId: IdOperand): SQL<number> =>
+  subquery(sql`select count(*)::int from notifications where notifications.user_id = ${userId} and notifications.read_at is null and ${isShown}`)
+
+export const countUnread = async ({ db }: Deps, user: UserRow): Promise<{ unreadCount: number }> =>
+  onlyRow(await selectRows<{ unreadCount: number }>(db, sql`select ${unreadCountOf(user.id)} as "unreadCount"`))
+
+export const listNotifications = async ({ db }: Deps, user: UserRow, { limit, cursor }: PageQuery): Promise<Page<Item>> => {
+  const before = readCursor(z.int(), cursor)
+  const rows = await db.select().from(notifications)
+    .where(and(eq(notifications.userId, user.id), isShown, before === undefined ? undefined : lt(notifications.id, before)))
+    .orderBy(desc(notifications.id)).limit(limit + 1)
+  return toPage(rows.map(toItem), limit, ({ id }) => Number(id))
+}
+
+export const markRead = async (deps: Deps, user: UserRow, receipt: z.output<typeof readReceipt>): Promise<{ unreadCount: number }> => {
+  await markNoticesRead(deps, deps.db, user.id, "keys" in receipt ? inArray(notifications.key, receipt.keys) : lte(notifications.id, Number(receipt.upToId)))
+  return countUnread(deps, user)
+}
+
+/** For a phone's background task: the last day's unread notices, under the same rules as a push. Empty where the relay does the job. */
+export const listMissed = async (deps: Deps, user: UserRow, sessionId: string): Promise<Item[]> => {
+  if (deps.pushRelay && await deps.db.$count(pushDevices, eq(pushDevices.sessionId, sessionId)) > 0) return []
+  const now = deps.clock.now()
+  const rows = await deps.db.select({ notifications }).from(notifications).innerJoin(users, eq(users.id, notifications.userId)).where(and(
+    eq(notifications.userId, user.id), isNull(notifications.readAt), gt(notifications.createdAt, shifted(now, -DAY)), isShown, isAudible, isStillTrue(now),
+    quietUntil(now, quietHoursOf(user), user.timezone) ? isNotNull(notifications.priority) : undefined,
+    isPushed,
+  )).orderBy(desc(notifications.id)).limit(MAX_MISSED)
+  return rows.map((row) => toItem(row.notifications))
+}
+
+/** The new rows that belong to people who have the app open. */
+export const listArrivals = async ({ db }: Deps, ids: number[], isOnline: (userId: string) => boolean): Promise<{ item: Item, alert: boolean }[]> => {
+  const owners = await db.select({ id: notifications.id, userId: notifications.userId }).from(notifications).where(sql`${notifications.id} = any(${idList(ids)})`)
+  const wanted = owners.filter(({ userId }) => isOnline(userId)).map(({ id }) => id)
+  if (wanted.length === 0) return []
+  const rows = await db.select({ notifications, alert: sql<boolean>`${isAudible} and ${isPushed}` }).from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId)).where(and(inArray(notifications.id, wanted), isShown)).orderBy(notifications.id)
+  return rows.map((row) => ({ item: toItem(row.notifications), alert: row.alert }))
+}

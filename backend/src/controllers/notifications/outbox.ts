@@ -1,0 +1,85 @@
+import { MINUTE, SECOND, shifted } from "@racefinder/shared/rules/time"
+import { and, eq, lte, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import type { Db } from "../../db/database"
+import { selectRows } from "../../db/queries"
+import { deliveries } from "../../db/schema/notifications"
+import { idList } from "./series"
+import { emailsDue, pushesDue } from "./topics"
+
+/** `leaseSeconds` outlasts the slowest turn. What a killed server had claimed falls due again after it. */
+export const CHANNELS = {
+  push: { due: pushesDue, turnSize: 1000, leaseSeconds: 45, maxAttempts: 9 },
+  email: { due: emailsDue, turnSize: 20, leaseSeconds: 300, maxAttempts: 30 },
+} as const
+type Channel = keyof typeof CHANNELS
+
+export interface Claim {
+  id: number
+  attempts: number
+  deviceIds: string[] | null
+  reached: boolean
+}
+
+type Ending = "handedOver" | "failed" | "skipped"
+
+export type Verdict = Ending | { holdUntil: Date } | { retry: Pick<Claim, "deviceIds" | "reached"> }
+
+const backoff = (attempts: number): number => Math.min(5 * SECOND * 3 ** attempts, 30 * MINUTE)
+
+const claimDue = (db: Db, channel: Channel, now: Date): Promise<Claim[]> => selectRows<Claim>(db, sql`
+  update deliveries set due_at = ${shifted(now, CHANNELS[channel].leaseSeconds * SECOND).toISOString()}
+  where channel = ${channel} and notification_id = any(array(
+    select notification_id from deliveries where channel = ${channel} and due_at <= ${now.toISOString()}
+    order by rank, due_at limit ${CHANNELS[channel].turnSize} for update skip locked))
+  returning notification_id as id, attempts, device_ids as "deviceIds", reached`)
+
+// The tally counts only the rows that this statement removes, so a turn that ran twice is counted once.
+const finish = async ({ db, live }: Deps, channel: Channel, outcome: Ending, ids: number[]): Promise<void> => {
+  if (ids.length === 0) return
+  const reported = await selectRows<{ eventId: string }>(db, sql`
+    with ended as (delete from deliveries where channel = ${channel} and notification_id = any(${idList(ids)}) returning broadcast_id),
+    tallied as (
+      insert into broadcast_tallies (broadcast_id, channel, outcome, count)
+      select broadcasts.id, ${channel}, ${outcome}, count(*) from ended join broadcasts on broadcasts.id = ended.broadcast_id group by 1 order by 1
+      on conflict (broadcast_id, channel, outcome) do update set count = broadcast_tallies.count + excluded.count returning broadcast_id)
+    select event_id as "eventId" from broadcasts where id in (select broadcast_id from tallied)`)
+  for (const { eventId } of reported) live.touchEvent(db, eventId, "broadcasts")
+}
+
+const postpone = async (db: Db, channel: Channel, waiting: (Claim & { dueAt: Date })[]): Promise<void> => {
+  if (waiting.length === 0) return
+  await db.execute(sql`
+    update deliveries set due_at = later."dueAt", attempts = later.attempts, device_ids = later."deviceIds", reached = later.reached
+    from json_to_recordset(${JSON.stringify(waiting)}::text::json) as later(id bigint, "dueAt" timestamptz, attempts smallint, "deviceIds" uuid[], reached boolean)
+    where channel = ${channel} and notification_id = later.id`)
+}
+
+/** Claims the most pressing deliveries, has `send` judge each, and records the verdicts. One that gets no verdict is skipped. */
+export const takeTurn = async (deps: Deps, channel: Channel, send: (claims: Claim[]) => Promise<Map<number, Verdict>>): Promise<void> => {
+  const { due, turnSize, maxAttempts } = CHANNELS[channel]
+  const claims = await claimDue(deps.db, channel, deps.clock.now())
+  if (claims.length === 0) return
+  if (claims.length === turnSize) await deps.queue.enqueue(deps.db, due, null)
+
+  const verdicts = await send(claims)
+  const ended: Record<Ending, number[]> = { handedOver: [], failed: [], skipped: [] }
+  const waiting: (Claim & { dueAt: Date })[] = []
+  for (const claim of claims) {
+    const verdict = verdicts.get(claim.id) ?? "skipped"
+    if (typeof verdict === "string") ended[claim.reached ? "handedOver" : verdict].push(claim.id)
+    else if ("holdUntil" in verdict) waiting.push({ ...claim, dueAt: verdict.holdUntil })
+    else if (claim.attempts + 1 >= maxAttempts) ended[verdict.retry.reached ? "handedOver" : "failed"].push(claim.id)
+    else waiting.push({ ...claim, ...verdict.retry, attempts: claim.attempts + 1, dueAt: shifted(deps.clock.now(), backoff(claim.attempts)) })
+  }
+  for (const outcome of ["handedOver", "failed", "skipped"] as const) await finish(deps, channel, outcome, ended[outcome])
+  await postpone(deps.db, channel, waiting)
+}
+
+/** Picks up retries, the end of quiet hours, and what a killed server left claimed. */
+export const wakeDueDeliveries = async ({ db, clock, queue }: Deps): Promise<void> => {
+  for (const channel of ["push", "email"] as const) {
+    const due = await db.select({ rank: deliveries.rank }).from(deliveries).where(and(eq(deliveries.channel, channel), lte(deliveries.dueAt, clock.now()))).limit(1)
+    if (due.length > 0) await queue.enqueue(db, CHANNELS[channel].due, null)
+  }
+}

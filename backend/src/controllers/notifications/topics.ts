@@ -1,0 +1,16 @@
+import type { Notice } from "../../core/notify"
+import { signal } from "../../services/live"
+import { topic } from "../../services/queue"
+
+export interface Addressed {
+  notice: Notice
+  userIds: string[]
+}
+
+/** One part of a large audience, written in a transaction of its own. */
+export const batchReady = topic<Addressed[]>("noticeBatchReady")
+
+export const pushesDue = topic<null>("pushesDue")
+export const emailsDue = topic<null>("emailsDue")
+
+export const noticesWritten = signal<{ ids: number[] }>("noticesWritten")

@@ -1,0 +1,80 @@
+import { sql } from "drizzle-orm"
+import { inChunks } from "../../services/chunks"
+import type { Deps } from "../../core/deps"
+import type { Notice } from "../../core/notify"
+import { mayKnowOf } from "../../core/permissions/notifications"
+import type { Db } from "../../db/database"
+import { onlyRow, selectRows } from "../../db/queries"
+import { applyCorrections, foldGroups, lockGroups, seriesOf } from "./series"
+import { type Addressed, emailsDue, noticesWritten, pushesDue } from "./topics"
+
+const IDS_PER_SIGNAL = 500
+const RANKS = { urgent: 0, timely: 1, ordinary: 2, broadcast: 3 }
+
+const rankOf = ({ priority, broadcastId }: Notice): number => RANKS[priority ?? (broadcastId ? "broadcast" : "ordinary")]
+
+// A text that was cut in the middle of an emoji would make PostgreSQL refuse the whole batch.
+const storable = (value: string): string => Buffer.from(value).toString()
+
+const toRecord = ({ notice, userIds }: Addressed): object => ({
+  ...notice,
+  title: storable(notice.title),
+  body: storable(notice.body),
+  userIds: `{${userIds.join()}}`,
+  series: seriesOf(notice),
+  version: notice.correction?.version,
+  count: notice.group?.count ?? 1,
+  rank: rankOf(notice),
+  push: notice.push ?? true,
+  group: undefined,
+})
+
+const mayKnow = mayKnowOf({ userId: sql`person.id`, actorId: sql`notice."actorId"`, threadId: sql`notice."threadId"`, category: sql`notice.category` })
+
+// "(… in (…)) is true" keeps the look-up a hash: with no statistics for a WITH, a join could compare every pair of rows.
+// A broadcast's recipients were checked and counted as it was sent, so each gets a row and ends up in its report.
+const insertRows = async (tx: Db, batch: Addressed[], now: Date): Promise<number[]> => onlyRow(await selectRows<{ ids: number[] | null }>(tx, sql`
+  with notice as materialized (
+    select * from json_to_recordset(${JSON.stringify(batch.map(toRecord))}::text::json) as given(
+      key text, category text, title text, body text, link text, "eventId" uuid, "actorId" uuid, "threadId" uuid, "registrationId" uuid, "broadcastId" uuid,
+      priority text, series text, version int, count int, "expiresAt" timestamptz, rank smallint, push boolean, email text, "userIds" uuid[])
+  ), wanted as materialized (
+    select nextval('notifications_id_seq') as id, person.id as user_id, key, category, title, body, link, "eventId", "actorId", "threadId", "registrationId",
+      "broadcastId", priority, series, version, count, "expiresAt", rank, push, email
+    from notice, unnest(notice."userIds") as person(id)
+    where person.id is distinct from notice."actorId" and ${mayKnow}
+      and (notice."broadcastId" is not null or (select deletion_requested_at is null from users where users.id = person.id))
+  ), written as (
+    insert into notifications (
+      id, user_id, key, category, title, body, link, event_id, actor_id, thread_id, registration_id, broadcast_id, priority, series, version, count, expires_at, created_at)
+    select id, user_id, key, category, title, body, link, "eventId", "actorId", "threadId", "registrationId", "broadcastId", priority, series, version, count, "expiresAt",
+      ${now.toISOString()}::timestamptz
+    from wanted on conflict (key, user_id) do nothing returning id
+  ), queued as (
+    insert into deliveries (notification_id, channel, rank, due_at, broadcast_id)
+    select id, channel, rank, ${now.toISOString()}::timestamptz, "broadcastId" from wanted, (values ('push'), ('email')) way(channel)
+    where (id in (select id from written)) is true and case
+      when channel = 'push' then push
+      when email = 'entrants' then (select bool_or(entry.event_id = "eventId" and entry.status = 'paid') from registrations entry where entry.user_id = wanted.user_id)
+      else email = 'true' end
+  )
+  select json_agg(id) as ids from written`)).ids ?? []
+
+/** Writes the rows and queues their pushes and emails, all or nothing. A repeat finds the keys taken and adds nothing. */
+export const writeBatch = async (deps: Deps, addressed: Addressed[]): Promise<void> => {
+  const now = deps.clock.now()
+  const batch = addressed.filter(({ notice, userIds }) => userIds.length > 0 && !(notice.expiresAt && new Date(notice.expiresAt) <= now))
+  if (batch.length === 0) return
+  const notices = batch.map(({ notice }) => notice)
+
+  await deps.db.transaction(async (tx) => {
+    await lockGroups(tx, notices)
+    const ids = await insertRows(tx, batch, now)
+    if (ids.length === 0) return
+    await applyCorrections(tx, notices, ids)
+    await foldGroups(tx, notices, ids, now)
+    if (notices.some(({ push }) => push !== false)) await deps.queue.enqueue(tx, pushesDue, null)
+    if (notices.some(({ email }) => email)) await deps.queue.enqueue(tx, emailsDue, null)
+    for (const part of inChunks(ids, IDS_PER_SIGNAL)) await deps.live.publish(tx, noticesWritten, { ids: part })
+  })
+}

@@ -1,0 +1,53 @@
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm"
+import type { Db } from "../db/database"
+import { isAnyOf, onlyRow, selectRows } from "../db/queries"
+import { registrations } from "../db/schema/registrations"
+import { crewOf } from "./permissions/events"
+
+export interface EntrantFilter {
+  distanceIds?: string[]
+  notCheckedIn?: boolean
+}
+
+/** Who is told. It is worked out when the job runs, and a person in several groups is told once. */
+export type Audience =
+  | { kind: "users", userIds: string[] }
+  | { kind: "followers", userId: string }
+  | {
+    kind: "event"
+    eventId: string
+    /** Paid entrants; an empty object means all of them. */
+    entrants?: EntrantFilter
+    savers?: boolean
+    /** Directors, leads and volunteers. */
+    crew?: boolean
+  }
+
+export const isCurrentEntry = (eventId: string, { distanceIds, notCheckedIn }: EntrantFilter): SQL | undefined => and(
+  eq(registrations.eventId, eventId),
+  eq(registrations.status, "paid"),
+  distanceIds && isAnyOf(registrations.distanceId, distanceIds),
+  notCheckedIn ? isNull(registrations.checkedInAt) : undefined,
+)
+
+const candidatesOf = (audience: Audience): SQL => {
+  if (audience.kind === "users") return sql`select unnest(${sql.param(audience.userIds)}::uuid[])`
+  if (audience.kind === "followers") return sql`select follower_id from follows where followee_id = ${audience.userId} and approved`
+  const { eventId, entrants, savers, crew } = audience
+  const groups = [
+    entrants && sql`select user_id from registrations where ${isCurrentEntry(eventId, entrants)}`,
+    savers && sql`select user_id from saves where event_id = ${eventId}`,
+    crew && crewOf(eventId),
+  ].filter((group) => !!group)
+  return groups.length > 0 ? sql.join(groups, sql` union all `) : sql`select null::uuid`
+}
+
+/** Holds for the rows of `users` that are in the audience. */
+export const isInAudience = (audience: Audience): SQL => sql`users.id in (${candidatesOf(audience)}) and users.deletion_requested_at is null`
+
+/** How many would be told. Name the actor, who is not. */
+export const countAudience = async (db: Db, audience: Audience, actorId?: string): Promise<number> => onlyRow(await selectRows<{ count: number }>(db, sql`
+  select count(*)::int as count from users where ${isInAudience(audience)} and users.id is distinct from ${actorId ?? null}::uuid`)).count
+
+export const listAudience = async (db: Db, audience: Audience): Promise<string[]> => onlyRow(await selectRows<{ ids: string[] | null }>(db, sql`
+  select json_agg(users.id order by users.id) as ids from users where ${isInAudience(audience)}`)).ids ?? []

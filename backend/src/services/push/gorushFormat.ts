@@ -1,0 +1,53 @@
+import * as z from "zod"
+import { inChunks } from "../chunks"
+import { sha256 } from "../secrets"
+import type { Push, PushOutcome } from "./types"
+
+// The request and reply of gorush's POST /api/push.
+
+const TOKENS_PER_NOTIFICATION = 500
+const PLATFORM_NUMBERS = { ios: 1, android: 2 }
+
+/** Pushes with the same content and platform, which go out as one notification with many tokens. */
+export type Alike = [Push, ...Push[]]
+
+export const groupAlike = (pushes: Push[]): Alike[] => {
+  const groups = new Map<string, Push[]>()
+  for (const push of pushes) {
+    const { key, title, body, link, unread } = push.message
+    const name = [push.target.platform, key, title, body, link, unread].join("\0")
+    const group = groups.get(name) ?? []
+    group.push(push)
+    groups.set(name, group)
+  }
+  return [...groups.values()].flatMap((group) => inChunks(group, TOKENS_PER_NOTIFICATION) as Alike[])
+}
+
+export const toNotification = (alike: Alike, now: Date, iosTopic: string | undefined): object => {
+  const [{ target, message: { key, tag, category, title, body, link, unread }, pressing, ttlSeconds }] = alike
+  const common = { tokens: alike.map((push) => push.target.token), title, message: body, priority: pressing ? "high" : "normal" }
+  const collapseId = sha256(tag)
+  // expo-notifications reads an iOS push's data from "body".
+  return target.platform === "ios"
+    ? {
+      ...common, platform: PLATFORM_NUMBERS.ios, topic: iosTopic, push_type: "alert", sound: "default", badge: unread, collapse_id: collapseId,
+      expiration: Math.floor(now.getTime() / 1000) + ttlSeconds, data: { body: { key, link } },
+    }
+    : {
+      ...common, platform: PLATFORM_NUMBERS.android, data: { key, link },
+      android: { ttl: `${ttlSeconds}s`, notification: { channel_id: category, tag: collapseId } },
+    }
+}
+
+export const gorushReply = z.object({ logs: z.array(z.object({ type: z.string(), token: z.string(), error: z.string().default("") })).nullish() })
+
+/** The limit that a 400 reply names, when the operator set `max_notification` lower than ours. */
+export const limitNamedIn = (reply: string): number | null => Number(/over limit\((\d+)\)/.exec(reply)?.[1]) || null
+
+const DEAD_TOKEN = /BadDeviceToken|Unregistered|NotRegistered|not.registered|InvalidRegistration|entity was not found/i
+const PASSING_FAULT = /max capacity|TooManyRequests|unavailable|internal|timeout|shutdown|connection/i
+
+export const outcomeOfError = (error: string): PushOutcome => DEAD_TOKEN.test(error) ? "gone" : PASSING_FAULT.test(error) ? "retry" : "refused"
+
+/** By default the relay's logs replace ten characters at each end of a token with stars. */
+export const withEndsHidden = (token: string): string => token.length > 20 ? `${"*".repeat(10)}${token.slice(10, -10)}${"*".repeat(10)}` : token

@@ -1,0 +1,25 @@
+import * as z from "zod"
+import { acknowledgement, pageOf, pageQuery } from "../schemas/common"
+import { notification, readReceipt } from "../schemas/notification"
+import { deviceInput, notificationSettings, quietHoursInput } from "../schemas/push"
+import { endpoint } from "./endpoint"
+
+const write = { access: "member", reply: acknowledgement } as const
+const unread = z.object({ unreadCount: z.int() })
+
+export const notificationsApi = {
+  list: endpoint({ method: "get", path: "/notifications", summary: "List your notifications, newest first", access: "member", query: pageQuery, reply: pageOf(notification) }),
+  unread: endpoint({ method: "get", path: "/notifications/unread", summary: "Count your unread notifications", access: "member", reply: unread }),
+  missed: endpoint({
+    method: "get", path: "/notifications/missed", summary: "List what this device should raise now, having got no push for it", access: "member",
+    reply: unread.extend({ items: z.array(notification) }),
+  }),
+  markRead: endpoint({ method: "post", path: "/notifications/read", summary: "Mark some or all as read", access: "member", body: readReceipt, reply: unread }),
+  sendTest: endpoint({ method: "post", path: "/notifications/test", summary: "Send yourself a test", ...write }),
+  registerDevice: endpoint({ method: "post", path: "/users/me/push-token", summary: "Have pushes sent to this device until its session ends", body: deviceInput, ...write }),
+  removeDevice: endpoint({ method: "delete", path: "/users/me/devices/:id", summary: "Stop pushes to a device", ...write }),
+  settings: endpoint({ method: "get", path: "/users/me/notification-settings", summary: "Read quiet hours, devices and muted races", access: "member", reply: notificationSettings }),
+  setQuietHours: endpoint({ method: "put", path: "/users/me/quiet-hours", summary: "Set or clear your quiet hours", body: quietHoursInput, ...write }),
+  mute: endpoint({ method: "put", path: "/events/:id/mute", summary: "Silence a race, except for urgent alerts", ...write }),
+  unmute: endpoint({ method: "delete", path: "/events/:id/mute", summary: "Hear from a race again", ...write }),
+}

@@ -1,0 +1,53 @@
+import * as z from "zod"
+import { id, instant, line, text, timestamp } from "./common"
+
+export const MAX_BROADCAST_LENGTH = 2000
+
+const channel = z.enum(["push", "email"])
+const filter = z.object({ distanceId: id.optional(), notCheckedIn: z.boolean().optional() })
+
+export const broadcastInput = z.object({
+  channels: z.array(channel).min(1, "Choose push, email or both").max(2),
+  filter: filter.default({}),
+  subject: line(120),
+  body: text(MAX_BROADCAST_LENGTH),
+  /** About taking part in the race, so its email goes to every entrant and offers no way out. */
+  operational: z.boolean().default(false),
+  /** Null sends it now. */
+  sendAt: instant.nullable().default(null),
+})
+export type BroadcastInput = z.input<typeof broadcastInput>
+
+export const broadcastPreviewInput = broadcastInput.pick({ filter: true, operational: true })
+
+export const broadcastPreview = z.object({
+  recipientCount: z.int(),
+  /** Recipients with a device that takes this race's messages. */
+  pushCount: z.int(),
+  emailCount: z.int(),
+  /** Entries that were added by hand and have no account to write to. They are not among the recipients. */
+  unreachableCount: z.int(),
+})
+export type BroadcastPreview = z.output<typeof broadcastPreview>
+
+/** In people. "Handed over" means that a push service or mail server took it, not that it arrived. */
+const channelReport = z.object({ channel, queued: z.int(), handedOver: z.int(), failed: z.int(), skipped: z.int() })
+export type ChannelReport = z.output<typeof channelReport>
+
+export const broadcast = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  channels: z.array(channel),
+  filter,
+  subject: z.string(),
+  body: z.string(),
+  operational: z.boolean(),
+  recipientCount: z.int(),
+  sendAt: timestamp,
+  sentAt: timestamp.nullable(),
+  cancelledAt: timestamp.nullable(),
+  report: z.array(channelReport),
+  /** Read in the app. Email is not tracked. */
+  readCount: z.int(),
+})
+export type Broadcast = z.output<typeof broadcast>
