@@ -668,6 +668,7 @@ CREATE INDEX "broadcasts_waiting" ON "broadcasts" USING btree ("send_at") WHERE 
 CREATE INDEX "deliveries_in_order" ON "deliveries" USING btree ("channel","rank","due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("key","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null and not "notifications"."replaced";--> statement-breakpoint
 CREATE INDEX "notifications_by_series" ON "notifications" USING btree ("series","user_id") WHERE "notifications"."series" is not null and not "notifications"."replaced";--> statement-breakpoint
 CREATE INDEX "notifications_read_broadcasts" ON "notifications" USING btree ("broadcast_id") WHERE "notifications"."broadcast_id" is not null and "notifications"."read_at" is not null;--> statement-breakpoint
 CREATE INDEX "push_devices_by_user" ON "push_devices" USING btree ("user_id");--> statement-breakpoint

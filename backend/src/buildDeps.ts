@@ -8,6 +8,8 @@ import { createLive } from "./services/live"
 import { createMailer } from "./services/mailer"
 import { openGateway } from "./services/payments/openGateway"
 import { loadPurchaseVerifier } from "./services/purchaseVerifier"
+import { createRelay } from "./services/push/relay"
+import { createWebPush, keptVapidKeys } from "./services/push/webPush"
 import { openQueue } from "./services/queue"
 import { createRateLimiter, noRateLimits } from "./services/rateLimiter"
 import { keptSecret } from "./services/secrets"
@@ -21,6 +23,8 @@ export const buildDeps = async (base: Pick<Deps, "settings" | "publicUrl" | "clo
     queue: await openQueue(database, allJobs.filter(isSubscriber), log),
     live: createLive(database.db, log),
     mailer: createMailer(settings, publicUrl),
+    webPush: createWebPush(await keptVapidKeys(settings.DATA_DIR), publicUrl),
+    pushRelay: settings.PUSH_RELAY_URL ? createRelay(settings.PUSH_RELAY_URL, settings.PUSH_RELAY_IOS_TOPIC, clock, log) : null,
     payments: await openGateway(settings, database.db),
     identityProvider: createIdentityProvider(settings, publicUrl + links.signInReturn),
     verifyPurchase: loadPurchaseVerifier(settings),

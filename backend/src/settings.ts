@@ -30,6 +30,7 @@ const variables = z.object({
   PAYMENT_GATEWAY: z.string().optional(),
   PURCHASE_VERIFIER: z.string().optional(),
   PUSH_RELAY_URL: webAddress.optional(),
+  PUSH_RELAY_IOS_TOPIC: z.string().optional(),
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
 })
 

@@ -6,6 +6,8 @@ import type { Log } from "../services/log"
 import type { Mailer } from "../services/mailer"
 import type { PaymentGateway } from "../services/payments/gateway"
 import type { PurchaseVerifier } from "../services/purchaseVerifier"
+import type { PushSender } from "../services/push/types"
+import type { WebPush } from "../services/push/webPush"
 import type { Queue } from "../services/queue"
 import type { RateLimiter } from "../services/rateLimiter"
 import type { Signer } from "../services/signer"
@@ -22,6 +24,9 @@ export interface Deps {
   queue: Queue
   live: Live
   mailer: Mailer
+  webPush: WebPush
+  /** Null without PUSH_RELAY_URL. */
+  pushRelay: PushSender | null
   /** Null in production without PAYMENT_GATEWAY. */
   payments: PaymentGateway | null
   identityProvider: IdentityProvider | null

@@ -34,6 +34,7 @@ export const notifications = pgTable("notifications", {
 }, (row) => [
   uniqueIndex("notifications_once").on(row.key, row.userId),
   index("notifications_by_user").on(row.userId, row.id),
+  index("notifications_unread").on(row.userId).where(sql`${row.readAt} is null and not ${row.replaced}`),
   index("notifications_by_series").on(row.series, row.userId).where(sql`${row.series} is not null and not ${row.replaced}`),
   index("notifications_read_broadcasts").on(row.broadcastId).where(sql`${row.broadcastId} is not null and ${row.readAt} is not null`),
 ])
