@@ -396,6 +396,7 @@ CREATE TABLE "waiting_list" (
 	"user_id" uuid NOT NULL,
 	"status" text DEFAULT 'waiting' NOT NULL,
 	"offer_expires_at" timestamp (3) with time zone,
+	"used_by_payment_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "waiting_list_status" CHECK ("waiting_list"."status" in ('waiting', 'offered', 'used', 'expired', 'left'))
 );

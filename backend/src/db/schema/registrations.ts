@@ -100,6 +100,8 @@ export const waitingList = pgTable("waiting_list", {
   userId: partOf(() => users.id),
   status: text({ enum: WAITING_STATUSES }).notNull().default("waiting"),
   offerExpiresAt: moment(),
+  /** The charge for a switch that took up the offer. If it is declined, the offer stands again. */
+  usedByPaymentId: uuid(),
   createdAt: moment().notNull(),
 }, (waiter) => [
   check("waiting_list_status", oneOf(waiter.status, WAITING_STATUSES)),
