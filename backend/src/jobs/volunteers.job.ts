@@ -1,3 +1,8 @@
-import type { Job } from "./job"
+import { closeShiftsOfCancelledEvent, tellLeadsOfPublishedEvents } from "../controllers/volunteers/eventChanges.controller"
+import { eventCancelled, eventsPublished } from "../core/topics"
+import { onTopic } from "./job"
 
-export const volunteerJobs: Job[] = []
+export const volunteerJobs = [
+  onTopic(eventCancelled, "closeShifts", (deps, { eventId }) => closeShiftsOfCancelledEvent(deps, eventId)),
+  onTopic(eventsPublished, "tellLeads", (deps, { eventIds }) => tellLeadsOfPublishedEvents(deps, eventIds)),
+]

@@ -51,3 +51,13 @@ export const splitAddresses = (pasted: string): string[] => {
   // An entry with no address in it is kept whole, so that the form can point at it.
   return [...new Set(entries.flatMap((entry) => entry.toLowerCase().match(/[^\s<>()]*@[^\s<>()]*/g) ?? [entry]))]
 }
+
+export const STATUS_LABELS: Record<AssignmentStatus, string> = {
+  invited: "Invited",
+  requested: "Requested",
+  confirmed: "Confirmed",
+  declined: "Declined",
+  waitlisted: "Waiting list",
+  arrived: "Arrived",
+  noShow: "No-show",
+}

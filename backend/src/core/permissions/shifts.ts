@@ -1,41 +1,15 @@
-import { DAY, HOUR, shifted } from "@racefinder/shared/rules/time"
-import { and, eq, or, type SQL, sql } from "drizzle-orm"
+import { and, eq, isNull, not, notInArray, or, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
-import { subquery } from "../../db/queries"
-import { events } from "../../db/schema/events"
-import { assignments, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { isAnyOf, onlyRow, subquery } from "../../db/queries"
+import { users } from "../../db/schema/accounts"
+import { assignments, type CrewLinkRow, crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { forbidden, found } from "../errors"
-import { type EventAccess, isServing, requireVisibleEvent } from "./events"
+import { type EventAccess, requireVisibleEvent } from "./events"
+import { blockBetween, type IdOperand } from "./people"
+
+export { type CheckInWindow, checkInWindows, requireCheckInPower, requireStartListPower } from "./checkIn"
 
 type Asker = { id: string }
-
-export interface CheckInWindow {
-  /** From here until `until`, the start list may be stored on the device. */
-  rosterFrom: Date
-  from: Date
-  until: Date
-}
-
-/** When this user may check athletes in as a volunteer or lead, earliest first. Directors need no window. */
-export const checkInWindows = async (db: Db, user: Asker, eventId: string): Promise<CheckInWindow[]> => {
-  const serves = sql`exists (select 1 from assignments where ${assignments.shiftId} = ${shifts.id} and ${assignments.userId} = ${user.id} and ${isServing})`
-  const held = await db.select({ startsAt: shifts.startsAt, endsAt: shifts.endsAt }).from(shifts).innerJoin(events, eq(events.id, shifts.eventId))
-    .where(and(eq(shifts.eventId, eventId), eq(shifts.canCheckIn, true), sql`${events.status} in ('published', 'completed')`, or(eq(shifts.leadId, user.id), serves)))
-    .orderBy(shifts.startsAt)
-  return held.map(({ startsAt, endsAt }) => ({ rosterFrom: shifted(startsAt, -DAY), from: shifted(startsAt, -HOUR), until: shifted(endsAt, HOUR) }))
-}
-
-const requiringWindow = (opens: "from" | "rosterFrom", outsideWindow: string) => async (db: Db, user: Asker, eventId: string, at: Date): Promise<EventAccess> => {
-  const access = await requireVisibleEvent(db, user, eventId)
-  if (access.isDirector) return access
-  const windows = await checkInWindows(db, user, eventId)
-  if (windows.length === 0) throw forbidden("Only directors and check-in volunteers can do this.")
-  if (!windows.some((window) => window[opens] <= at && at <= window.until)) throw forbidden(outsideWindow, "outside_shift")
-  return access
-}
-
-export const requireCheckInPower = requiringWindow("from", "Check-in works from an hour before your shift until an hour after it.")
-export const requireStartListPower = requiringWindow("rosterFrom", "The start list opens 24 hours before your shift and closes an hour after it.")
 
 export interface ShiftAccess extends EventAccess {
   shift: ShiftRow
@@ -73,3 +47,35 @@ export const seesShift = (user: Asker | null, { isDirector, isCrew }: Pick<Event
   ${isDirector}::boolean or not ${shifts.inviteOnly} or (${isCrew}::boolean and ${shifts.helpAskedAt} is not null)
   or coalesce(${shifts.leadId} = ${user?.id ?? null}, false)
   or exists (select 1 from assignments own where own.shift_id = ${shifts.id} and own.user_id = ${user?.id ?? null})`)
+
+/** The link with this token, unless it was revoked or used up. */
+export const workingLink = async (db: Db, eventId: string, token: string | undefined): Promise<CrewLinkRow | null> =>
+  token === undefined ? null : (await db.select().from(crewLinks).where(and(eq(crewLinks.eventId, eventId), eq(crewLinks.token, token))))[0] ?? null
+
+/** Holds for the shifts of the link's event that it lets its holder see and ask to join. */
+export const linkOpensShift = (link: CrewLinkRow | null): SQL => link?.shiftId ? eq(shifts.id, link.shiftId) : sql`${link !== null}::boolean`
+
+export const wasRemoved = (userId: IdOperand, eventId: IdOperand): SQL<boolean> =>
+  subquery(sql`exists (select 1 from crew_removals gone where gone.event_id = ${eventId} and gone.user_id = ${userId})`)
+
+export const requireWayIn = async (db: Db, user: Asker, access: ShiftAccess, token: string | undefined): Promise<{ link: CrewLinkRow | null, removed: boolean }> => {
+  const { id, eventId } = access.shift
+  const link = await workingLink(db, eventId, token)
+  const { opens, removed } = onlyRow(await db.select({ opens: sql<boolean>`${or(seesShift(user, access), linkOpensShift(link))}`, removed: wasRemoved(user.id, eventId) })
+    .from(shifts).where(eq(shifts.id, id)))
+  if (!opens) throw forbidden(token ? "This link no longer works. Ask the race's director for a new one." : "This shift is by invitation only.", "invite_only")
+  return { link, removed }
+}
+
+/** A check-in shift, and any shift after a removal from the crew, takes a director's word. */
+export const needsApproval = (shift: ShiftRow, { manages, approved, removed }: Record<"manages" | "approved" | "removed", boolean>): boolean =>
+  (shift.canCheckIn || removed) && !approved && !manages
+
+/** Of these users, those whom the asker may invite or make a lead. */
+export const askableUserIds = async (db: Db, asker: Asker, userIds: string[]): Promise<string[]> => {
+  const askable = await db.select({ id: users.id }).from(users).where(and(isAnyOf(users.id, userIds), isNull(users.deletionRequestedAt), not(blockBetween(asker.id, users.id))))
+  return askable.map(({ id }) => id)
+}
+
+/** Anyone can create a race and invite anyone, so only a yes shares an address and a phone number. */
+export const sharesContact = notInArray(assignments.status, ["invited", "declined"])

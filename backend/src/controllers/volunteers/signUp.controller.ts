@@ -1,0 +1,82 @@
+import { ARRIVALS_OPEN_HOURS, arrivalsAreOpen, serves } from "@racefinder/shared/rules/shifts"
+import { countOf } from "@racefinder/shared/rules/text"
+import { HOUR, shifted } from "@racefinder/shared/rules/time"
+import type { JoinStatus } from "@racefinder/shared/schemas/shift"
+import type { JoinInput } from "@racefinder/shared/schemas/shiftInput"
+import { and, eq, or } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import { conflict, forbidden } from "../../core/errors"
+import { needsApproval, requireWayIn } from "../../core/permissions/shifts"
+import { throttle } from "../../core/rateLimits"
+import type { UserRow } from "../../db/schema/accounts"
+import { crewLinks, type ShiftRow } from "../../db/schema/volunteers"
+import { findClashes, refuseClashes } from "./clashes"
+import { announce, changeShift, type CrewChange, directorIds, requireNotCancelled, requireRecruiting, type ShiftChange } from "./crewChange"
+import { SIGN_UPS } from "./limits"
+import { tell } from "./notices"
+import { admit, findAssignment, freeSlots, promoteWaiting, setStatus } from "./slots"
+
+const LATE_DROP_OUT = 48 * HOUR
+
+const askDirectors = async (change: ShiftChange): Promise<"requested"> => {
+  const { shift, actor } = change
+  await setStatus(change, shift, [actor.id], "requested")
+  await tell(change, { userIds: await directorIds(change), shift, title: `${actor.displayName} asks to join a shift` })
+  return "requested"
+}
+
+/** Joining again changes nothing, and keeps one's place in the line. */
+export const joinShift = async (deps: Deps, user: UserRow, shiftId: string, input: JoinInput): Promise<JoinStatus> => {
+  await throttle(deps, SIGN_UPS, user.id)
+  return changeShift(deps, user, shiftId, async (change) => {
+    const { tx, shift, manages } = change
+    const { link, removed } = await requireWayIn(tx, user, change, input.link)
+    requireRecruiting(change, shift)
+    const { status: held, approved = false } = await findAssignment(tx, shiftId, user.id) ?? {}
+    if (serves(held)) return "confirmed"
+    if (held === "waitlisted" || held === "requested") return held
+    if (held === "noShow") throw conflict("marked_no_show", "You were marked as a no-show. Ask the shift's lead to mark you as arrived.")
+    if (!input.acceptClash) refuseClashes(await findClashes(tx, [user.id], [shiftId]))
+
+    const status = needsApproval(shift, { manages, approved, removed }) ? await askDirectors(change) : await admit(change, shift, user.id, approved || manages)
+    await tx.delete(crewLinks).where(and(eq(crewLinks.shiftId, shiftId), or(eq(crewLinks.email, user.email), link?.email ? eq(crewLinks.id, link.id) : undefined)))
+    await announce(change, [shift], [user.id])
+    return status
+  })
+}
+
+/** Hands a given-up slot on, and alerts the lead when the shift is close. Without a lead the directors are alerted. */
+export const afterDropOut = async (change: CrewChange, shift: ShiftRow, name: string): Promise<string[]> => {
+  const { tx, event, now } = change
+  const promoted = await promoteWaiting(change, shift)
+  if (shift.startsAt <= shifted(now, LATE_DROP_OUT) && shift.endsAt > now && event.status !== "cancelled") {
+    const detail = promoted.length > 0 ? "The next on the waiting list took the slot." : `It is ${countOf(await freeSlots(tx, shift), "person", "people")} short.`
+    await tell(change, { userIds: shift.leadId ? [shift.leadId] : await directorIds(change), shift, title: `${name} dropped out`, detail })
+  }
+  return promoted
+}
+
+/** Declines an invitation, withdraws a request, or gives up a slot or a place in the line. */
+export const dropOut = async (change: ShiftChange): Promise<void> => {
+  const { tx, shift, actor, now } = change
+  const held = await findAssignment(tx, shift.id, actor.id)
+  if (!held || held.status === "declined") return
+  if (held.status === "noShow" || (serves(held.status) && shift.endsAt <= now)) throw conflict("shift_over", "It is too late to drop out of this shift.")
+  await setStatus(change, shift, [actor.id], "declined", false)
+  await announce(change, [shift], [actor.id, ...serves(held.status) ? await afterDropOut(change, shift, actor.displayName) : []])
+}
+
+export const requireArrivalsOpen = ({ event, shift, now }: ShiftChange): void => {
+  requireNotCancelled(event)
+  if (!arrivalsAreOpen(shift, now)) throw conflict("too_early", `Arrivals are taken from ${ARRIVALS_OPEN_HOURS} hours before the shift.`)
+}
+
+export const arrive = (deps: Deps, user: UserRow, shiftId: string): Promise<void> => changeShift(deps, user, shiftId, async (change) => {
+  const held = await findAssignment(change.tx, shiftId, user.id)
+  if (!serves(held?.status)) throw forbidden("You do not have a slot on this shift.")
+  if (held?.status === "arrived") return
+  requireArrivalsOpen(change)
+  requireRecruiting(change, change.shift)
+  await setStatus(change, change.shift, [user.id], "arrived")
+  await announce(change, [change.shift])
+})

@@ -1,0 +1,69 @@
+import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
+import { and, eq, sql } from "drizzle-orm"
+import { conflict } from "../../core/errors"
+import { isServing } from "../../core/permissions/events"
+import { oneOf } from "../../db/columns"
+import type { Db } from "../../db/database"
+import { subquery } from "../../db/queries"
+import { type AssignmentRow, assignments, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { findClashes, nameClashes } from "./clashes"
+import type { CrewChange } from "./crewChange"
+import { tell } from "./notices"
+
+/** Holds for an assignment that may yet fill a slot. */
+export const isPending = oneOf(assignments.status, ["invited", "requested", "waitlisted"])
+export const isActive = sql`(${isServing} or ${isPending})`
+
+export const filledSlots = subquery<number>(sql`select count(*)::int from ${assignments} where ${assignments.shiftId} = ${shifts.id} and ${isServing}`)
+
+export const waitlistPlace = subquery<number | null>(sql`case when ${assignments.status} = 'waitlisted' then (
+  select count(*)::int from assignments ahead where ahead.shift_id = ${assignments.shiftId} and ahead.status = 'waitlisted' and ahead.turn <= ${assignments.turn}) end`)
+
+export const assignmentOf = (shiftId: string, userId: string) => and(eq(assignments.shiftId, shiftId), eq(assignments.userId, userId))
+
+export const findAssignment = async (db: Db, shiftId: string, userId: string): Promise<AssignmentRow | undefined> =>
+  (await db.select().from(assignments).where(assignmentOf(shiftId, userId)))[0]
+
+export const freeSlots = async (db: Db, shift: ShiftRow): Promise<number> => shift.slots - await db.$count(assignments, and(eq(assignments.shiftId, shift.id), isServing))
+
+export const requireFreeSlot = async (db: Db, shift: ShiftRow): Promise<void> => {
+  if (await freeSlots(db, shift) < 1) throw conflict("shift_full", `That ${shift.role} shift is full. Give it another slot first.`)
+}
+
+/** Adds these people to the shift, or changes their status. `approved` stays as it was unless given. */
+export const setStatus = async ({ tx, now }: CrewChange, shift: ShiftRow, userIds: string[], status: AssignmentStatus, approved?: boolean): Promise<void> => {
+  if (userIds.length === 0) return
+  await tx.insert(assignments).values(userIds.map((userId) => ({ shiftId: shift.id, userId, status, statusSince: now, approved })))
+    .onConflictDoUpdate({ target: [assignments.shiftId, assignments.userId], set: { status, statusSince: now, approved, turn: sql`excluded.turn` } })
+}
+
+const closeCallForHelp = async ({ tx }: CrewChange, shift: ShiftRow): Promise<void> => {
+  if (shift.helpAskedAt) await tx.update(shifts).set({ helpAskedAt: null }).where(eq(shifts.id, shift.id))
+}
+
+/** Gives someone a slot, or the last place on the waiting list. */
+export const admit = async (change: CrewChange, shift: ShiftRow, userId: string, approved?: boolean): Promise<"confirmed" | "waitlisted"> => {
+  const free = await freeSlots(change.tx, shift)
+  const status = free > 0 ? "confirmed" : "waitlisted"
+  await setStatus(change, shift, [userId], status, approved)
+  if (free === 1) await closeCallForHelp(change, shift)
+  return status
+}
+
+/** Fills free slots from the waiting list, in order, and gives the ids of those promoted. */
+export const promoteWaiting = async (change: CrewChange, shift: ShiftRow): Promise<string[]> => {
+  const { tx, event, now } = change
+  if (shift.endsAt <= now || event.status === "cancelled") return []
+  const next = await tx.select({ userId: assignments.userId }).from(assignments).where(and(eq(assignments.shiftId, shift.id), eq(assignments.status, "waitlisted")))
+    .orderBy(assignments.turn).limit(Math.max(0, await freeSlots(tx, shift)))
+  const userIds = next.map(({ userId }) => userId)
+  if (userIds.length === 0) return []
+
+  await setStatus(change, shift, userIds, "confirmed")
+  const clashes = await findClashes(tx, userIds, [shift.id])
+  await tell({ ...change, actor: null }, ...userIds.map((userId) => {
+    const theirs = clashes.filter((clash) => clash.userId === userId)
+    return { userIds: [userId], shift, title: "A slot opened, and it is yours", detail: theirs.length > 0 ? nameClashes(theirs) : undefined, email: true }
+  }))
+  return userIds
+}
