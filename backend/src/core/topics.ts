@@ -32,3 +32,6 @@ export const eventCancelled = topic<{ eventId: string, actorId: string, reason: 
 export const placesFreed = topic<{ distanceId: string }>("placesFreed")
 
 export const entryPaid = topic<{ registrationId: string }>("entryPaid")
+
+/** Results became public: these ones, or without ids any of the event's. */
+export const resultsShown = topic<{ eventId: string, registrationIds?: string[] }>("resultsShown")

@@ -10,6 +10,7 @@ interface PagedOptions {
   keptOffline?: boolean
   /** Shows the last list while the one for a new key loads, as a search should. */
   keepsPrevious?: boolean
+  pollMs?: number
 }
 
 const joinPages = <Reply extends Page<unknown>>({ pages }: InfiniteData<Reply>): Reply => ({ ...pages[0] as Reply, items: pages.flatMap((page) => page.items) })
@@ -17,7 +18,7 @@ const joinPages = <Reply extends Page<unknown>>({ pages }: InfiniteData<Reply>):
 export const usePagedQuery = <Reply extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Reply>,
-  { enabled, keptOffline, keepsPrevious }: PagedOptions = {},
+  { enabled, keptOffline, keepsPrevious, pollMs }: PagedOptions = {},
 ): PagedQuery<Reply> => useInfiniteQuery({
   queryKey,
   queryFn: ({ pageParam }) => fetchPage(pageParam),
@@ -26,5 +27,6 @@ export const usePagedQuery = <Reply extends Page<unknown>>(
   select: joinPages<Reply>,
   placeholderData: keepsPrevious ? keepPreviousData : undefined,
   enabled,
+  refetchInterval: pollMs,
   ...keptOffline && KEPT_OFFLINE,
 })

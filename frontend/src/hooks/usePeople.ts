@@ -14,5 +14,7 @@ export const usePeople = (typed: string, circle?: Circle): PagedQuery<Page<Liste
 export const useProfile = (id: string): UseQueryResult<Profile> => useQuery({ queryKey: ["people", id], queryFn: () => fetchProfile(id) })
 
 /** A follow or a block changes who shows in the feed, in comments and among a race's runners. */
+export const RELATION_SUBJECTS = [["people"], ["posts"], ["comments"], ["event"], ["search"]]
+
 export const useRelationChange = (write: (personId: string) => Promise<unknown>, success?: string): Action<string, unknown> =>
-  useAction(write, { refreshes: [["people"], ["posts"], ["comments"], ["event"], ["search"]], success })
+  useAction(write, { refreshes: RELATION_SUBJECTS, success })

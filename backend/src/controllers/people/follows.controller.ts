@@ -53,11 +53,11 @@ export const block = (deps: Deps, user: UserRow, blockedId: string): Promise<voi
     found(await tx.select({ id: users.id }).from(users).where(and(eq(users.id, blockedId), isNull(users.deletionRequestedAt))), "person")
     await tx.insert(blocks).values({ blockerId: user.id, blockedId, createdAt: deps.clock.now() }).onConflictDoNothing()
     await tx.delete(follows).where(or(followOf(user.id, blockedId), followOf(blockedId, user.id)))
-    deps.live.touchUsers(tx, [user.id, blockedId], "threads", "notifications")
+    deps.live.touchUsers(tx, [user.id, blockedId], "threads", "chats", "notifications")
   })
 
 export const unblock = (deps: Deps, user: UserRow, blockedId: string): Promise<void> =>
   between(deps, user.id, blockedId, async (tx) => {
     await tx.delete(blocks).where(and(eq(blocks.blockerId, user.id), eq(blocks.blockedId, blockedId)))
-    deps.live.touchUsers(tx, [user.id, blockedId], "threads", "notifications")
+    deps.live.touchUsers(tx, [user.id, blockedId], "threads", "chats", "notifications")
   })

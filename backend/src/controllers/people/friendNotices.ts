@@ -1,8 +1,17 @@
 import { links } from "@racefinder/shared/rules/links"
+import { formatDate } from "@racefinder/shared/rules/time"
+import { and, eq, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { notify } from "../../core/notify"
+import { type Notice, notify, notifyMany } from "../../core/notify"
 import type { Db } from "../../db/database"
-import type { UserRow } from "../../db/schema/accounts"
+import { isAnyOf } from "../../db/queries"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { events } from "../../db/schema/events"
+import { follows } from "../../db/schema/people"
+import { registrations } from "../../db/schema/registrations"
+import { results } from "../../db/schema/results"
+
+const FOLLOWERS = `${links.people}?circle=followers`
 
 // The keys name the two people and no time, so following again and again cannot be used to pester.
 
@@ -12,8 +21,8 @@ export const tellOfFollower = (deps: Deps, tx: Db, follower: UserRow, followeeId
     key: `follow:${follower.id}`,
     actorId: follower.id,
     ...approved
-      ? { title: `${follower.displayName} follows you`, body: "They will see the races that you share.", link: links.person(follower.id) }
-      : { title: `${follower.displayName} asks to follow you`, body: "Approve or decline the request.", link: `${links.people}?circle=followers` },
+      ? { title: `${follower.displayName} follows you`, body: "They will see the races that you share.", link: links.person(follower.id), group: { key: "followers", title: "{count} new followers", link: FOLLOWERS } }
+      : { title: `${follower.displayName} asks to follow you`, body: "Approve or decline the request.", link: FOLLOWERS, group: { key: "followRequests", title: "{count} people ask to follow you", link: FOLLOWERS } },
   })
 
 export const tellOfApproval = (deps: Deps, tx: Db, followee: UserRow, followerId: string): Promise<void> =>
@@ -25,3 +34,79 @@ export const tellOfApproval = (deps: Deps, tx: Db, followee: UserRow, followerId
     body: "You now see their posts and races.",
     link: links.person(followee.id),
   })
+
+// A post or a comment can be hidden later, so its text is never copied into a notice.
+
+export const tellOfPost = (deps: Deps, tx: Db, author: UserRow, postId: string): Promise<void> =>
+  notify(deps, tx, { kind: "followers", userId: author.id }, {
+    category: "friend",
+    key: `post:${postId}`,
+    actorId: author.id,
+    title: `${author.displayName} posted`,
+    body: "Read it in your feed.",
+    link: links.post(postId),
+    group: { key: "posts", title: "{count} new posts from friends", body: "Read them in your feed.", link: links.feed },
+  })
+
+export const tellOfComment = (deps: Deps, tx: Db, author: UserRow, post: { id: string, authorId: string }, commentId: string): Promise<void> =>
+  notify(deps, tx, { kind: "users", userIds: [post.authorId] }, {
+    category: "friend",
+    key: `comment:${commentId}`,
+    actorId: author.id,
+    title: `${author.displayName} commented on your post`,
+    body: "Open it to reply.",
+    link: links.post(post.id),
+    group: { key: `comments:${post.id}`, title: "{count} new comments on your post" },
+  })
+
+interface SharedEntry {
+  id: string
+  userId: string
+  name: string
+  event: { id: string, title: string, startDate: string }
+}
+
+/** Tells the followers of those paid entrants who share their entry. */
+const tellFollowers = async (deps: Deps, which: SQL | undefined, describe: (entry: SharedEntry) => Omit<Notice, "category">): Promise<void> => {
+  const entries = await deps.db.select({
+    id: registrations.id,
+    userId: users.id,
+    name: users.displayName,
+    event: { id: events.id, title: events.title, startDate: events.startDate },
+    followerIds: sql<string[]>`array_agg(${follows.followerId})`,
+  }).from(registrations)
+    .innerJoin(users, eq(users.id, registrations.userId))
+    .innerJoin(events, eq(events.id, registrations.eventId))
+    .innerJoin(follows, and(eq(follows.followeeId, users.id), eq(follows.approved, true)))
+    .where(and(which, eq(registrations.status, "paid"), eq(registrations.showToFollowers, true)))
+    .groupBy(registrations.id, users.id, events.id)
+  await notifyMany(deps, deps.db, entries.map((entry) => ({
+    audience: { kind: "users", userIds: entry.followerIds },
+    notice: { category: "friend", actorId: entry.userId, eventId: entry.event.id, registrationId: entry.id, ...describe(entry) },
+  })))
+}
+
+export const tellOfEntry = (deps: Deps, registrationId: string): Promise<void> =>
+  tellFollowers(deps, eq(registrations.id, registrationId), ({ userId, name, event }) => ({
+    key: `entered:${event.id}:${userId}`,
+    title: `${name} entered ${event.title}`,
+    body: `It is on ${formatDate(event.startDate)}.`,
+    link: links.event(event.id),
+    group: { key: `entered:${event.id}`, title: `{count} friends entered ${event.title}` },
+  }))
+
+/** Without ids, for every finisher of the event. The time is left out, because it may yet be corrected. */
+export const tellOfResults = (deps: Deps, eventId: string, registrationIds?: string[]): Promise<void> => tellFollowers(
+  deps,
+  and(
+    sql`${registrations.id} in (select ${results.registrationId} from ${results} where ${results.eventId} = ${eventId} and ${results.status} = 'finished')`,
+    registrationIds && isAnyOf(registrations.id, registrationIds),
+  ),
+  ({ userId, name, event }) => ({
+    key: `finished:${event.id}:${userId}`,
+    title: `${name} finished ${event.title}`,
+    body: "See the results.",
+    link: links.results(event.id),
+    group: { key: `finished:${event.id}`, title: `{count} friends finished ${event.title}` },
+  }),
+)

@@ -5,6 +5,7 @@ import { Platform, View } from "react-native"
 import SignInOnExpiry from "@/components/accounts/SignInOnExpiry"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useSocketConnection } from "@/hooks/useLive"
+import { useScanSync } from "@/hooks/useScanSync"
 import { useAppSelector } from "@/store/store"
 import { layout } from "@/styles/layout"
 import { colors, DISPLAY_FONT } from "@/theme"
@@ -16,6 +17,7 @@ const AppShell = () => {
   const restored = useAppSelector((state) => state.session.restored)
   const isWide = useIsWide()
   useSocketConnection()
+  useScanSync()
 
   // A browser swaps the font in when it arrives; a phone would keep the fallback.
   const ready = restored && (fontLoaded || fontError !== null || Platform.OS === "web")

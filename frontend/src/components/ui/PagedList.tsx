@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useState } from "react"
 import { FlatList, type FlatListProps, RefreshControl, View } from "react-native"
 import type { PagedQuery } from "@/hooks/usePagedQuery"
 import { colors, space } from "@/theme"
-import Button from "./Button"
 import Column from "./Column"
 import { useContentInsets } from "./contentInsets"
 import Loaded, { isWithdrawn } from "./Loaded"
+import ShowMore from "./ShowMore"
 
 interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"> {
   query: PagedQuery<Page<Item>>
@@ -34,7 +34,7 @@ const PagedList = <Item,>({ query, keyOf, renderItem, empty, header, ...props }:
       renderItem={({ item, index }) => <View style={{ paddingBottom: space.sm }}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null}
       ListEmptyComponent={<View><Loaded query={query}>{() => empty}</Loaded></View>}
-      ListFooterComponent={query.hasNextPage ? <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={loadMore} /> : null}
+      ListFooterComponent={<View><ShowMore query={query} /></View>}
       onEndReached={() => !query.isError && loadMore()}
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.yellow} />}
       keyboardShouldPersistTaps="handled"

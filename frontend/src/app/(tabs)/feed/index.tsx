@@ -1,5 +1,1 @@
-import Screen from "@/components/layout/Screen"
-
-const FeedPage = () => <Screen title="Feed" />
-
-export default FeedPage
+export { default } from "@/components/feed/FeedScreen"

@@ -1,0 +1,114 @@
+import { formatCount } from "@racefinder/shared/rules/text"
+import { MAX_RESULT_ROWS, type Result, type ResultColumns, type resultsImported, type ResultsPreview } from "@racefinder/shared/schemas/results"
+import { and, eq, isNotNull, sql } from "drizzle-orm"
+import type * as z from "zod"
+import type { Deps } from "../../core/deps"
+import { conflict, found, invalid } from "../../core/errors"
+import { requireConfirmedEmail } from "../../core/permissions/accounts"
+import { requireDirector } from "../../core/permissions/events"
+import { throttle } from "../../core/rateLimits"
+import { resultsShown } from "../../core/topics"
+import { readUploadedSheet } from "../../core/uploadedSheet"
+import type { Db } from "../../db/database"
+import { onlyRow } from "../../db/queries"
+import type { UserRow } from "../../db/schema/accounts"
+import { distances, type EventRow, events } from "../../db/schema/events"
+import { registrations } from "../../db/schema/registrations"
+import { results } from "../../db/schema/results"
+import type { RateLimit } from "../../services/rateLimiter"
+import type { SheetRow } from "../../services/spreadsheet/sheet"
+import { type NewResult, type ReadResults, readResults, type Starter, toResult } from "./resultRows"
+
+const SHEETS: RateLimit = { name: "results files", points: 600, seconds: 3600 }
+const ERRORS_LISTED = 1000
+const ROWS_PREVIEWED = 5
+
+const startersByBib = async (db: Db, event: EventRow, onlyBib?: number): Promise<Map<number, Starter>> => {
+  const rows = await db.select({
+    registrationId: registrations.id, distanceId: distances.id, bib: sql<number>`${registrations.bib}`, name: registrations.athleteName, distanceName: distances.name, meters: distances.meters,
+  }).from(registrations).innerJoin(distances, eq(distances.id, registrations.distanceId))
+    .where(and(eq(registrations.eventId, event.id), eq(registrations.status, "paid"), onlyBib ? eq(registrations.bib, onlyBib) : isNotNull(registrations.bib)))
+  return new Map(rows.map((row) => [row.bib, { ...row, onWheels: event.type === "triathlon" }]))
+}
+
+/** Changes an event's results, one change at a time, and works out the places again. */
+const changeResults = <Outcome>(deps: Deps, user: UserRow, eventId: string, change: (tx: Db, event: EventRow) => Promise<Outcome>): Promise<Outcome> =>
+  deps.db.transaction(async (tx) => {
+    const { event } = await requireDirector(tx, user, eventId, { lock: true })
+    const outcome = await change(tx, event)
+    await tx.execute(sql`
+      update results set place = ranked.place from (
+        select registration_id, case when status = 'finished' then rank() over (partition by distance_id order by finish_seconds) end as place
+        from results where event_id = ${eventId}) ranked
+      where results.registration_id = ranked.registration_id and results.place is distinct from ranked.place`)
+    deps.live.touchEvent(tx, eventId, "results")
+    return outcome
+  })
+
+const store = async (deps: Deps, tx: Db, event: EventRow, finishes: NewResult[]): Promise<void> => {
+  const rows = finishes.map(({ registrationId, distanceId, bib, finishSeconds, status, disqualified }) => ({ registrationId, distanceId, bib, finishSeconds, status, disqualified }))
+  await tx.execute(sql`
+    insert into results (registration_id, event_id, distance_id, bib, finish_seconds, status, disqualified)
+    select "registrationId", ${event.id}, "distanceId", bib, "finishSeconds", status, disqualified
+    from json_to_recordset(${JSON.stringify(rows)}::text::json) as typed ("registrationId" uuid, "distanceId" uuid, bib int, "finishSeconds" int, status text, disqualified boolean)
+    on conflict (registration_id) do update
+    set (distance_id, bib, finish_seconds, status, disqualified) = (excluded.distance_id, excluded.bib, excluded.finish_seconds, excluded.status, excluded.disqualified)`)
+  if (event.resultsPublishedAt) await deps.queue.enqueue(tx, resultsShown, { eventId: event.id, registrationIds: rows.map((row) => row.registrationId) })
+}
+
+export const recordResult = async (deps: Deps, user: UserRow, eventId: string, { bib, time }: { bib: number, time: string }): Promise<Result> => {
+  const recorded = await changeResults(deps, user, eventId, async (tx, event) => {
+    const outcome = toResult(await startersByBib(tx, event, bib), { bib: String(bib), time })
+    if ("message" in outcome) throw invalid({ [outcome.field]: outcome.message })
+    await store(deps, tx, event, [outcome])
+    return outcome
+  })
+  return { ...recorded, ...onlyRow(await deps.db.select().from(results).where(eq(results.registrationId, recorded.registrationId))) }
+}
+
+export const removeResult = (deps: Deps, user: UserRow, eventId: string, registrationId: string): Promise<void> =>
+  changeResults(deps, user, eventId, async (tx) => {
+    found(await tx.delete(results).where(and(eq(results.eventId, eventId), eq(results.registrationId, registrationId))).returning(), "result")
+  })
+
+interface Upload {
+  file: { content: Buffer }
+  columns: ResultColumns
+}
+
+const openSheet = async (deps: Deps, user: UserRow, eventId: string, { file }: Upload): Promise<{ event: EventRow, sheet: SheetRow[] }> => {
+  const { event } = await requireDirector(deps.db, user, eventId)
+  await throttle(deps, SHEETS, user.id)
+  const sheet = await readUploadedSheet(file)
+  if (sheet.length === 0) throw invalid({ file: "The file has no rows" })
+  if (sheet.length > MAX_RESULT_ROWS + 1) throw invalid({ file: `Import at most ${formatCount(MAX_RESULT_ROWS)} rows at a time` })
+  return { event, sheet }
+}
+
+const errorsOf = ({ errors }: ReadResults): Pick<ResultsPreview, "errors" | "errorCount"> => ({ errors: errors.slice(0, ERRORS_LISTED), errorCount: errors.length })
+
+export const previewResults = async (deps: Deps, user: UserRow, eventId: string, upload: Upload): Promise<ResultsPreview> => {
+  const { event, sheet } = await openSheet(deps, user, eventId, upload)
+  const read = readResults(sheet, upload.columns, await startersByBib(deps.db, event))
+  return { ...read, ...errorsOf(read), readyCount: read.ready.length, sample: read.ready.slice(0, ROWS_PREVIEWED) }
+}
+
+export const importResults = async (deps: Deps, user: UserRow, eventId: string, upload: Upload): Promise<z.input<typeof resultsImported>> => {
+  const { sheet } = await openSheet(deps, user, eventId, upload)
+  return changeResults(deps, user, eventId, async (tx, event) => {
+    const read = readResults(sheet, upload.columns, await startersByBib(tx, event))
+    if (read.columns.bibColumn === undefined) throw invalid({ bibColumn: "No column is headed “bib”. Choose the one that holds the bibs" })
+    if (read.columns.timeColumn === undefined) throw invalid({ timeColumn: "No column is headed “time”. Choose the one that holds the finish times" })
+    await store(deps, tx, event, read.ready)
+    return { imported: read.ready.length, ...errorsOf(read) }
+  })
+}
+
+export const publishResults = (deps: Deps, user: UserRow, eventId: string): Promise<void> => changeResults(deps, user, eventId, async (tx, event) => {
+  requireConfirmedEmail(deps, user)
+  if (event.resultsPublishedAt) return
+  if (await tx.$count(results, eq(results.eventId, eventId)) === 0) throw conflict("no_results", "Enter or import at least one result first.")
+  await tx.update(events).set({ resultsPublishedAt: deps.clock.now() }).where(eq(events.id, eventId))
+  await deps.queue.enqueue(tx, resultsShown, { eventId })
+  deps.live.touchEvent(tx, eventId, "event")
+})

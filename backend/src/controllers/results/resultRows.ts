@@ -1,0 +1,90 @@
+import { formatDuration } from "@racefinder/shared/rules/duration"
+import { isPossibleTime, readFinish, readVerdict } from "@racefinder/shared/rules/finish"
+import type { Finish, ResultColumns } from "@racefinder/shared/schemas/results"
+import { findHeader } from "../../services/spreadsheet/findHeader"
+import type { SheetRow } from "../../services/spreadsheet/sheet"
+
+export interface Starter {
+  registrationId: string
+  distanceId: string
+  bib: number
+  name: string
+  distanceName: string
+  meters: number
+  onWheels: boolean
+}
+
+export type NewResult = Starter & Finish
+
+export interface Typed {
+  bib: string
+  time: string
+  /** A status or place cell, where DNF often stands. */
+  status?: string
+}
+
+export interface Fault {
+  field: "bib" | "time"
+  message: string
+}
+
+const bibNumber = (typed: string): number | null => /^\d{1,9}$/.test(typed) ? Number(typed) : null
+const quoted = (typed: string): string => `“${typed.slice(0, 40)}”`
+// Nothing, a place such as 3, 3rd or =3, or a word for having finished.
+const SAYS_FINISHED = /^(|-|[=t]?\d+\W*(st|nd|rd|th)?|ok|f|fin|finish(ed|er)?|completed?)$/i
+
+export const toResult = (starters: Map<number, Starter>, { bib, time, status = "" }: Typed): NewResult | Fault => {
+  const number = bibNumber(bib)
+  if (number === null) return { field: "bib", message: bib === "" ? "The bib is missing" : `${quoted(bib)} is not a bib number` }
+  const starter = starters.get(number)
+  if (!starter) return { field: "bib", message: `No paid entry has bib ${number}` }
+
+  const verdict = readVerdict(status)
+  const finish = verdict ?? readFinish(time)
+  if (!finish) return { field: "time", message: time === "" ? `Bib ${number} has no time` : `${quoted(time)} is not a time. Use mm:ss or h:mm:ss, or DNF, DNS or DSQ` }
+  if (finish.finishSeconds === null) return { ...starter, ...finish }
+  if (!SAYS_FINISHED.test(status)) return { field: "time", message: `The status ${quoted(status)} is not known. Use DNF, DNS or DSQ, or leave it empty` }
+  return isPossibleTime(finish.finishSeconds, starter.meters, starter.onWheels)
+    ? { ...starter, ...finish }
+    : { field: "time", message: `${formatDuration(finish.finishSeconds)} is not possible for bib ${number} in ${starter.distanceName}` }
+}
+
+// Best first. "Zielzeit" is left out on purpose: it is often the time of day.
+const HEADINGS = {
+  bibColumn: ["bib", "bib number", "bib no", "bib nr", "race number", "race no", "start number", "start no", "startnr", "startnummer", "stnr", "dossard", "dorsal", "number"],
+  timeColumn: ["time", "official time", "elapsed time", "elapsed", "laufzeit", "chip time", "net time", "nettozeit", "finish time", "gun time", "result", "zeit", "temps", "tiempo"],
+  statusColumn: ["status", "place", "overall place", "overall", "position", "pos", "rank", "platz", "platz/punkte", "rang"],
+}
+
+export interface ReadResults {
+  headers: string[]
+  columns: ResultColumns
+  ready: NewResult[]
+  errors: { row: number, message: string }[]
+}
+
+/** Reads a sheet with the columns that its header suggests, or those chosen. Without a bib and a time column it reads nothing. */
+export const readResults = (sheet: SheetRow[], chosen: ResultColumns, starters: Map<number, Starter>): ReadResults => {
+  const firstWide = sheet.findIndex(({ cells }) => cells.filter(Boolean).length > 1)
+  const table = findHeader(sheet, HEADINGS) ?? { header: sheet[firstWide], columns: {}, rows: sheet.slice(firstWide + 1) }
+  const columns = { ...table.columns, ...chosen }
+  const { bibColumn, timeColumn, statusColumn = -1 } = columns
+  const read: ReadResults = { headers: table.header?.cells ?? [], columns, ready: [], errors: [] }
+  if (bibColumn === undefined || timeColumn === undefined) return read
+
+  // A file with no header at all starts with a runner.
+  const rows = table.header && bibNumber(table.header.cells[bibColumn] ?? "") !== null ? [table.header, ...table.rows] : table.rows
+  const rowsByBib = new Map<number | null, number[]>()
+  for (const { row, cells } of rows) {
+    const bib = bibNumber(cells[bibColumn] ?? "")
+    rowsByBib.set(bib, [...rowsByBib.get(bib)?.slice(0, 4) ?? [], row])
+  }
+  for (const { row, cells } of rows) {
+    const outcome = toResult(starters, { bib: cells[bibColumn] ?? "", time: cells[timeColumn] ?? "", status: cells[statusColumn] })
+    const sharing = "bib" in outcome ? rowsByBib.get(outcome.bib) ?? [] : []
+    if ("message" in outcome) read.errors.push({ row, message: outcome.message })
+    else if (sharing.length > 1) read.errors.push({ row, message: `Bib ${outcome.bib} is in more than one row: ${sharing.join(", ")}` })
+    else read.ready.push(outcome)
+  }
+  return read
+}

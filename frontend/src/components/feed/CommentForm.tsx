@@ -1,0 +1,26 @@
+import { commentInput, type CommentParent } from "@racefinder/shared/schemas/feed"
+import SubmitButton from "@/components/forms/SubmitButton"
+import TextField from "@/components/forms/TextField"
+import Column from "@/components/ui/Column"
+import { useFeedChange } from "@/hooks/useFeed"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
+import { useZodForm } from "@/hooks/useZodForm"
+import { createComment } from "@/services/feedService"
+
+const CommentForm = ({ parent }: { parent: CommentParent }) => {
+  const form = useZodForm(commentInput, { text: "" })
+  const comment = useFeedChange((text: string) => createComment(parent, text))
+  useLeaveGuard(form.formState.isDirty)
+  const submit = form.submitWith(async ({ text }) => {
+    await comment.submit(text)
+    form.reset()
+  })
+  return (
+    <Column gap="sm">
+      <TextField control={form.control} name="text" label="Add a comment" multiline style={{ minHeight: 68 }} />
+      <SubmitButton control={form.control} label="Comment" icon="send" variant="secondary" onPress={submit} style={{ alignSelf: "flex-end" }} />
+    </Column>
+  )
+}
+
+export default CommentForm

@@ -1,0 +1,29 @@
+import type { CommentParent } from "@racefinder/shared/schemas/feed"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Loaded from "@/components/ui/Loaded"
+import ShowMore from "@/components/ui/ShowMore"
+import Text from "@/components/ui/Text"
+import { useComments } from "@/hooks/useFeed"
+import Byline from "./Byline"
+import CommentForm from "./CommentForm"
+
+const Comments = (parent: CommentParent) => {
+  const comments = useComments(parent)
+  return (
+    <Card title="Comments">
+      <CommentForm parent={parent} />
+      <Loaded query={comments}>
+        {({ items }) => items.length === 0 ? <Text tone="muted">No comments yet.</Text> : items.map((comment) => (
+          <Column key={comment.id} gap="none">
+            <Byline item={comment} contentType="comment" />
+            <Text selectable>{comment.text}</Text>
+          </Column>
+        ))}
+      </Loaded>
+      <ShowMore query={comments} />
+    </Card>
+  )
+}
+
+export default Comments

@@ -1,0 +1,35 @@
+import { links } from "@racefinder/shared/rules/links"
+import { useState } from "react"
+import Screen from "@/components/layout/Screen"
+import AddButton from "@/components/ui/AddButton"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import IconButton from "@/components/ui/IconButton"
+import PagedList from "@/components/ui/PagedList"
+import { useFeed } from "@/hooks/useFeed"
+import { useRefetchOnReturn } from "@/hooks/useRefetchOnReturn"
+import ComposeSheet from "./ComposeSheet"
+import PostCard from "./PostCard"
+
+const FeedScreen = () => {
+  const feed = useFeed()
+  const [composing, setComposing] = useState(false)
+  useRefetchOnReturn("posts")
+  return (
+    <Screen
+      title="Feed"
+      scroll={false}
+      actions={<IconButton icon="follow" label="Find people" href={links.people} />}
+      floating={<AddButton label="New post" onPress={() => setComposing(true)} />}
+    >
+      <PagedList query={feed} keyOf={(post) => post.id} renderItem={(post) => <PostCard post={post} />} empty={(
+        <EmptyState icon="feed" title="Your feed is quiet" message="Posts from people you follow and from your races appear here.">
+          <Button label="Find friends" icon="follow" href={links.people} />
+        </EmptyState>
+      )} />
+      {composing && <ComposeSheet onClose={() => setComposing(false)} />}
+    </Screen>
+  )
+}
+
+export default FeedScreen

@@ -1,0 +1,18 @@
+import { type ContentRef, reportReason } from "@racefinder/shared/schemas/feed"
+import FormSheet from "@/components/forms/FormSheet"
+import TextField from "@/components/forms/TextField"
+import { useFeedChange } from "@/hooks/useFeed"
+import { useZodForm } from "@/hooks/useZodForm"
+import { reportContent } from "@/services/feedService"
+
+const ReportSheet = ({ content, onClose }: { content: ContentRef, onClose: () => void }) => {
+  const form = useZodForm(reportReason, { reason: "" })
+  const report = useFeedChange(reportContent, "Reported. Thank you.")
+  return (
+    <FormSheet title={`Report this ${content.contentType}`} form={form} submitLabel="Send report" onSubmit={({ reason }) => report.submit({ ...content, reason })} onClose={onClose}>
+      <TextField control={form.control} name="reason" label="What is wrong with it?" hint="Moderators read this without your name." multiline />
+    </FormSheet>
+  )
+}
+
+export default ReportSheet

@@ -1,0 +1,42 @@
+import { links } from "@racefinder/shared/rules/links"
+import { useState } from "react"
+import Screen from "@/components/layout/Screen"
+import EmptyState from "@/components/ui/EmptyState"
+import PagedList from "@/components/ui/PagedList"
+import SearchField from "@/components/ui/SearchField"
+import Segmented from "@/components/ui/Segmented"
+import { usePeople } from "@/hooks/usePeople"
+import FollowRequests from "./FollowRequests"
+import PersonRow from "./PersonRow"
+
+const VIEWS = [
+  { value: undefined, label: "All", empty: "Nobody else has joined yet. Share a race to invite a friend." },
+  { value: "following", label: "Following", empty: "Follow friends to see their posts and races." },
+  { value: "followers", label: "Followers", empty: "People who follow you appear here." },
+  { value: "blocked", label: "Blocked", empty: "You can block someone from their profile." },
+] as const
+
+const PeopleScreen = ({ initialCircle }: { initialCircle?: string }) => {
+  const [typed, setTyped] = useState("")
+  const [circle, setCircle] = useState(VIEWS.find((view) => view.value === initialCircle)?.value)
+  const people = usePeople(typed, circle)
+  const toolbar = (
+    <>
+      <SearchField label="Search people" value={typed} onChangeText={setTyped} />
+      <Segmented options={VIEWS} value={circle} onChange={setCircle} />
+    </>
+  )
+  return (
+    <Screen title="People" back={links.more} scroll={false} toolbar={toolbar}>
+      <PagedList
+        query={people}
+        keyOf={(person) => person.id}
+        header={typed === "" && <FollowRequests />}
+        renderItem={(person) => <PersonRow person={person} circle={circle} />}
+        empty={<EmptyState icon="people" title="Nobody here" message={typed ? "Check the spelling, or try part of the name." : VIEWS.find((view) => view.value === circle)?.empty} />}
+      />
+    </Screen>
+  )
+}
+
+export default PeopleScreen

@@ -1,0 +1,42 @@
+import { links } from "@racefinder/shared/rules/links"
+import { countOf, formatCount } from "@racefinder/shared/rules/text"
+import type { Profile } from "@racefinder/shared/schemas/people"
+import Avatar from "@/components/ui/Avatar"
+import Badge from "@/components/ui/Badge"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import DateBlock from "@/components/ui/DateBlock"
+import ListRow from "@/components/ui/ListRow"
+import Row from "@/components/ui/Row"
+import Section from "@/components/ui/Section"
+import Text from "@/components/ui/Text"
+import FollowButton from "./FollowButton"
+
+const ProfileSummary = ({ profile, isOwn }: { profile: Profile, isOwn: boolean }) => (
+  <Column gap="lg">
+    <Card>
+      <Row gap="lg">
+        <Avatar person={profile} size={72} />
+        <Column gap="xs" fill>
+          <Text variant="heading">{profile.displayName}</Text>
+          <Text variant="small" tone="muted">{countOf(profile.followerCount, "follower")} · {formatCount(profile.followingCount)} following</Text>
+          <Row wrap>
+            {profile.isSupporter && <Badge label="Supporter" icon="star" tone="accent" />}
+            {profile.followsYou && <Badge label="Follows you" />}
+          </Row>
+        </Column>
+      </Row>
+      <Row wrap>
+        {isOwn ? <Button label="Edit profile" icon="edit" variant="secondary" href={links.account} /> : <FollowButton person={profile} />}
+      </Row>
+    </Card>
+    <Section title="Upcoming races">
+      {profile.upcomingRaces?.map((race) => <ListRow key={race.id} leading={<DateBlock date={race.startDate} />} title={race.title} detail={race.placeLabel} href={links.event(race.id)} />)}
+      {!profile.upcomingRaces?.length && <Text tone="muted">{profile.upcomingRaces ? "No races shared yet." : "Only followers see these."}</Text>}
+    </Section>
+    <Section title="Posts" />
+  </Column>
+)
+
+export default ProfileSummary

@@ -1,0 +1,50 @@
+import { formatFinish } from "@racefinder/shared/rules/finish"
+import { countOf } from "@racefinder/shared/rules/text"
+import type { ResultColumns } from "@racefinder/shared/schemas/results"
+import { useState } from "react"
+import Button from "@/components/ui/Button"
+import Loaded from "@/components/ui/Loaded"
+import Notice from "@/components/ui/Notice"
+import Row from "@/components/ui/Row"
+import Section from "@/components/ui/Section"
+import Sheet from "@/components/ui/Sheet"
+import Text from "@/components/ui/Text"
+import type { PickedFile } from "@/device/files.types"
+import { useAction } from "@/hooks/useAction"
+import { useResultsPreview } from "@/hooks/useResults"
+import { importResults } from "@/services/resultService"
+import ColumnChoice from "./ColumnChoice"
+
+const ImportResultsSheet = ({ eventId, file, onClose }: { eventId: string, file: PickedFile, onClose: () => void }) => {
+  const [chosen, setChosen] = useState<ResultColumns>({})
+  const preview = useResultsPreview(eventId, file, chosen)
+  const importing = useAction(() => importResults(eventId, file, chosen), {
+    refreshes: [["results", eventId]],
+    success: ({ imported }) => `${countOf(imported, "result")} imported`,
+    onSuccess: onClose,
+  })
+  const readyCount = preview.data?.readyCount ?? 0
+  const footer = <Button writes label={`Import ${countOf(readyCount, "result")}`} disabled={readyCount === 0 || preview.isFetching} busy={importing.isPending} onPress={() => importing.run()} />
+
+  return (
+    <Sheet title={file.name} onClose={onClose} footer={footer}>
+      <Loaded query={preview}>
+        {({ headers, columns, sample, errors, errorCount }) => (
+          <>
+            <ColumnChoice label="Bib column" headers={headers} value={columns.bibColumn} onChange={(bibColumn) => setChosen({ ...chosen, bibColumn })} />
+            <ColumnChoice label="Time column" headers={headers} value={columns.timeColumn} onChange={(timeColumn) => setChosen({ ...chosen, timeColumn })} />
+            <ColumnChoice label="DNF, DNS or DSQ also stands in" optional headers={headers} value={columns.statusColumn} onChange={(statusColumn) => setChosen({ ...chosen, statusColumn })} />
+            {sample.length > 0 && (
+              <Section title="The first rows, as read">
+                {sample.map((row) => <Row key={row.bib} justify="space-between"><Text>{row.bib} · {row.name}</Text><Text variant="strong">{formatFinish(row)}</Text></Row>)}
+              </Section>
+            )}
+            {errorCount > 0 && <Notice tone="warning" title={`${countOf(errorCount, "row")} will be left out`} message={errors.map(({ row, message }) => `Row ${row}: ${message}`).join("\n")} />}
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  )
+}
+
+export default ImportResultsSheet

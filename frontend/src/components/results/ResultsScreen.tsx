@@ -1,0 +1,25 @@
+import { links } from "@racefinder/shared/rules/links"
+import Screen from "@/components/layout/Screen"
+import Loaded from "@/components/ui/Loaded"
+import Notice from "@/components/ui/Notice"
+import { useEvent } from "@/hooks/useEvent"
+import ResultList from "./ResultList"
+
+const ResultsScreen = ({ eventId }: { eventId: string }) => {
+  const query = useEvent(eventId)
+  return (
+    <Screen title="Results" subtitle={query.data?.title} back={links.event(eventId)} scroll={false}>
+      <Loaded query={query}>
+        {(event) => (
+          <ResultList
+            event={event}
+            intro={({ publishedAt }) => !publishedAt && event.viewer.isDirector && <Notice tone="warning" message="Not published yet: only the directors see these." />}
+            emptyMessage="They appear here by themselves when the director publishes them."
+          />
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+export default ResultsScreen

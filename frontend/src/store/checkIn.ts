@@ -1,0 +1,33 @@
+import { sha256 } from "@noble/hashes/sha2"
+import { bytesToHex } from "@noble/hashes/utils"
+import { judgeScan } from "@racefinder/shared/rules/checkIn"
+import type { ScanOutcome } from "@racefinder/shared/schemas/raceDay"
+import { queryClient } from "./queryClient"
+import { queueScan, readScans } from "./scanQueue"
+import { currentCredentials } from "./session"
+import { storedStartList } from "./startList"
+
+export interface Attempt {
+  eventId: string
+  registrationId: string
+  code?: string
+}
+
+/** Decides a check-in from the device's own copy, and queues it if it holds. It needs no connection. */
+export const checkInLocally = async (attempt: Attempt): Promise<Pick<ScanOutcome, "status" | "message">> => {
+  const at = new Date().toISOString()
+  // The queue first: a scan leaves it only after the list has its time.
+  const earlier = (await readScans()).find((scan) => scan.registrationId === attempt.registrationId && !scan.refusal)
+  const list = await queryClient.ensureQueryData(storedStartList(attempt.eventId))
+  const userId = currentCredentials()?.userId
+  if (!list || !userId) throw new Error("The start list is no longer on this device.")
+
+  const entry = list.entries.find(({ id }) => id === attempt.registrationId)
+  const verdict = judgeScan(list, {
+    at,
+    entry: entry && { ...entry, checkedInAt: entry.checkedInAt ?? earlier?.at ?? null },
+    codeHash: attempt.code === undefined ? undefined : bytesToHex(sha256(attempt.code)),
+  })
+  if (entry && verdict.status === "checkedIn") await queueScan({ ...attempt, userId, name: entry.name, at })
+  return verdict
+}

@@ -1,0 +1,65 @@
+import type { Roster, RosterEntry, ScanOutcome } from "@racefinder/shared/schemas/raceDay"
+import { offlineStore } from "@/device/offlineStore"
+import { ApiError } from "@/services/api"
+import { fetchStartList } from "@/services/raceDayService"
+import { ACCOUNT_PREFIX } from "./offlineCache"
+import { queryClient } from "./queryClient"
+
+const LIST_PREFIX = `${ACCOUNT_PREFIX}startList:`
+// Apart from the list, so that the check for expired lists does not read them.
+const EXPIRY_PREFIX = `${ACCOUNT_PREFIX}startListExpiry:`
+
+const readStored = async (eventId: string): Promise<Roster | null> => {
+  const stored = JSON.parse(await offlineStore.getItem(LIST_PREFIX + eventId) ?? "null") as Roster | null
+  return stored && new Date(stored.keepUntil) > new Date() ? stored : null
+}
+
+/** The device's copy of an event's start list, which is what the console shows, online or not. */
+export const storedStartList = (eventId: string) =>
+  ({ queryKey: ["storedStartList", eventId], queryFn: () => readStored(eventId), networkMode: "always", staleTime: Infinity, structuralSharing: false }) as const
+
+const wipe = async (eventId: string): Promise<void> => {
+  queryClient.setQueryData(storedStartList(eventId).queryKey, null)
+  await offlineStore.removeItem(LIST_PREFIX + eventId)
+  await offlineStore.removeItem(EXPIRY_PREFIX + eventId)
+}
+
+const change = async (eventId: string, update: (list: Roster | null) => Roster | null): Promise<void> => {
+  await queryClient.ensureQueryData(storedStartList(eventId))
+  const list = queryClient.setQueryData<Roster | null>(storedStartList(eventId).queryKey, (current) => update(current ?? null))
+  if (!list) return
+  await offlineStore.setItem(EXPIRY_PREFIX + eventId, list.keepUntil)
+  await offlineStore.setItem(LIST_PREFIX + eventId, JSON.stringify(list))
+}
+
+const merge = (known: RosterEntry[], changed: RosterEntry[]): RosterEntry[] => {
+  const byId = new Map(known.map((entry) => [entry.id, entry]))
+  // A reply may have been read just before a check-in that this device has since had confirmed.
+  for (const entry of changed) byId.set(entry.id, { ...entry, checkedInAt: entry.checkedInAt ?? byId.get(entry.id)?.checkedInAt ?? null })
+  return [...byId.values()]
+}
+
+/** Brings the device's copy up to date: whole without `since`, otherwise only what changed. Gives the mark for the next time. */
+export const refreshStartList = async (eventId: string, since?: string): Promise<string> => {
+  const stored = await queryClient.ensureQueryData(storedStartList(eventId))
+  const fresh = await fetchStartList(eventId, stored ? since : undefined).catch(async (error: unknown) => {
+    if (error instanceof ApiError && [403, 404].includes(error.status)) await wipe(eventId)
+    throw error
+  })
+  await change(eventId, (list) => ({ ...fresh, entries: merge(list?.entries ?? [], fresh.entries) }))
+  return fresh.mark
+}
+
+export const recordCheckIns = (eventId: string, outcomes: ScanOutcome[]): Promise<void> => {
+  const times = new Map(outcomes.map((outcome) => [outcome.registrationId, outcome.checkedInAt]))
+  return change(eventId, (list) => list && {
+    ...list,
+    entries: list.entries.map((entry) => times.get(entry.id) ? { ...entry, checkedInAt: times.get(entry.id) ?? null } : entry),
+  })
+}
+
+export const wipeExpiredStartLists = async (): Promise<void> => {
+  for (const key of (await offlineStore.keys()).filter((candidate) => candidate.startsWith(EXPIRY_PREFIX))) {
+    if (new Date(await offlineStore.getItem(key) ?? 0) <= new Date()) await wipe(key.slice(EXPIRY_PREFIX.length))
+  }
+}
