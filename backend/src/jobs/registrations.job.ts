@@ -1,3 +1,18 @@
-import type { Job } from "./job"
+import { chargeUnanswered, checkUnansweredCharges, reconcileCharge } from "../controllers/registrations/charges"
+import { forgetOldCheckouts } from "../controllers/registrations/discard"
+import { payRefunds, refundsOwed, retryRefunds } from "../controllers/registrations/refunds"
+import { advanceWaitingLists, offerPlaces } from "../controllers/registrations/waitingList.controller"
+import { refundCancelledEvent } from "../controllers/registrations/withdraw.controller"
+import { eventCancelled, placesFreed } from "../core/topics"
+import { every, type Job, onTopic } from "./job"
 
-export const registrationJobs: Job[] = []
+export const registrationJobs: Job[] = [
+  onTopic(chargeUnanswered, "reconcileCharge", (deps, { paymentId }) => reconcileCharge(deps, paymentId), { lane: "payments" }),
+  onTopic(refundsOwed, "payRefunds", (deps, { registrationId }) => payRefunds(deps, registrationId), { lane: "payments" }),
+  onTopic(eventCancelled, "refundCancelledEvent", (deps, { eventId }) => refundCancelledEvent(deps, eventId)),
+  onTopic(placesFreed, "offerPlaces", (deps, { distanceId }) => offerPlaces(deps, distanceId)),
+  every(15, "checkUnansweredCharges", checkUnansweredCharges),
+  every(30, "retryRefunds", retryRefunds),
+  every(15, "advanceWaitingLists", advanceWaitingLists),
+  every(6 * 3600, "forgetOldCheckouts", forgetOldCheckouts),
+]

@@ -1,0 +1,29 @@
+import { SECOND } from "@racefinder/shared/rules/time"
+import type { Deps } from "../../core/deps"
+import { type PaymentGateway, TEST_GATEWAY } from "../../services/payments/gateway"
+import { createTestGateway } from "../../services/payments/testGateway"
+
+// Under the app's own 15 s, so that the buyer hears from us first.
+const PATIENCE = 10 * SECOND
+
+const gatewayNamed = ({ payments, db }: Deps, name: string): PaymentGateway => {
+  if (payments?.name === name) return payments
+  // A test payment is never sent to a real gateway.
+  if (name === TEST_GATEWAY) return createTestGateway(db)
+  throw new Error(`The payment was taken by ${name}, which PAYMENT_GATEWAY no longer names`)
+}
+
+/** Asks the gateway that a payment belongs to. Undefined means that it failed or was too slow, so anything may have happened. */
+export const askGateway = async <Answer>(deps: Deps, name: string, ask: (gateway: PaymentGateway) => Promise<Answer> | undefined): Promise<Answer | undefined> => {
+  let timer: NodeJS.Timeout | undefined
+  try {
+    return await Promise.race([ask(gatewayNamed(deps, name)), new Promise<never>((_, reject) => {
+      timer = setTimeout(() => reject(new Error("No answer in time")), PATIENCE)
+    })])
+  } catch (err) {
+    deps.log.warn({ err, gateway: name }, "the payment gateway did not answer")
+    return undefined
+  } finally {
+    clearTimeout(timer)
+  }
+}

@@ -1,0 +1,100 @@
+import { discountOn, isMinor, orderTotal } from "@racefinder/shared/rules/order"
+import { feeAt } from "@racefinder/shared/rules/price"
+import { foldForSearch } from "@racefinder/shared/rules/text"
+import { MAX_AMOUNT } from "@racefinder/shared/schemas/common"
+import type { RegistrationInput } from "@racefinder/shared/schemas/registration"
+import { and, eq, inArray, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import { conflict, invalid, type Refusal } from "../../core/errors"
+import { throttle } from "../../core/rateLimits"
+import type { Db } from "../../db/database"
+import type { UserRow } from "../../db/schema/accounts"
+import { merchLines, type RegistrationRow, registrations } from "../../db/schema/registrations"
+import type { RateLimit } from "../../services/rateLimiter"
+import { randomToken } from "../../services/secrets"
+import { announceEntry } from "./announce"
+import { claimExtras, claimPlace } from "./claim"
+import { findDiscount, priceMerch, requireEligible, requireUnexpired } from "./order"
+import { slot, statement } from "./statement"
+import { holdExpiry, readTerms, requireGateway, requireOpen } from "./terms"
+
+const HOLDS: RateLimit = { name: "checkouts", points: 120, seconds: 600, perInstance: true }
+const CODE_TRIES: RateLimit = { name: "discount codes", points: 40, seconds: 600 }
+
+const HOLD_FIELDS = [
+  "eventId", "distanceId", "userId", "athleteName", "searchName", "holdExpiresAt", "amountCents", "feeCents", "discountCents", "discountCodeId", "birthDate",
+  "gender", "emergencyContact", "guardianName", "shirtSize", "waiverVersion", "waiverAcceptedAt", "showToFollowers", "ticketCode", "createdAt",
+] as const
+type Hold = Pick<RegistrationRow, (typeof HOLD_FIELDS)[number]>
+
+const insertHold = statement<Hold, { id: string }>("insert_hold", sql`
+  insert into registrations (${sql.raw(HOLD_FIELDS.join(", ").replace(/[A-Z]/g, "_$&").toLowerCase())})
+  values (${sql.join(HOLD_FIELDS.map(slot), sql`, `)}) on conflict do nothing returning id`)
+
+export const newTicketCode = (): string => randomToken(12)
+
+export const alreadyEntered = (): Refusal => conflict("already_registered", "You have already entered this distance.")
+export const stillCharging = (): Refusal =>
+  conflict("payment_pending", "We are waiting for your bank's answer. Your place is held, and you will not be charged twice. Check again in a moment.")
+
+/** The user's hold or paid entry in a distance. */
+export const lockOwnEntry = async (tx: Db, distanceId: string, userId: string): Promise<RegistrationRow | undefined> => {
+  const [entry] = await tx.select().from(registrations)
+    .where(and(eq(registrations.distanceId, distanceId), eq(registrations.userId, userId), inArray(registrations.status, ["pending", "paid"]))).for("no key update")
+  if (entry?.status === "paid") throw alreadyEntered()
+  if (entry?.charging) throw stillCharging()
+  return entry
+}
+
+/** Holds the place, the merchandise and the price. Asking again changes the order, and neither extends a live hold nor raises its fee. */
+export const holdPlace = async (deps: Deps, user: UserRow, input: RegistrationInput): Promise<string> => {
+  const { db } = deps
+  await throttle(deps, HOLDS, user.id)
+  if (input.discountCode) await throttle(deps, CODE_TRIES, user.id)
+  const now = deps.clock.now()
+  const terms = await readTerms(db, input.distanceId, user.id)
+  const { event, distance } = terms
+  requireOpen(terms, now)
+  requireEligible(terms, input, now)
+  const lines = await priceMerch(db, event.id, input.merchOrder)
+  const discount = input.discountCode ? await findDiscount(db, event.id, input.discountCode) : undefined
+
+  const holdAt = (feeCents: number, holdExpiresAt: Date | null): Hold => {
+    const discountCents = discountOn(feeCents, discount)
+    const amountCents = orderTotal(feeCents, discountCents, lines)
+    if (amountCents > MAX_AMOUNT) throw invalid({ merchOrder: "This order is too large for one payment" })
+    if (amountCents > 0) requireGateway(deps, terms)
+    return {
+      eventId: event.id, distanceId: distance.id, userId: user.id, athleteName: user.displayName, searchName: foldForSearch(user.displayName),
+      holdExpiresAt, amountCents, feeCents, discountCents, discountCodeId: discount?.id ?? null,
+      birthDate: input.birthDate, gender: input.gender, emergencyContact: input.emergencyContact, shirtSize: input.shirtSize || null,
+      guardianName: isMinor(input.birthDate, now) ? input.guardianName ?? null : null,
+      waiverVersion: event.hasWaiver ? event.waiverVersion : null,
+      waiverAcceptedAt: event.hasWaiver ? now : null,
+      showToFollowers: !isMinor(input.birthDate, now) && (input.showToFollowers ?? true),
+      ticketCode: newTicketCode(), createdAt: now,
+    }
+  }
+
+  const writeHold = async (tx: Db): Promise<{ id: string, live?: RegistrationRow }> => {
+    const fresh = holdAt(feeAt(distance, now), holdExpiry(terms, now))
+    const [inserted] = await insertHold(tx, fresh)
+    if (inserted) return inserted
+    const earlier = await lockOwnEntry(tx, distance.id, user.id)
+    if (!earlier) return writeHold(tx)
+    const live = earlier.heldUntil && earlier.heldUntil > now ? earlier : undefined
+    await tx.update(registrations).set(live ? holdAt(live.feeCents, live.holdExpiresAt) : fresh).where(eq(registrations.id, earlier.id))
+    await tx.delete(merchLines).where(eq(merchLines.registrationId, earlier.id))
+    return { id: earlier.id, live }
+  }
+
+  return db.transaction(async (tx) => {
+    const { id, live } = await writeHold(tx)
+    if (live?.discountCodeId !== discount?.id) requireUnexpired(discount, now)
+    if (lines.length > 0) await tx.insert(merchLines).values(lines.map((line) => ({ ...line, registrationId: id })))
+    if (distance.cap !== null || terms.waiter) await claimPlace(tx, now, { distanceId: distance.id, waiterId: terms.waiter?.userId, wasHeld: live !== undefined })
+    await claimExtras(tx, now, lines.map((line) => line.itemId), discount?.id ?? null)
+    announceEntry(deps, tx, { eventId: event.id, userId: user.id })
+    return id
+  })
+}

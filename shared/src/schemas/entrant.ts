@@ -1,0 +1,74 @@
+import * as z from "zod"
+import { amount, email, id, instant, line, optionalText, pageOf, pageQuery, timestamp } from "./common"
+import { athleteDetails, registration } from "./registration"
+
+export const ENTRANT_GROUPS = ["paid", "checkedIn", "notCheckedIn", "withdrawn", "refundOwed"] as const
+
+export const entrantFilter = z.object({
+  /** Part of a name or of an email address, or a bib. */
+  q: optionalText(100).optional(),
+  distanceId: id.optional(),
+  group: z.enum(ENTRANT_GROUPS).default("paid"),
+})
+export type EntrantFilter = z.output<typeof entrantFilter>
+
+export const entrantQuery = pageQuery.extend(entrantFilter.shape)
+
+export const entrant = registration.omit({ ticketCode: true, goalSeconds: true, goalNote: true, showToFollowers: true, cancelRefundCents: true, canSwitch: true, event: true })
+  .extend({ email: z.string().nullable() })
+export type Entrant = z.output<typeof entrant>
+
+export const entrantPage = pageOf(entrant).extend({ total: z.int() })
+export type EntrantPage = z.output<typeof entrantPage>
+
+export const handEntryInput = z.object({
+  /** Makes a repeat of the request harmless. */
+  requestKey: line(60).optional(),
+  distanceId: id,
+  athleteName: line(60),
+  payment: z.enum(["cash", "free"]),
+  email: email.nullish(),
+  birthDate: athleteDetails.shape.birthDate.nullish(),
+  gender: athleteDetails.shape.gender.nullish(),
+  emergencyContact: athleteDetails.shape.emergencyContact.nullish(),
+  shirtSize: athleteDetails.shape.shirtSize,
+})
+export type HandEntryInput = z.output<typeof handEntryInput>
+
+export const entryTotals = z.object({
+  entries: z.int(),
+  waiting: z.int(),
+  refundsOwed: z.int(),
+  refundsFailed: z.int(),
+  /** By "test", "cash" or the gateway's name, so that test payments are never added to money. */
+  money: z.array(z.object({ gateway: z.string(), takenCents: z.number(), refundedCents: z.number() })),
+  shirtSizes: z.array(z.object({ size: z.string(), count: z.int() })),
+  merch: z.array(z.object({ name: z.string(), size: z.string(), qty: z.int() })),
+  /** Dates at the venue on which current entrants paid. */
+  days: z.array(z.object({ date: z.string(), count: z.int() })),
+})
+export type EntryTotals = z.output<typeof entryTotals>
+
+export const discountCodeInput = z.object({
+  code: z.string().trim().toUpperCase().regex(/^[A-Z0-9_-]{3,40}$/, "Use 3 to 40 letters, digits or dashes"),
+  amountCents: amount.min(1).nullish(),
+  percent: z.int().min(1).max(100).nullish(),
+  maxUses: z.int().min(1).max(1_000_000).nullish(),
+  expiresAt: instant.nullish(),
+}).superRefine(({ amountCents, percent }, context) => {
+  if (Boolean(amountCents) !== Boolean(percent)) return
+  for (const field of ["amountCents", "percent"]) context.addIssue({ code: "custom", path: [field], message: "Give either an amount or a percentage" })
+})
+export type DiscountCodeInput = z.output<typeof discountCodeInput>
+
+export const discountCode = z.object({
+  id: z.string(),
+  code: z.string(),
+  amountCents: z.int().nullable(),
+  percent: z.int().nullable(),
+  maxUses: z.int().nullable(),
+  expiresAt: timestamp.nullable(),
+  /** Paid entries and live holds. */
+  uses: z.int(),
+})
+export type DiscountCode = z.output<typeof discountCode>
