@@ -4,7 +4,7 @@ import { and, eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, invalid, Refusal } from "../../core/errors"
 import { requireAthlete, roleInEntry } from "../../core/permissions/registrations"
-import { requireDirector } from "../../core/permissions/events"
+import { requireCheckInPower } from "../../core/permissions/shifts"
 import { databaseFault } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { registrations } from "../../db/schema/registrations"
@@ -20,7 +20,7 @@ export const showEntry = async (deps: Deps, user: UserRow, id: string): Promise<
   const role = await roleInEntry(deps.db, user, entry)
   if (role === "athlete") return entry
   if (role === "director") return { ...entry, ...ATHLETES_OWN }
-  await requireDirector(deps.db, user, entry.eventId)
+  await requireCheckInPower(deps.db, user, entry.eventId, deps.clock.now())
   return { ...entry, ...ATHLETES_OWN, ...KEPT_FROM_VOLUNTEERS }
 }
 
@@ -31,7 +31,7 @@ export const updateEntry = async (deps: Deps, user: UserRow, id: string, changes
   const entry = await showEntry(deps, user, id)
   if (Object.keys(changes).length === 0) return
   if (Object.keys(own).length > 0) await requireAthlete(db, user, entry)
-  if (bib !== undefined) await requireDirector(db, user, entry.eventId)
+  if (bib !== undefined) await requireCheckInPower(db, user, entry.eventId, now)
   if (own.showToFollowers && entry.birthDate && isMinor(entry.birthDate, now)) throw invalid({ showToFollowers: "A minor's races are never shown to followers" })
 
   const updated = await db.update(registrations).set(changes).where(and(eq(registrations.id, id), bib ? eq(registrations.status, "paid") : undefined)).returning()
