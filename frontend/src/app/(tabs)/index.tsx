@@ -1,5 +1,5 @@
-import Screen from "@/components/layout/Screen"
+import DiscoverScreen from "@/components/discover/DiscoverScreen"
 
-const DiscoverPage = () => <Screen title="Discover" />
+const DiscoverPage = () => <DiscoverScreen />
 
 export default DiscoverPage

@@ -1,0 +1,40 @@
+import { shortPlace } from "@racefinder/shared/rules/discoverFilters"
+import { DEFAULT_RADIUS_KM } from "@racefinder/shared/rules/searchPresets"
+import { useState } from "react"
+import { StyleSheet } from "react-native"
+import Icon from "@/components/ui/Icon"
+import Text from "@/components/ui/Text"
+import Touchable from "@/components/ui/Touchable"
+import type { Discover } from "@/hooks/useDiscover"
+import { useUnits } from "@/hooks/useSession"
+import { colors, radius, space, TOUCH_TARGET } from "@/theme"
+import PlaceSheet from "./PlaceSheet"
+import { formatReach } from "./words"
+
+/** Says where the search is, and opens the sheet that moves it. */
+const PlaceButton = ({ discover }: { discover: Discover }) => {
+  const { centre, filters } = discover
+  const [open, setOpen] = useState(false)
+  const reach = formatReach(filters.radiusKm ?? DEFAULT_RADIUS_KM, useUnits())
+  const name = centre ? shortPlace(centre.label) : filters.anywhere ? "Anywhere" : "Choose a place"
+  return (
+    <>
+      <Touchable aria-label={`Where: ${name}${centre ? `, ${reach}` : ""}`} onPress={() => setOpen(true)} style={styles.button}>
+        <Icon name="place" color={colors.yellow} />
+        <Text variant="strong" numberOfLines={1}>{name}</Text>
+        <Text variant="small" tone="muted" style={styles.reach}>{centre && reach}</Text>
+        <Icon name="expand" size={13} />
+      </Touchable>
+      {open && <PlaceSheet discover={discover} onClose={() => setOpen(false)} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: space.xs + 2, paddingHorizontal: space.md, borderRadius: radius.md, backgroundColor: colors.navyRaised,
+  },
+  reach: { flexGrow: 1, flexShrink: 0 },
+})
+
+export default PlaceButton

@@ -1,0 +1,72 @@
+import { EVENT_TYPE_LABELS } from "@racefinder/shared/rules/eventTypes"
+import { greatCircleKm, type Point } from "@racefinder/shared/rules/geo"
+import { links } from "@racefinder/shared/rules/links"
+import { formatLength } from "@racefinder/shared/rules/units"
+import type { RaceSummary } from "@racefinder/shared/schemas/search"
+import { StyleSheet, View } from "react-native"
+import SaveButton from "@/components/events/SaveButton"
+import Avatar from "@/components/ui/Avatar"
+import Badge from "@/components/ui/Badge"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import DateBlock from "@/components/ui/DateBlock"
+import Row from "@/components/ui/Row"
+import { SurfaceContext } from "@/components/ui/surface"
+import Text from "@/components/ui/Text"
+import { useUnits } from "@/hooks/useSession"
+import { layout } from "@/styles/layout"
+import { space } from "@/theme"
+import { availabilityOf, friendsGoing, priceOf } from "./raceFacts"
+import { formatReach } from "./words"
+
+const LENGTHS_SHOWN = 4
+
+const RaceCard = ({ race, centre }: { race: RaceSummary, centre: Point | null }) => {
+  const units = useUnits()
+  const lengths = [...new Set(race.distances.map((distance) => formatLength(distance.meters, units)))]
+  const availability = availabilityOf(race)
+  const year = race.startDate.slice(0, 4)
+  return (
+    <View>
+      <Card href={links.event(race.id)} style={styles.card}>
+        <Column gap="none" align="center">
+          <DateBlock date={race.startDate} />
+          {Number(year) !== new Date().getFullYear() && <Text variant="caption" tone="muted">{year}</Text>}
+        </Column>
+        <Column gap="xs" fill>
+          <Text variant="heading" numberOfLines={2} style={styles.title}>{race.title}</Text>
+          <Row gap="none">
+            <Text variant="small" tone="muted" numberOfLines={1}>{centre ? race.placeLabel.split(",").slice(0, 2).join(",") : race.placeLabel}</Text>
+            {centre && <Text variant="small" tone="muted" style={styles.whole}>{`\u00a0· ${formatReach(greatCircleKm(centre, race), units)} away`}</Text>}
+          </Row>
+          <Row gap="xs" wrap>
+            <Badge icon={race.type} tone="strong" label={EVENT_TYPE_LABELS[race.type]} />
+            {lengths.slice(0, LENGTHS_SHOWN).map((length) => <Badge key={length} label={length} />)}
+            {lengths.length > LENGTHS_SHOWN && <Badge label={`+${lengths.length - LENGTHS_SHOWN}`} />}
+          </Row>
+          <Row justify="space-between" wrap style={styles.terms}>
+            <Text variant="strong">{priceOf(race)}</Text>
+            {availability && <Badge {...availability} />}
+          </Row>
+          {race.friendCount > 0 && (
+            <Row gap="xs">
+              <Row gap="none">{race.friends.map((friend) => <Avatar key={friend.id} person={friend} size={24} />)}</Row>
+              <Text variant="label" tone="link" numberOfLines={1} style={layout.fill}>{friendsGoing(race)}</Text>
+            </Row>
+          )}
+        </Column>
+      </Card>
+      <SurfaceContext value="card"><SaveButton race={race} saved={race.saved} style={styles.save} /></SurfaceContext>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", padding: space.md },
+  title: { paddingRight: space.xxl, marginTop: -2, marginBottom: -2 },
+  whole: { flexShrink: 0 },
+  terms: { paddingTop: 2 },
+  save: { position: "absolute", top: 2, right: 2 },
+})
+
+export default RaceCard

@@ -1,0 +1,32 @@
+import type { SearchResults } from "@racefinder/shared/schemas/search"
+import PagedList from "@/components/ui/PagedList"
+import type { Discover } from "@/hooks/useDiscover"
+import type { PagedQuery } from "@/hooks/usePagedQuery"
+import LocationPrompt from "./LocationPrompt"
+import NoMatches from "./NoMatches"
+import RaceCard from "./RaceCard"
+import ResultsBar from "./ResultsBar"
+
+const RaceList = ({ discover, races }: { discover: Discover, races: PagedQuery<SearchResults> }) => {
+  // Offline, the last search's races would pass for this one's.
+  const query = races.isPlaceholderData && races.isPaused ? { ...races, data: undefined, hasNextPage: false } as unknown as typeof races : races
+  const total = query.data?.total ?? 0
+  return (
+    <PagedList
+      // A new search starts at the top.
+      key={JSON.stringify([discover.search, discover.sort])}
+      query={query}
+      keyOf={(race) => race.id}
+      renderItem={(race) => <RaceCard race={race} centre={discover.centre} />}
+      header={(discover.needsPlace || total > 0) && (
+        <>
+          {discover.needsPlace && <LocationPrompt discover={discover} />}
+          {total > 0 && <ResultsBar discover={discover} total={total} />}
+        </>
+      )}
+      empty={discover.search && <NoMatches discover={discover} search={discover.search} />}
+    />
+  )
+}
+
+export default RaceList

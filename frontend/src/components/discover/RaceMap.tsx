@@ -1,0 +1,89 @@
+import { aroundCentre } from "@racefinder/shared/rules/discoverFilters"
+import { type Circle, greatCircleKm } from "@racefinder/shared/rules/geo"
+import { clamp, kmPerPixel, MAX_ZOOM } from "@racefinder/shared/rules/mercator"
+import { MAX_RADIUS_KM } from "@racefinder/shared/rules/searchPresets"
+import { countOf } from "@racefinder/shared/rules/text"
+import { type Cluster, MAX_MAP_PIXELS, type SearchInput } from "@racefinder/shared/schemas/search"
+import { useMemo, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import type { Viewport } from "@/components/maps/map.types"
+import MapView from "@/components/maps/MapView"
+import Button from "@/components/ui/Button"
+import Notice from "@/components/ui/Notice"
+import { useAction } from "@/hooks/useAction"
+import type { Discover } from "@/hooks/useDiscover"
+import { type ClusterView, useClusters } from "@/hooks/useSearch"
+import { messageOf } from "@/services/api"
+import { fetchPlaceAt } from "@/services/placeService"
+import { layout } from "@/styles/layout"
+import { radius, space } from "@/theme"
+import MapPreview from "./MapPreview"
+import { NO_MATCHES } from "./words"
+
+const WHOLE_WORLD: Circle = { lat: 25, lon: 0, radiusKm: 15_000 }
+/** Races this close together share a venue, and no zoom would part them. */
+const ONE_VENUE_KM = 0.1
+
+const toClusterView = ({ camera, width, height }: Viewport): ClusterView =>
+  ({ viewLat: camera.lat, viewLon: camera.lon, zoom: camera.zoom, width: Math.min(width, MAX_MAP_PIXELS), height: Math.min(height, MAX_MAP_PIXELS) })
+
+const circleInView = ({ camera, width, height }: Viewport): Circle => ({
+  lat: Number(camera.lat.toFixed(4)),
+  lon: Number(camera.lon.toFixed(4)),
+  radiusKm: clamp(Math.round(kmPerPixel(camera) * Math.min(width, height) / 2), 1, MAX_RADIUS_KM),
+})
+
+const differ = (one: Circle, other: Circle): boolean => greatCircleKm(one, other) + Math.abs(one.radiusKm - other.radiusKm) > other.radiusKm / 4
+
+const RaceMap = ({ discover, search, total }: { discover: Discover, search: SearchInput, total?: number }) => {
+  const { lat, lon, radiusKm } = search
+  const ring = useMemo(() => lat === undefined || lon === undefined || radiusKm === undefined ? undefined : { lat, lon, radiusKm }, [lat, lon, radiusKm])
+  const [view, setView] = useState<Viewport>()
+  // Each lapses with the search that it was made in.
+  const [zoomed, setZoomed] = useState<{ ring?: Circle, into: Circle }>()
+  const [picked, setPicked] = useState<{ searchKey: string, cluster: Cluster }>()
+  const searchKey = JSON.stringify(search)
+  const chosen = picked?.searchKey === searchKey ? picked.cluster : undefined
+  const clusters = useClusters(search, view && toClusterView(view))
+
+  const searchHere = useAction(async (area: Circle) => discover.change({ ...aroundCentre(await fetchPlaceAt(area)), radiusKm: area.radiusKm }))
+  const area = view && circleInView(view)
+  const hasStrayed = area && (ring ? differ(area, ring) : area.radiusKm < MAX_RADIUS_KM)
+
+  const open = (cluster: Cluster): void => {
+    const staysTogether = cluster.radiusKm < ONE_VENUE_KM || view?.camera.zoom === MAX_ZOOM
+    setPicked(staysTogether ? { searchKey, cluster } : undefined)
+    if (!staysTogether) setZoomed({ ring, into: { ...cluster, radiusKm: cluster.radiusKm * 1.2 } })
+  }
+  const markers = (clusters.data?.items ?? []).map((cluster) => ({
+    lat: cluster.lat,
+    lon: cluster.lon,
+    label: `${countOf(cluster.count, "race")} here`,
+    face: cluster.count === 1 ? cluster.type : cluster.count,
+    selected: chosen !== undefined && greatCircleKm(cluster, chosen) <= cluster.radiusKm + 0.001,
+    onPress: () => open(cluster),
+  }))
+
+  return (
+    <MapView label="Map of races" focus={(zoomed?.ring === ring ? zoomed?.into : undefined) ?? ring ?? WHOLE_WORLD} ring={ring} markers={markers}
+      onView={setView} onPress={() => setPicked(undefined)} style={layout.fill}>
+      {hasStrayed && (
+        <View style={styles.top}>
+          <Button label="Search this area" icon="search" writes busy={searchHere.isPending} onPress={() => searchHere.run(area)} style={{ borderRadius: radius.pill }} />
+        </View>
+      )}
+      <View style={styles.bottom}>
+        {chosen && <MapPreview key={`${chosen.lat} ${chosen.lon}`} search={search} cluster={chosen} centre={discover.centre} />}
+        {clusters.error && <Notice tone="danger" message={messageOf(clusters.error)}><Button label="Try again" variant="plain" onPress={() => clusters.refetch()} /></Notice>}
+        {total === 0 && discover.filters.view === "map" && <Notice icon="search" message={NO_MATCHES} />}
+      </View>
+    </MapView>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { position: "absolute", top: space.sm, left: 0, right: 0, alignItems: "center", pointerEvents: "box-none" },
+  bottom: { position: "absolute", left: space.sm, right: space.sm, bottom: space.xl, maxWidth: 440, gap: space.sm, pointerEvents: "box-none" },
+})
+
+export default RaceMap

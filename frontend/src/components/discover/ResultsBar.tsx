@@ -1,0 +1,36 @@
+import { countOf } from "@racefinder/shared/rules/text"
+import { type SearchSort, searchSort } from "@racefinder/shared/schemas/search"
+import { useState } from "react"
+import Button from "@/components/ui/Button"
+import Row from "@/components/ui/Row"
+import Sheet from "@/components/ui/Sheet"
+import Text from "@/components/ui/Text"
+import type { Discover } from "@/hooks/useDiscover"
+import { space } from "@/theme"
+import ChipChoice from "./ChipChoice"
+import SearchAlert from "./SearchAlert"
+
+const SORT_LABELS: Record<SearchSort, string> = { date: "Soonest", near: "Nearest", price: "Cheapest" }
+
+const ResultsBar = ({ discover, total }: { discover: Discover, total: number }) => {
+  const { sort, centre, change } = discover
+  const [sorting, setSorting] = useState(false)
+  const options = searchSort.options.filter((value) => centre || value !== "near").map((value) => ({ value, label: SORT_LABELS[value] }))
+  return (
+    <Row gap="none" wrap style={{ marginTop: -space.xs, marginBottom: -space.sm, marginRight: -space.sm }}>
+      <Text variant="heading" tone="body" role="status" style={{ flexGrow: 1 }}>{countOf(total, "race")}</Text>
+      <SearchAlert discover={discover} />
+      <Button label={SORT_LABELS[sort]} aria-label={`Sort: ${SORT_LABELS[sort]}`} icon="expand" variant="plain" onPress={() => setSorting(true)} style={{ flexDirection: "row-reverse" }} />
+      {sorting && (
+        <Sheet title="Sort by" onClose={() => setSorting(false)}>
+          <ChipChoice label="Sort by" options={options} value={sort} onChange={(chosen) => {
+            setSorting(false)
+            change({ sort: chosen === "date" ? undefined : chosen })
+          }} />
+        </Sheet>
+      )}
+    </Row>
+  )
+}
+
+export default ResultsBar

@@ -1,0 +1,26 @@
+import { formatFee, formatMoney } from "@racefinder/shared/rules/money"
+import type { RaceSummary } from "@racefinder/shared/schemas/search"
+import { type PlacesNote, placesNote } from "@/components/events/placesNote"
+
+// With a filter on, a card speaks of the distances that were asked for.
+const fitting = (race: RaceSummary): RaceSummary["distances"] => race.distances.filter((distance) => distance.fitsSearch)
+
+/** "£24", "From £24", or "Free to £38" where "From Free" would mislead. */
+export const priceOf = (race: RaceSummary): string => {
+  const fees = fitting(race).map((distance) => distance.currentFeeCents)
+  const [lowest, highest] = [Math.min(...fees), Math.max(...fees)]
+  if (lowest === highest) return formatFee(lowest, race.currency)
+  return lowest === 0 ? `Free to ${formatMoney(highest, race.currency)}` : `From ${formatMoney(lowest, race.currency)}`
+}
+
+export const availabilityOf = (race: RaceSummary): PlacesNote | null => {
+  if (race.entered) return { label: "You're in", tone: "success" }
+  if (new Date(race.registrationClosesAt) <= new Date()) return { label: "Entries closed", tone: "neutral" }
+  const note = placesNote(fitting(race).reduce<number | null>((sum, { placesLeft }) => sum === null || placesLeft === null ? null : sum + placesLeft, 0))
+  return note?.tone === "neutral" ? null : note
+}
+
+export const friendsGoing = ({ friends: [first], friendCount }: RaceSummary): string => {
+  const name = first?.displayName.split(" ")[0] ?? ""
+  return friendCount === 1 ? `${name} is going` : `${name} and ${friendCount - 1} more are going`
+}

@@ -1,0 +1,32 @@
+import { formatFee } from "@racefinder/shared/rules/money"
+import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
+import Text from "@/components/ui/Text"
+
+const refundPolicy = ({ refundPercent, refundUntil, timezone }: EventDetail): string => {
+  if (refundPercent === null) return "No refunds, unless the race is cancelled."
+  const refund = refundPercent === 100 ? "a full refund" : `${refundPercent}% back`
+  return `Cancel for ${refund} until ${refundUntil ? formatDayAndTime(refundUntil, timezone) : "the start"}.`
+}
+
+const AboutCard = ({ event }: { event: EventDetail }) => {
+  const extras = event.merchItems.map((item) => `${item.name} (${item.available > 0 ? formatFee(item.priceCents, event.currency) : "none left"})`)
+  const charges = event.distances.some((distance) => distance.currentFeeCents > 0)
+  if (!event.description && !charges && event.minAge === null && !event.waiverText && extras.length === 0) return null
+  return (
+    <Card title="About">
+      {event.description !== "" && <Text selectable>{event.description}</Text>}
+      <Column gap="sm">
+        {charges && <Fact icon="refund" small>{refundPolicy(event)}</Fact>}
+        {event.minAge !== null && <Fact icon="person" small>Runners must be {event.minAge} or older on race day.</Fact>}
+        {!!event.waiverText && <Fact icon="shield" small>You accept a waiver when you enter.</Fact>}
+        {extras.length > 0 && <Fact icon="shirt" small>At checkout: {extras.join(", ")}.</Fact>}
+      </Column>
+    </Card>
+  )
+}
+
+export default AboutCard

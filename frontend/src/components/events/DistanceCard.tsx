@@ -1,0 +1,40 @@
+import { formatFee } from "@racefinder/shared/rules/money"
+import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import { formatLength } from "@racefinder/shared/rules/units"
+import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
+import Badge from "@/components/ui/Badge"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useUnits } from "@/hooks/useSession"
+import { space } from "@/theme"
+import { placesNote } from "./placesNote"
+
+const DistanceCard = ({ event, distance, selling }: { event: EventDetail, distance: Distance, selling: boolean }) => {
+  const { nextPrice, currentFeeCents, placesLeft } = distance
+  // The button says when it is sold out.
+  const places = selling && placesLeft !== 0 && placesNote(placesLeft)
+  return (
+    <Card style={{ gap: space.sm }}>
+      <Row align="flex-start">
+        <Column gap="none" fill>
+          <Text variant="heading" role="heading" aria-level={3}>{distance.name}</Text>
+          <Text variant="small" tone="muted">{formatLength(distance.meters, useUnits())} · {formatDayAndTime(distance.startTime, event.timezone)}</Text>
+        </Column>
+        <Column gap="none" align="flex-end">
+          <Text variant="heading">{formatFee(currentFeeCents, event.currency)}</Text>
+          {places && <Badge {...places} />}
+        </Column>
+      </Row>
+      {selling && nextPrice && nextPrice.from < event.registrationClosesAt && (
+        <Fact icon="clock" small>
+          {nextPrice.feeCents > currentFeeCents ? "Rises" : "Changes"} to {formatFee(nextPrice.feeCents, event.currency)} on {formatDayAndTime(nextPrice.from, event.timezone)}
+        </Fact>
+      )}
+    </Card>
+  )
+}
+
+export default DistanceCard

@@ -1,0 +1,21 @@
+import { formatDayAndTime, zoneName } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Section from "@/components/ui/Section"
+import Text from "@/components/ui/Text"
+import { useNow } from "@/hooks/useNow"
+import DistanceCard from "./DistanceCard"
+
+const DistanceList = ({ event }: { event: EventDetail }) => {
+  const closed = useNow() >= new Date(event.registrationClosesAt)
+  const selling = !closed && (event.status === "published" || event.status === "draft")
+  return (
+    <Section title="Distances">
+      {event.distances.map((distance) => <DistanceCard key={distance.id} event={event} distance={distance} selling={selling} />)}
+      <Text variant="small" tone="muted">
+        {selling && `Entries close ${formatDayAndTime(event.registrationClosesAt, event.timezone)}. `}All times are {zoneName(event.timezone)}.
+      </Text>
+    </Section>
+  )
+}
+
+export default DistanceList

@@ -1,0 +1,50 @@
+import { EVENT_TYPE_LABELS } from "@racefinder/shared/rules/eventTypes"
+import { formatDate } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import { Image, StyleSheet, View } from "react-native"
+import Countdown from "@/components/calendar/Countdown"
+import Badge from "@/components/ui/Badge"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import DateBlock from "@/components/ui/DateBlock"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { onServer } from "@/config"
+import { useIsWide } from "@/hooks/useIsWide"
+import { space } from "@/theme"
+import CoverArt from "./CoverArt"
+
+const EventHero = ({ event }: { event: EventDetail }) => {
+  const isWide = useIsWide()
+  const own = event.distances.filter(({ id }) => event.viewer.entries.some((entry) => entry.distanceId === id))
+  const [start] = (own.length > 0 ? own : event.distances).map((distance) => distance.startTime).sort()
+  return (
+    <Card style={styles.card}>
+      <View style={{ height: (isWide ? 180 : 120) * (event.coverUrl ? 1.5 : 1) }}>
+        <CoverArt type={event.type} seed={event.id} />
+        {event.coverUrl && <Image aria-hidden source={{ uri: onServer(event.coverUrl) }} style={StyleSheet.absoluteFill} />}
+        <Row wrap style={styles.badges}>
+          <Badge icon={event.type} tone="accent" label={EVENT_TYPE_LABELS[event.type]} />
+          {event.status === "published" && start && <Countdown start={start} zone={event.timezone} paused={event.onHoldSince !== null} />}
+        </Row>
+      </View>
+      <Row gap="md" style={styles.facts}>
+        <DateBlock date={event.startDate} />
+        <Column gap="xs" fill>
+          <Text variant="heading">{formatDate(event.startDate)}</Text>
+          <Fact icon="place" small>{event.placeLabel}</Fact>
+          <Fact icon="flag" small>Organised by {event.owner.displayName}</Fact>
+        </Column>
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: "hidden" },
+  badges: { position: "absolute", left: space.md, top: space.md, right: space.md },
+  facts: { padding: space.md },
+})
+
+export default EventHero

@@ -1,0 +1,38 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Screen from "@/components/layout/Screen"
+import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
+import Panes from "@/components/ui/Panes"
+import { useIsWide } from "@/hooks/useIsWide"
+import AboutCard from "./AboutCard"
+import DistanceList from "./DistanceList"
+import EventHero from "./EventHero"
+import EventLinks from "./EventLinks"
+import EventStatusNotice from "./EventStatusNotice"
+import FriendsCard from "./FriendsCard"
+import SaveButton from "./SaveButton"
+import ShareButton from "./ShareButton"
+import VenueCard from "./VenueCard"
+
+const EventScreen = ({ event }: { event: EventDetail }) => {
+  const isWide = useIsWide()
+  const isPublic = event.status !== "draft"
+  const actions = isPublic && <><SaveButton race={event} saved={event.viewer.saved} /><ShareButton race={event} /></>
+
+  const entering = <><EventLinks event={event} /><DistanceList event={event} /><FriendsCard friends={event.friendsAttending} /></>
+  const reading = <><AboutCard event={event} /><VenueCard event={event} /></>
+  const helping = null
+  const talking = null
+
+  return (
+    <Screen title={event.title} back={links.discover} width="wide" actions={actions}>
+      <EventStatusNotice event={event} />
+      <RaceAlertBanner event={event} />
+      {isWide
+        ? <Panes main={<><EventHero event={event} />{reading}{talking}</>} side={<>{entering}{helping}</>} />
+        : <><EventHero event={event} />{entering}{reading}{helping}{talking}</>}
+    </Screen>
+  )
+}
+
+export default EventScreen

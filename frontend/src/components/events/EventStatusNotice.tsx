@@ -1,0 +1,19 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Button from "@/components/ui/Button"
+import Notice from "@/components/ui/Notice"
+
+const EventStatusNotice = ({ event }: { event: EventDetail }) => {
+  switch (event.status) {
+    case "draft":
+      return <Notice tone="warning" icon="hidden" title="Draft" message="Only this race's directors can see this page until it is published." />
+    case "cancelled":
+      return <Notice tone="danger" title="This race is cancelled" message="Paid entries are refunded. Your ticket shows how far your refund has come." />
+    case "completed":
+      return <Notice icon="finish" message="This race has been run."><Button label="See the results" href={links.results(event.id)} /></Notice>
+    default:
+      return null
+  }
+}
+
+export default EventStatusNotice

@@ -1,0 +1,15 @@
+import { countOf } from "@racefinder/shared/rules/text"
+import type { Tone } from "@/theme"
+
+export interface PlacesNote {
+  label: string
+  tone: Tone
+}
+
+const FEW_PLACES = 50
+
+/** Null for a distance without a cap. */
+export const placesNote = (placesLeft: number | null): PlacesNote | null => {
+  if (placesLeft === null) return null
+  return placesLeft === 0 ? { label: "Sold out", tone: "danger" } : { label: `${countOf(placesLeft, "place")} left`, tone: placesLeft <= FEW_PLACES ? "warning" : "neutral" }
+}

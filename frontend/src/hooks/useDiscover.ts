@@ -1,0 +1,41 @@
+import { type Centre, type DiscoverFilters, toSearch } from "@racefinder/shared/rules/discoverFilters"
+import { dateIn, MINUTE } from "@racefinder/shared/rules/time"
+import type { SearchInput, SearchSort } from "@racefinder/shared/schemas/search"
+import { useQuery } from "@tanstack/react-query"
+import { deviceZone } from "@/device/zone"
+import { fetchStartingPlace } from "@/services/searchService"
+import { type ChangeFilters, useDiscoverFilters } from "./useDiscoverFilters"
+import { useNow } from "./useNow"
+import { useAccount } from "./useSession"
+
+export interface Discover {
+  filters: DiscoverFilters
+  change: ChangeFilters
+  /** Null when searching everywhere. */
+  centre: Centre | null
+  /** Nobody has said where to look, so the centre is only the server's suggestion. */
+  needsPlace: boolean
+  /** Null until the centre is known. */
+  search: SearchInput | null
+  sort: SearchSort
+  today: string
+}
+
+const centreAt = (label: string, lat?: number | null, lon?: number | null): Centre | null => typeof lat === "number" && typeof lon === "number" ? { label, lat, lon } : null
+
+/** The search on the Discover screen: around the chosen place, else the profile's home, else a town with races. */
+export const useDiscover = (): Discover => {
+  const [loadedFilters, change] = useDiscoverFilters()
+  const { data: account, isLoading: loadingAccount } = useAccount()
+  const today = dateIn(useNow(10 * MINUTE), deviceZone())
+
+  const filters = loadedFilters ?? {}
+  const own = centreAt(filters.place ?? "This area", filters.lat, filters.lon) ?? centreAt(account?.homeLabel ?? "Home", account?.homeLat, account?.homeLon)
+  const settled = loadedFilters !== undefined && (own !== null || !loadingAccount)
+  const needsPlace = settled && !own && !filters.anywhere
+  const suggestion = useQuery({ queryKey: ["search", "start"], queryFn: fetchStartingPlace, enabled: needsPlace, staleTime: 60 * MINUTE })
+
+  const centre = filters.anywhere ? null : own ?? (needsPlace ? suggestion.data?.place ?? null : null)
+  const sort = filters.sort === "near" && !centre ? "date" : filters.sort ?? "date"
+  return { filters, change, centre, needsPlace, sort, today, search: settled && !suggestion.isLoading ? toSearch(filters, centre, today) : null }
+}
