@@ -1,20 +1,5 @@
-import { LOCAL_STORE, type ProductId, type Purchase } from "@racefinder/shared/schemas/purchase"
-
-export interface Product {
-  id: ProductId
-  title: string
-  description: string
-  /** As the store writes it, in the buyer's currency. */
-  price: string
-}
-
-export interface Purchases {
-  /** Names the store to the server. */
-  store: string
-  list(): Promise<Product[]>
-  /** Null when the buyer backs out. */
-  buy(productId: ProductId): Promise<Purchase | null>
-}
+import { LOCAL_STORE } from "@racefinder/shared/schemas/purchase"
+import type { Purchases } from "./purchases.types"
 
 /** The local version, which charges nothing and always succeeds. A store's billing goes in purchases.ios.ts or purchases.android.ts. */
 export const purchases: Purchases = {

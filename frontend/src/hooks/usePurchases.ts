@@ -1,6 +1,7 @@
 import { LOCAL_STORE, type ProductId } from "@racefinder/shared/schemas/purchase"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { type Product, purchases } from "@/device/purchases"
+import { purchases } from "@/device/purchases"
+import type { Product } from "@/device/purchases.types"
 import { recordPurchase } from "@/services/accountService"
 import { type Action, useAction } from "./useAction"
 import { useSite } from "./useSite"

@@ -2,11 +2,13 @@ import type { DeletionOutlook } from "@racefinder/shared/schemas/deletion"
 import { and, eq, gt, isNull, notExists, or, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict } from "../../core/errors"
+import { placesFreed } from "../../core/topics"
 import type { Db } from "../../db/database"
 import { identities, type UserRow } from "../../db/schema/accounts"
 import { coDirectors, distances, events } from "../../db/schema/events"
 import { follows } from "../../db/schema/people"
-import { registrations } from "../../db/schema/registrations"
+import { registrations, waitingList } from "../../db/schema/registrations"
+import { leaveAllCrews } from "../volunteers/leaveAllCrews"
 import { changeUser } from "./profile.controller"
 import { endAllSessions } from "./sessions.controller"
 
@@ -33,6 +35,17 @@ const settleDrafts = async (tx: Db, userId: string): Promise<void> => {
     delete from co_directors co using passed where co.event_id = passed.id and co.user_id = passed.owner_id`)
 }
 
+const stepDownEverywhere = async ({ live }: Deps, tx: Db, userId: string): Promise<void> => {
+  const directed = await tx.delete(coDirectors).where(eq(coDirectors.userId, userId)).returning()
+  for (const { eventId } of directed) live.touchEvent(tx, eventId, "event", "crew", "board")
+}
+
+/** A place that was on offer goes to the next in line. One held at checkout lapses by itself. */
+const leaveWaitingLists = async ({ queue }: Deps, tx: Db, userId: string): Promise<void> => {
+  const left = await tx.delete(waitingList).where(eq(waitingList.userId, userId)).returning()
+  await queue.enqueueMany(tx, placesFreed, left.filter(({ status }) => status === "offered").map(({ distanceId }) => ({ distanceId })))
+}
+
 /** Closes the account and frees what others could use. What it holds is erased later, by `eraseClosedAccounts`. */
 export const requestDeletion = (deps: Deps, user: UserRow): Promise<void> => deps.db.transaction(async (tx) => {
   // Makes a co-director who is publishing one of the drafts finish first.
@@ -44,6 +57,8 @@ export const requestDeletion = (deps: Deps, user: UserRow): Promise<void> => dep
   await tx.delete(identities).where(eq(identities.userId, user.id))
   await endAllSessions(deps, tx, user.id)
   await tx.delete(follows).where(or(eq(follows.followerId, user.id), eq(follows.followeeId, user.id)))
-  await tx.delete(coDirectors).where(eq(coDirectors.userId, user.id))
+  await stepDownEverywhere(deps, tx, user.id)
+  await leaveAllCrews(deps, tx, user.id)
+  await leaveWaitingLists(deps, tx, user.id)
   await settleDrafts(tx, user.id)
 })

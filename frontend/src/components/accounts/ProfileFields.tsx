@@ -1,14 +1,16 @@
 import type { Place } from "@racefinder/shared/schemas/place"
 import { useWatch } from "react-hook-form"
 import ChoiceField from "@/components/forms/ChoiceField"
+import FieldFrame from "@/components/forms/FieldFrame"
 import TextField from "@/components/forms/TextField"
 import ToggleField from "@/components/forms/ToggleField"
 import PlaceSearch from "@/components/places/PlaceSearch"
-import Button from "@/components/ui/Button"
-import Row from "@/components/ui/Row"
+import IconButton from "@/components/ui/IconButton"
+import ListRow from "@/components/ui/ListRow"
 import type { ZodForm } from "@/hooks/useZodForm"
 import type { ProfileValues } from "./profileForm"
 
+const HOME = { label: "Home location", hint: "Optional and private. Discover starts here." }
 const UNITS = [{ value: "km", label: "Kilometres" }, { value: "mi", label: "Miles" }]
 
 /** What profile setup and Account both ask. */
@@ -19,12 +21,14 @@ const ProfileFields = ({ form: { control, setValue } }: { form: ZodForm<ProfileV
     setValue("homeLon", place?.lon ?? null, { shouldDirty: true })
     setValue("homeLabel", place?.label ?? null, { shouldDirty: true })
   }
-  const hasHome = homeLat !== null
   return (
     <>
       <TextField control={control} name="displayName" label="Name" hint="Shown on start lists, results and posts." autoComplete="name" autoCapitalize="words" />
-      <PlaceSearch label="Home location" hint="Optional. Discover starts here, and nobody else sees it." value={hasHome ? { label: homeLabel ?? "A saved position" } : null} onChange={setHome} />
-      {hasHome && <Row><Button label="Remove home" icon="close" variant="plain" onPress={() => setHome(null)} /></Row>}
+      {homeLat === null ? <PlaceSearch {...HOME} value={null} onChange={setHome} /> : (
+        <FieldFrame {...HOME}>
+          <ListRow icon="place" title={homeLabel ?? "A saved position"} trailing={<IconButton icon="close" label="Change or remove home" onPress={() => setHome(null)} />} />
+        </FieldFrame>
+      )}
       <ChoiceField control={control} name="units" label="Units" options={UNITS} />
       <ToggleField control={control} name="approveFollowers" label="Approve new followers" hint="People wait for your yes before they see your posts and races." />
     </>

@@ -7,6 +7,7 @@ import { useWatch } from "react-hook-form"
 import SubmitButton from "@/components/forms/SubmitButton"
 import Screen from "@/components/layout/Screen"
 import Card from "@/components/ui/Card"
+import Text from "@/components/ui/Text"
 import Toggle from "@/components/ui/Toggle"
 import { deviceZone } from "@/device/zone"
 import { useSaveAccount } from "@/hooks/useSession"
@@ -32,7 +33,8 @@ const ProfileSetup = ({ account, next }: { account: Account, next?: string }) =>
   })
 
   return (
-    <Screen title="Set up your profile" subtitle="You can change all of this later." width="narrow" bare footer={<SubmitButton control={form.control} label="Continue" onPress={submit} />}>
+    <Screen title="Set up your profile" width="narrow" bare footer={<SubmitButton control={form.control} label="Continue" onPress={submit} />}>
+      <Text tone="muted">Welcome. Tell us where you run, and we will show the races near you. You can change all of this later.</Text>
       <Card>
         <ProfileFields form={form} />
         <Toggle
