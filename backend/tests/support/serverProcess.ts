@@ -6,7 +6,7 @@ import path from "node:path"
 import { clientFor, signUp } from "./client"
 import { readMail } from "./mailFolder"
 
-const BUILT_SERVER = path.join(__dirname, "../../../dist/server/index.js")
+export const BUILT_SERVER = path.join(__dirname, "../../../dist/server/index.js")
 
 /** Runs the built server as a process of its own, on a free port. Without DATA_DIR it gets a folder that `stop` removes. */
 export const spawnServer = async (env: Record<string, string> = {}, args: string[] = []) => {

@@ -1,0 +1,58 @@
+import { ANOTHER_RACE, judgeScan } from "@racefinder/shared/rules/checkIn"
+import type { Page } from "@racefinder/shared/schemas/common"
+import type { Scan, scanOutcome } from "@racefinder/shared/schemas/raceDay"
+import { and, eq, ne, sql } from "drizzle-orm"
+import type * as z from "zod"
+import type { Deps } from "../../core/deps"
+import { conflict, found } from "../../core/errors"
+import { requireCheckInPower } from "../../core/permissions/checkIn"
+import { requireCheckInRole } from "../../core/permissions/desk"
+import { isAnyOf } from "../../db/queries"
+import type { UserRow } from "../../db/schema/accounts"
+import { registrations } from "../../db/schema/registrations"
+import { sha256 } from "../../services/secrets"
+import { codeHash, statusAtDesk } from "./startList.controller"
+
+/** Each scan is judged at its own time, so one made during a shift holds however late it is sent. */
+export const checkIn = ({ db, clock, live }: Deps, user: UserRow, eventId: string, scans: Scan[]): Promise<Page<z.input<typeof scanOutcome>>> => db.transaction(async (tx) => {
+  const { event, windows } = await requireCheckInRole(tx, user, eventId)
+  const scanned = isAnyOf(registrations.id, scans.map((scan) => scan.registrationId))
+  const rows = await tx.select({ id: registrations.id, userId: registrations.userId, status: statusAtDesk, codeHash, checkedInAt: registrations.checkedInAt })
+    .from(registrations).where(and(scanned, eq(registrations.eventId, eventId))).orderBy(registrations.id).for("no key update")
+  const entries = new Map(rows.map((row) => [row.id, row]))
+  const elsewhere = scans.every((scan) => entries.has(scan.registrationId)) ? [] : await tx.select({ id: registrations.id }).from(registrations).where(and(scanned, ne(registrations.eventId, eventId)))
+
+  const changed = new Set<(typeof rows)[number]>()
+  const items = scans.map(({ registrationId, code, at: claimed }) => {
+    // A device's clock may run ahead.
+    const at = new Date(Math.min(claimed.getTime(), clock.now().getTime()))
+    const entry = entries.get(registrationId)
+    const judge = (): ReturnType<typeof judgeScan> => judgeScan({ timezone: event.timezone, windows }, { entry, at, codeHash: code === undefined ? undefined : sha256(code) })
+    const verdict = elsewhere.some(({ id }) => id === registrationId) ? ANOTHER_RACE : judge()
+    if (!entry || verdict.status === "refused") return { ...verdict, registrationId, checkedInAt: null }
+
+    if (!entry.checkedInAt || at < entry.checkedInAt) changed.add(Object.assign(entry, { checkedInAt: at }))
+    // A repeat names the time that now stands.
+    return { ...verdict.status === "checkedIn" ? verdict : judge(), registrationId, checkedInAt: entry.checkedInAt }
+  })
+
+  if (changed.size > 0) {
+    await tx.execute(sql`
+      update registrations set checked_in_at = scan."checkedInAt"
+      from json_to_recordset(${JSON.stringify([...changed])}::text::json) as scan (id uuid, "checkedInAt" timestamptz) where registrations.id = scan.id`)
+    live.touchEvent(tx, eventId, "entrants")
+    live.touchUsers(tx, [...changed].flatMap((entry) => entry.userId ?? []), "registrations")
+  }
+  return { items, nextCursor: null }
+})
+
+export const markMerchCollected = async ({ db, clock, live }: Deps, user: UserRow, registrationId: string, collected: boolean): Promise<void> => {
+  const thisEntry = eq(registrations.id, registrationId)
+  const { eventId } = found(await db.select({ eventId: registrations.eventId }).from(registrations).where(thisEntry), "entry")
+  await requireCheckInPower(db, user, eventId, clock.now())
+  const marked = await db.update(registrations)
+    .set({ merchCollectedAt: collected ? sql`coalesce(${registrations.merchCollectedAt}, ${clock.now().toISOString()})` : null })
+    .where(and(thisEntry, eq(statusAtDesk, "paid"))).returning({ id: registrations.id })
+  if (marked.length === 0) throw conflict("not_paid", "Merchandise goes only to a paid entry.")
+  live.touchEvent(db, eventId, "entrants")
+}

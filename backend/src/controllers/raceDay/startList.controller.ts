@@ -1,0 +1,59 @@
+import { DAY, shifted } from "@racefinder/shared/rules/time"
+import type { roster, RosterEntry } from "@racefinder/shared/schemas/raceDay"
+import { and, eq, isNotNull, sql } from "drizzle-orm"
+import type * as z from "zod"
+import type { Deps } from "../../core/deps"
+import { checkInWindows, requireStartListPower } from "../../core/permissions/checkIn"
+import { onlyRow, selectRows, subquery } from "../../db/queries"
+import type { UserRow } from "../../db/schema/accounts"
+import { distances, merchItems } from "../../db/schema/events"
+import { merchLines, registrations } from "../../db/schema/registrations"
+
+/** An entry whose refund is on its way no longer lets anyone in. */
+export const statusAtDesk = sql<RosterEntry["status"]>`
+  case when ${registrations.status} = 'paid' and ${registrations.refundRequestedAt} is not null then 'refunded' else ${registrations.status} end`
+
+export const codeHash = sql<string>`encode(sha256(convert_to(${registrations.ticketCode}, 'UTF8')), 'hex')`
+
+const merchOrdered = subquery<RosterEntry["merch"]>(sql`
+  select coalesce(json_agg(json_build_object('name', ${merchItems.name}, 'size', ${merchLines.size}, 'qty', ${merchLines.qty}) order by ${merchItems.position}), '[]')
+  from ${merchLines} join ${merchItems} on ${merchItems.id} = ${merchLines.itemId} where ${merchLines.registrationId} = ${registrations.id}`)
+
+/**
+ * The mark is the oldest transaction still open before the list is read. Every row written by that transaction or a later
+ * one is sent next time, so no change is missed, in whatever order they commit.
+ */
+export const readStartList = async ({ db, clock }: Deps, user: UserRow, eventId: string, since?: string): Promise<z.input<typeof roster>> => {
+  const now = clock.now()
+  const { event, isDirector } = await requireStartListPower(db, user, eventId, now)
+  const windows = isDirector ? null : await checkInWindows(db, user, eventId)
+  const { mark } = onlyRow(await selectRows<{ mark: string }>(db, sql`select pg_snapshot_xmin(pg_current_snapshot())::text as mark`))
+
+  const entries = await db.select({
+    id: registrations.id,
+    name: registrations.athleteName,
+    distanceId: registrations.distanceId,
+    status: statusAtDesk,
+    bib: registrations.bib,
+    codeHash,
+    shirtSize: registrations.shirtSize,
+    merch: merchOrdered,
+    checkedInAt: registrations.checkedInAt,
+    merchCollectedAt: registrations.merchCollectedAt,
+  }).from(registrations).where(and(
+    eq(registrations.eventId, eventId),
+    isNotNull(registrations.paidAt),
+    since && BigInt(since) <= BigInt(mark) ? sql`age(registrations.xmin) <= age(${since}::text::xid8::xid)` : undefined,
+  ))
+
+  const lastNeeded = windows?.filter((window) => window.rosterFrom <= now).map((window) => window.until) ?? [event.endsAt, shifted(now, DAY)]
+  return {
+    ...event,
+    eventId,
+    distances: await db.select().from(distances).where(eq(distances.eventId, eventId)).orderBy(distances.position),
+    windows,
+    keepUntil: new Date(Math.max(...lastNeeded.map(Number))),
+    mark,
+    entries,
+  }
+}

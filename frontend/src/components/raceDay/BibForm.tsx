@@ -1,0 +1,33 @@
+import { resultInput } from "@racefinder/shared/schemas/results"
+import NumberField from "@/components/forms/NumberField"
+import SubmitButton from "@/components/forms/SubmitButton"
+import Column from "@/components/ui/Column"
+import Row from "@/components/ui/Row"
+import { useAction } from "@/hooks/useAction"
+import { type ListedEntrant, startListKey } from "@/hooks/useStartList"
+import { useZodForm } from "@/hooks/useZodForm"
+import { assignBib } from "@/services/raceDayService"
+
+const bibInput = resultInput.pick({ bib: true })
+
+interface Props {
+  eventId: string
+  entrant: ListedEntrant
+  nextFreeBib: number
+  onDone: () => void
+}
+
+const BibForm = ({ eventId, entrant, nextFreeBib, onDone }: Props) => {
+  const { control, submitWith } = useZodForm(bibInput, { bib: entrant.bib ?? nextFreeBib })
+  const assign = useAction((bib: number) => assignBib(entrant.id, bib), { refreshes: [startListKey(eventId)], onSuccess: onDone })
+  return (
+    <Row align="flex-start">
+      <NumberField control={control} name="bib" label="Bib" hint={`Next free: ${nextFreeBib}`} fill />
+      <Column fill style={{ paddingTop: 25 }}>
+        <SubmitButton control={control} label="Assign bib" variant="secondary" onPress={submitWith(({ bib }) => assign.submit(bib))} />
+      </Column>
+    </Row>
+  )
+}
+
+export default BibForm

@@ -1,0 +1,100 @@
+import { foldForSearch } from "@racefinder/shared/rules/text"
+import { parseTicket } from "@racefinder/shared/rules/ticket"
+import type { Roster } from "@racefinder/shared/schemas/raceDay"
+import { useDeferredValue, useMemo, useRef, useState } from "react"
+import { FlatList, Keyboard, ScrollView, View } from "react-native"
+import Button from "@/components/ui/Button"
+import Column from "@/components/ui/Column"
+import { useContentInsets } from "@/components/ui/contentInsets"
+import EmptyState from "@/components/ui/EmptyState"
+import ListRow from "@/components/ui/ListRow"
+import Row from "@/components/ui/Row"
+import SearchField from "@/components/ui/SearchField"
+import { useCheckInDesk } from "@/hooks/useCheckInDesk"
+import { useIsWide } from "@/hooks/useIsWide"
+import { type ListedEntrant, useEntrantsByName, useQueuedScans } from "@/hooks/useStartList"
+import { layout } from "@/styles/layout"
+import { space } from "@/theme"
+import CheckInBadge from "./CheckInBadge"
+import ConsoleStatus from "./ConsoleStatus"
+import DeskCard from "./DeskCard"
+import TicketScanner from "./TicketScanner"
+
+const matching = (entrants: ListedEntrant[], typed: string): ListedEntrant[] => {
+  const words = foldForSearch(typed).split(" ")
+  return entrants.filter(({ searchName, bib }) => words.every((word) => searchName.includes(word) || String(bib) === word))
+}
+
+const Console = ({ list }: { list: Roster }) => {
+  const [typed, setTyped] = useState("")
+  const [scanning, setScanning] = useState(false)
+  const scroller = useRef<FlatList<ListedEntrant>>(null)
+  const isWide = useIsWide()
+  const { paddingBottom, ...insets } = useContentInsets()
+  const desk = useCheckInDesk(list.eventId)
+  const scans = useQueuedScans(list.eventId)
+  const entrants = useEntrantsByName(list.entries, scans)
+  const searched = useDeferredValue(typed)
+  const matches = useMemo(() => matching(entrants, searched), [entrants, searched])
+
+  const revealDesk = (): void => {
+    if (isWide) return
+    Keyboard.dismiss()
+    scroller.current?.scrollToOffset({ offset: 0, animated: false })
+  }
+  const choose = (entrant: ListedEntrant): void => {
+    desk.show(entrant.id)
+    revealDesk()
+  }
+  const scan = (text: string): void => {
+    void desk.scan(text)
+    scroller.current?.scrollToOffset({ offset: 0, animated: false })
+  }
+  // A USB scanner types the ticket's text and presses Enter.
+  const submit = (text: string): void => {
+    const [only, another] = matching(entrants, text)
+    if (parseTicket(text)) scan(text)
+    else if (only && !another) choose(only)
+    else return
+    setTyped("")
+  }
+
+  const atDesk = entrants.find(({ id }) => id === desk.atDesk?.registrationId)
+  const deskCard = <DeskCard key={atDesk?.id} list={list} entrant={atDesk} desk={desk} />
+  const status = <ConsoleStatus list={list} entrants={entrants} scans={scans} />
+  const camera = scanning && <TicketScanner onScan={scan} />
+
+  return (
+    <Row fill gap="xl" align="stretch" style={insets}>
+      <Column fill gap="sm">
+        <Row>
+          <View style={layout.fill}>
+            <SearchField label="Name, bib or ticket" value={typed} onChangeText={setTyped} maxLength={300} autoFocus={isWide} blurOnSubmit={false} onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)} />
+          </View>
+          <Button label={scanning ? "Stop" : "Scan"} icon="qr" variant={scanning ? "secondary" : "primary"} onPress={() => setScanning(!scanning)} />
+        </Row>
+        {!isWide && camera}
+        <FlatList
+          ref={scroller}
+          data={matches}
+          keyExtractor={(entrant) => entrant.id}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: space.sm, paddingBottom }}
+          ListHeaderComponent={isWide ? null : <Column gap="sm">{deskCard}{searched === "" && status}</Column>}
+          ListEmptyComponent={<EmptyState icon="search" title="Nobody found" message={searched ? "Try part of the name, or the bib." : "Paid entries appear here."} />}
+          renderItem={({ item }) => (
+            <ListRow
+              title={item.name}
+              detail={`${list.distances.find(({ id }) => id === item.distanceId)?.name} · ${item.bib === null ? "No bib" : `Bib ${item.bib}`}`}
+              trailing={<CheckInBadge entrant={item} zone={list.timezone} />}
+              onPress={() => choose(item)}
+            />
+          )}
+        />
+      </Column>
+      {isWide && <ScrollView style={layout.fill} contentContainerStyle={{ gap: space.md, paddingBottom }}>{status}{camera}{deskCard}</ScrollView>}
+    </Row>
+  )
+}
+
+export default Console

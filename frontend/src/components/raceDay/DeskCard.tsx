@@ -1,0 +1,60 @@
+import type { Roster } from "@racefinder/shared/schemas/raceDay"
+import { useState } from "react"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import IconButton from "@/components/ui/IconButton"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import type { CheckInDesk } from "@/hooks/useCheckInDesk"
+import type { ListedEntrant } from "@/hooks/useStartList"
+import BibForm from "./BibForm"
+import CheckInBadge from "./CheckInBadge"
+import MerchHandover from "./MerchHandover"
+import VerdictBanner from "./VerdictBanner"
+
+const nextFreeBib = ({ entries }: Roster): number => {
+  const taken = new Set(entries.map((entry) => entry.bib))
+  // Counting on from the lowest keeps a race whose bibs start at 101 in its own range.
+  let bib = entries.reduce<number | null>((lowest, entry) => entry.bib !== null && (lowest === null || entry.bib < lowest) ? entry.bib : lowest, null) ?? 1
+  while (taken.has(bib)) bib++
+  return bib
+}
+
+const DeskCard = ({ list, entrant, desk }: { list: Roster, entrant: ListedEntrant | undefined, desk: CheckInDesk }) => {
+  const [changingBib, setChangingBib] = useState(false)
+  const verdict = desk.atDesk?.verdict
+  if (!entrant) return verdict && <VerdictBanner {...verdict} />
+
+  return (
+    <Card>
+      {verdict && <VerdictBanner {...verdict} />}
+      <Row align="flex-start">
+        <Column gap="xs" fill>
+          <Text variant="title">{entrant.name}</Text>
+          <Row wrap>
+            <Text variant="strong">{list.distances.find(({ id }) => id === entrant.distanceId)?.name}</Text>
+            <CheckInBadge entrant={entrant} zone={list.timezone} />
+          </Row>
+        </Column>
+        <IconButton icon="close" label="Next runner" onPress={() => desk.show(null)} />
+      </Row>
+      {entrant.status === "paid" && (
+        <>
+          {!entrant.checkedInAt && <Button label="Check in" icon="check" onPress={() => void desk.checkIn(entrant.id)} />}
+          {entrant.bib === null || changingBib
+            ? <BibForm eventId={list.eventId} entrant={entrant} nextFreeBib={nextFreeBib(list)} onDone={() => setChangingBib(false)} />
+            : (
+              <Row justify="space-between">
+                <Text variant="display">Bib {entrant.bib}</Text>
+                <Button writes label="Change bib" variant="plain" onPress={() => setChangingBib(true)} />
+              </Row>
+            )}
+          <MerchHandover eventId={list.eventId} entrant={entrant} />
+        </>
+      )}
+    </Card>
+  )
+}
+
+export default DeskCard

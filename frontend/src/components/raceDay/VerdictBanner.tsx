@@ -1,0 +1,24 @@
+import Icon from "@/components/ui/Icon"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import type { AtDesk } from "@/hooks/useCheckInDesk"
+import { colors, radius, space } from "@/theme"
+
+const LOOKS = {
+  checkedIn: { ground: colors.green, ink: colors.white, icon: "checkCircle" },
+  alreadyCheckedIn: { ground: colors.yellow, ink: colors.navy, icon: "clock" },
+  refused: { ground: colors.red, ink: colors.white, icon: "block" },
+} as const
+
+/** Large and solid, to be read at arm's length. */
+const VerdictBanner = ({ status, message }: NonNullable<AtDesk["verdict"]>) => {
+  const { ground, ink, icon } = LOOKS[status]
+  return (
+    <Row role="alert" gap="md" style={{ padding: space.md, borderRadius: radius.md, backgroundColor: ground }}>
+      <Icon name={icon} size={32} color={ink} />
+      <Text variant="heading" color={ink}>{message}</Text>
+    </Row>
+  )
+}
+
+export default VerdictBanner
