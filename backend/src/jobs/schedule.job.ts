@@ -1,3 +1,16 @@
-import type { Job } from "./job"
+import { refreshCalendars } from "../controllers/calendar/calendarRows"
+import { bannerChanged } from "../controllers/schedule/raceAlerts.controller"
+import { remindersDue, sendReminders, sweepReminders } from "../controllers/schedule/reminders.controller"
+import { announceCancellation, announceScheduleChange } from "../controllers/schedule/scheduleNotices.controller"
+import { announceNewRaces } from "../controllers/searchAlerts/newRaces.controller"
+import { eventCancelled, eventsPublished, scheduleChanged } from "../core/topics"
+import { every, type Job, onTopic } from "./job"
 
-export const scheduleJobs: Job[] = []
+export const scheduleJobs: Job[] = [
+  onTopic(scheduleChanged, "announceScheduleChange", announceScheduleChange, { lane: "urgent" }),
+  onTopic(eventCancelled, "announceCancellation", announceCancellation, { lane: "urgent" }),
+  onTopic(bannerChanged, "refreshCalendars", (deps, { eventId }) => refreshCalendars(deps, eventId), { lane: "urgent" }),
+  onTopic(eventsPublished, "announceNewRaces", (deps, { eventIds }) => announceNewRaces(deps, eventIds), { lane: "bulk", timeoutSeconds: 300 }),
+  onTopic(remindersDue, "sendReminders", sendReminders),
+  every(15, "sweepReminders", sweepReminders),
+]

@@ -2,8 +2,9 @@ import { SHORTEST_RACE_SECONDS, SLOWEST_SECONDS_PER_METER } from "@racefinder/sh
 import { ON_DUTY } from "@racefinder/shared/rules/reminders"
 import { type CalendarItem, calendarItem } from "@racefinder/shared/schemas/calendar"
 import { type SQL, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
 import type { Db } from "../../db/database"
-import { selectRows } from "../../db/queries"
+import { onlyRow, selectRows } from "../../db/queries"
 
 /**
  * Holds for entry `r` of event `e` while it is paid, and afterwards if it was the event's cancellation that ended it.
@@ -84,4 +85,10 @@ export const selectCalendar = async (db: Db, where: SQL, rest: SQL = sql``): Pro
     left join shifts s on s.id = line.id
     where ${where} ${rest}`)
   return rows.map((row) => ({ ...row, ...calendarItem.parse(row) }))
+}
+
+/** Has every open calendar that holds this event load again. */
+export const refreshCalendars = async ({ db, live }: Deps, eventId: string): Promise<void> => {
+  const { ids } = onlyRow(await selectRows<{ ids: string[] | null }>(db, sql`select json_agg(line.user_id) as ids from ${calendarLines} line where line.event_id = ${eventId}`))
+  live.touchUsers(db, ids ?? [], "calendar", "registrations")
 }

@@ -1,5 +1,1 @@
-import Screen from "@/components/layout/Screen"
-
-const CalendarPage = () => <Screen title="My calendar" />
-
-export default CalendarPage
+export { default } from "@/components/calendar/CalendarScreen"

@@ -1,0 +1,76 @@
+import { REMINDER_TIMINGS, type ReminderTiming, reminderKey, remindersFor } from "@racefinder/shared/rules/reminders"
+import { DAY, shifted } from "@racefinder/shared/rules/time"
+import { lt, type SQL, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import { type NoticeRequest, notifyMany } from "../../core/notify"
+import type { Db } from "../../db/database"
+import { isAnyOf, selectRows } from "../../db/queries"
+import { reminderTurns } from "../../db/schema/schedule"
+import { inChunks } from "../../services/chunks"
+import { topic } from "../../services/queue"
+import { calendarLines, selectCalendar } from "../calendar/calendarRows"
+
+/** A distance's start, a shift's start or an event's close of entries, with one of its reminders. */
+interface Occasion {
+  key: string
+  subjectId: string
+}
+
+interface ReminderBatch {
+  occasions: Occasion[]
+  userIds: string[]
+}
+
+export const remindersDue = topic<ReminderBatch>("remindersDue")
+
+const PEOPLE_PER_JOB = 1000
+const TURNS_KEPT = 2 * DAY
+
+const STARTS = sql`(select id, event_id, start_time as moment from distances union all select id, event_id, starts_at from shifts)`
+const MOMENTS: Record<ReminderTiming, SQL> = {
+  day: STARTS,
+  hour: STARTS,
+  closing: sql`(select id, id as event_id, registration_closes_at as moment from events where status = 'published')`,
+}
+
+/** Only those within their grace, so a server that was down sends nothing stale. */
+const occasionsDue = async (db: Db, timing: ReminderTiming, now: Date): Promise<Occasion[]> => {
+  const { lead, grace } = REMINDER_TIMINGS[timing]
+  const due = await selectRows<{ id: string, moment: string }>(db, sql`
+    select subject.id, subject.moment from ${MOMENTS[timing]} subject join events e on e.id = subject.event_id
+    where subject.moment > ${shifted(now, lead - grace).toISOString()} and subject.moment <= ${shifted(now, lead).toISOString()}
+      and e.status = 'published' and e.on_hold_since is null`)
+  return due.map(({ id, moment }) => ({ key: reminderKey(timing, id, moment), subjectId: id }))
+}
+
+/** Takes each occasion that has fallen due, once, and splits its people into jobs. */
+export const sweepReminders = ({ db, clock, queue }: Deps): Promise<void> => db.transaction(async (tx) => {
+  const now = clock.now()
+  const due = [...await occasionsDue(tx, "hour", now), ...await occasionsDue(tx, "day", now), ...await occasionsDue(tx, "closing", now)]
+  if (due.length === 0) return
+  const turns = await selectRows<{ key: string }>(tx, sql`
+    insert into reminder_turns (key, taken_at) select key, ${now.toISOString()} from unnest(${sql.param(due.map(({ key }) => key))}::text[]) key order by key
+    on conflict do nothing returning key`)
+  const takenKeys = new Set(turns.map(({ key }) => key))
+  const taken = due.filter(({ key }) => takenKeys.has(key))
+  if (taken.length === 0) return
+
+  const people = await selectRows<{ subjectId: string, userId: string }>(tx, sql`
+    select line.subject_id as "subjectId", line.user_id as "userId" from ${calendarLines} line
+    where ${isAnyOf(sql`line.subject_id`, taken.map(({ subjectId }) => subjectId))} order by 1`)
+  await queue.enqueueMany(tx, remindersDue, inChunks(people, PEOPLE_PER_JOB).map((batch) => {
+    const subjectIds = new Set(batch.map(({ subjectId }) => subjectId))
+    return { occasions: taken.filter(({ subjectId }) => subjectIds.has(subjectId)), userIds: batch.map(({ userId }) => userId) }
+  }))
+  await tx.delete(reminderTurns).where(lt(reminderTurns.takenAt, shifted(now, -TURNS_KEPT)))
+})
+
+/** Reads the calendars again, so that a race that was moved, held or refunded meanwhile reminds nobody. */
+export const sendReminders = async (deps: Deps, { occasions, userIds }: ReminderBatch): Promise<void> => {
+  const keys = new Set(occasions.map(({ key }) => key))
+  const rows = await selectCalendar(deps.db, sql`${isAnyOf(sql`line.user_id`, userIds)} and ${isAnyOf(sql`line.subject_id`, occasions.map(({ subjectId }) => subjectId))}`)
+  await notifyMany(deps, deps.db, rows.flatMap((row) => remindersFor(row).filter(({ key }) => keys.has(key)).map(({ at, expiresAt, timely, ...words }): NoticeRequest => ({
+    audience: { kind: "users", userIds: [row.userId] },
+    notice: { ...words, category: "reminder", expiresAt: expiresAt.toISOString(), priority: timely ? "timely" : undefined, registrationId: row.entry ? row.id : undefined },
+  }))))
+}

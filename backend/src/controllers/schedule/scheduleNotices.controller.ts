@@ -1,0 +1,88 @@
+import { links } from "@racefinder/shared/rules/links"
+import { DAY, formatDay, type Moment, shifted } from "@racefinder/shared/rules/time"
+import { eq, sql } from "drizzle-orm"
+import type { Deps } from "../../core/deps"
+import { countAudience, type Notice, notifyMany } from "../../core/notify"
+import { requireDirector } from "../../core/permissions/events"
+import type { ScheduleChange } from "../../core/topics"
+import type { Db } from "../../db/database"
+import { onlyRow, selectRows } from "../../db/queries"
+import type { UserRow } from "../../db/schema/accounts"
+import { distances, type EventRow, events } from "../../db/schema/events"
+import { entryStands, refreshCalendars } from "../calendar/calendarRows"
+import { currentValue, factsOf, mergeFacts, movedStarts, scheduleAudience, type Timetable } from "./scheduleFacts"
+import { announceFacts, earlierNotices, placeInSeries } from "./scheduleSeries"
+
+export const previewScheduleNotice = async ({ db }: Deps, user: UserRow, eventId: string, distanceIds?: string[]): Promise<{ recipientCount: number }> => {
+  const { event } = await requireDirector(db, user, eventId)
+  return { recipientCount: event.status === "published" ? await countAudience(db, scheduleAudience(eventId, distanceIds), user.id) : 0 }
+}
+
+export const lockTimetable = async (tx: Db, eventId: string): Promise<Timetable> => ({
+  event: onlyRow(await tx.select().from(events).where(eq(events.id, eventId)).for("no key update")),
+  distances: await tx.select().from(distances).where(eq(distances.eventId, eventId)).orderBy(distances.position),
+})
+
+/** News cannot wait for the end of quiet hours when a start, old or new, is under a day away. */
+const scheduleNotice = (event: EventRow, actorId: string, starts: Moment[], now: Date): Omit<Notice, "key" | "title" | "body"> => ({
+  category: "schedule",
+  link: links.event(event.id),
+  eventId: event.id,
+  actorId,
+  email: "entrants",
+  priority: starts.some((start) => new Date(start) < shifted(now, DAY)) ? "timely" : undefined,
+})
+
+/**
+ * Compares what was last announced with the race as it stands now, rather than repeating the change.
+ * So two quick edits make one notice, an edit that was undone makes none, and so does a job that runs again.
+ */
+export const announceScheduleChange = async (deps: Deps, change: ScheduleChange): Promise<void> => {
+  await deps.db.transaction(async (tx) => {
+    const timetable = await lockTimetable(tx, change.eventId)
+    const { event } = timetable
+    if (event.status !== "published") return
+    const earlier = await earlierNotices(tx, event.id)
+    const announced = mergeFacts(earlier.flatMap(({ facts }) => facts))
+    const facts = factsOf(change)
+      .map(({ subject, from }) => {
+        const known = subject === "date" ? from : announced.find((fact) => fact.subject === subject)?.to ?? from
+        return { subject, from: known, to: currentValue(timetable, subject) ?? known }
+      })
+      .filter(({ from, to }) => from !== to)
+    if (facts.length === 0) return
+
+    const starts = [event.firstStartAt, ...movedStarts(timetable, facts).map(({ from }) => from)]
+    await announceFacts(deps, tx, timetable, earlier, {
+      facts,
+      notice: { ...scheduleNotice(event, change.actorId, starts, deps.clock.now()), title: `${event.title}: schedule change`, body: "" },
+    })
+  })
+  await refreshCalendars(deps, change.eventId)
+}
+
+export const announceCancellation = async (deps: Deps, { eventId, actorId, reason }: { eventId: string, actorId: string, reason: string }): Promise<void> => {
+  await deps.db.transaction(async (tx) => {
+    const { event } = await lockTimetable(tx, eventId)
+    const notice: Notice = {
+      ...scheduleNotice(event, actorId, [event.firstStartAt], deps.clock.now()),
+      ...placeInSeries(eventId, (await earlierNotices(tx, eventId)).length + 1),
+      title: `${event.title} is cancelled`,
+      body: `It will not take place on ${formatDay(event.startDate)}. ${reason}`.trim(),
+    }
+    // The refunds are already under way, so the entrants are not only those who are still paid.
+    const entrants = await selectRows<{ paid: boolean, userIds: string[] }>(tx, sql`
+      select paid, json_agg(user_id) as "userIds" from (
+        select r.user_id, bool_or(r.amount_cents > 0) as paid from registrations r join events e on e.id = r.event_id
+        where e.id = ${eventId} and r.user_id is not null and ${entryStands} group by r.user_id) entrant
+      group by paid`)
+    await notifyMany(deps, tx, [
+      ...entrants.map(({ paid, userIds }) => ({
+        audience: { kind: "users" as const, userIds },
+        notice: paid ? { ...notice, email: true, body: `${notice.body}\nMy calendar shows your refund.`, link: links.calendar } : { ...notice, email: true },
+      })),
+      { audience: { kind: "event", eventId, savers: true, crew: true }, notice: { ...notice, email: false } },
+    ])
+  })
+  await refreshCalendars(deps, eventId)
+}

@@ -1,0 +1,78 @@
+import { MINUTE, SECOND, shifted } from "@racefinder/shared/rules/time"
+import { eq, inArray, sql } from "drizzle-orm"
+import { type Audience, countAudience, isInAudience } from "../../core/audience"
+import type { Deps } from "../../core/deps"
+import { type Notice, notifyMany } from "../../core/notify"
+import { isUnsent } from "../../core/sentNotices"
+import type { Db } from "../../db/database"
+import { selectRows } from "../../db/queries"
+import { notifications } from "../../db/schema/notifications"
+import { type ScheduleFact, scheduleNotices } from "../../db/schema/schedule"
+import { audienceOf, factsInWords, mergeFacts, type Timetable } from "./scheduleFacts"
+
+// A race's schedule notices are one numbered series, in which a later one replaces those that have not left yet.
+const seriesOf = (eventId: string): string => `schedule:${eventId}`
+
+export const placeInSeries = (eventId: string, sequence: number): Pick<Notice, "key" | "correction"> =>
+  ({ key: `${seriesOf(eventId)}:${sequence}`, correction: { series: seriesOf(eventId), version: sequence } })
+
+export type EarlierNotice = typeof scheduleNotices.$inferSelect
+
+/** Oldest first. Call it with the event locked. */
+export const earlierNotices = (tx: Db, eventId: string): Promise<EarlierNotice[]> =>
+  tx.select().from(scheduleNotices).where(eq(scheduleNotices.eventId, eventId)).orderBy(scheduleNotices.sequence)
+
+// After these waits, missing rows mean that there was nobody to tell, or that people have entered since.
+const LONGEST_WAIT_FOR_FIRST_ROW = 10 * MINUTE
+const LONGEST_WAIT_FOR_LAST_ROW = 30 * SECOND
+
+/** The first notice that is still on its way to people's lists, and so counts as unsent for everyone. */
+const firstUnwritten = async (tx: Db, timetable: Timetable, earlier: EarlierNotice[], now: Date): Promise<number> => {
+  for (const { eventId, sequence, facts, announcedAt } of earlier.filter((notice) => notice.announcedAt > shifted(now, -LONGEST_WAIT_FOR_FIRST_ROW))) {
+    const written = await tx.$count(notifications, eq(notifications.key, placeInSeries(eventId, sequence).key))
+    if (written === 0) return sequence
+    // The director who made the change is in the audience, and gets no row.
+    if (announcedAt > shifted(now, -LONGEST_WAIT_FOR_LAST_ROW) && written + 1 < await countAudience(tx, audienceOf(timetable, facts))) return sequence
+  }
+  return Infinity
+}
+
+/** Those who hold a notice that has not reached them, grouped by the first notice that they have not heard of. */
+const readersBehind = (tx: Db, earlier: EarlierNotice[], audience: Audience): Promise<{ since: number, userIds: string[] }[]> => selectRows(tx, sql`
+  with told as (
+    select user_id, version, replaced, ${isUnsent} as unsent from notifications
+    where ${inArray(notifications.key, earlier.map(({ eventId, sequence }) => placeInSeries(eventId, sequence).key))}
+  ), behind as (
+    select user_id, array_agg(version) as versions, coalesce(max(version) filter (where not replaced and not unsent), 0) as known
+    from told group by user_id having bool_or(unsent)
+  )
+  select (select min(version) from unnest(versions) version where version > known) as since, json_agg(user_id) as "userIds"
+  from behind join users on users.id = behind.user_id where ${isInAudience(audience)} and known < any(versions) group by 1`)
+
+interface Announcement {
+  facts: ScheduleFact[]
+  /** Its body comes before the facts. */
+  notice: Omit<Notice, "key">
+}
+
+/** Sends the series' next notice. Whoever has not had the last ones is told the whole change from what they last knew. */
+export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, earlier: EarlierNotice[], { facts, notice }: Announcement): Promise<void> => {
+  const eventId = timetable.event.id
+  const now = deps.clock.now()
+  const sequence = earlier.length + 1
+  const audience = audienceOf(timetable, facts)
+  const unwritten = await firstUnwritten(tx, timetable, earlier, now)
+
+  const noticeSince = (since: number): Notice => {
+    const missed = earlier.filter((old) => old.sequence >= Math.min(since, unwritten)).flatMap((old) => old.facts)
+    return { ...notice, ...placeInSeries(eventId, sequence), body: `${notice.body} ${factsInWords(timetable, mergeFacts([...missed, ...facts]))}`.trim() }
+  }
+
+  const behind = earlier.length > 0 ? await readersBehind(tx, earlier, audience) : []
+  await tx.insert(scheduleNotices).values({ eventId, sequence, facts, announcedAt: now })
+  // All share one key, so each person gets the first that names them.
+  await notifyMany(deps, tx, [
+    ...behind.map(({ since, userIds }) => ({ audience: { kind: "users" as const, userIds }, notice: noticeSince(since) })),
+    { audience, notice: noticeSince(sequence) },
+  ])
+}

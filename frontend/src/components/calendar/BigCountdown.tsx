@@ -1,0 +1,25 @@
+import { countdownTo } from "@racefinder/shared/rules/countdown"
+import { SECOND } from "@racefinder/shared/rules/time"
+import type { CalendarItem } from "@racefinder/shared/schemas/calendar"
+import { StyleSheet } from "react-native"
+import Text from "@/components/ui/Text"
+import { useNow } from "@/hooks/useNow"
+import { isPaused } from "./calendarWords"
+
+const BigCountdown = ({ item }: { item: CalendarItem }) => {
+  const left = countdownTo(item.startTime, useNow(5 * SECOND), item.timezone)
+  if (isPaused(item) || !left) return <Text variant="display" style={styles.words}>{isPaused(item) ? "On hold" : "Under way"}</Text>
+  return (
+    <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.figure}>
+      {left.value}
+      <Text variant="title">{` ${left.unit}${left.value === 1 ? "" : "s"} to go`}</Text>
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({
+  figure: { fontSize: 96, lineHeight: 100 },
+  words: { fontSize: 64, lineHeight: 84 },
+})
+
+export default BigCountdown

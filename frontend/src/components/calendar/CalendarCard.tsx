@@ -1,0 +1,59 @@
+import { formatDuration } from "@racefinder/shared/rules/duration"
+import { dateIn } from "@racefinder/shared/rules/time"
+import type { CalendarItem } from "@racefinder/shared/schemas/calendar"
+import { StyleSheet } from "react-native"
+import Badge from "@/components/ui/Badge"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import DateBlock from "@/components/ui/DateBlock"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import Touchable from "@/components/ui/Touchable"
+import { useNow } from "@/hooks/useNow"
+import { space } from "@/theme"
+import { isLive, isPaused, isUnderWay, pageOfItem, whenInWords } from "./calendarWords"
+import Countdown from "./Countdown"
+import ItemActions from "./ItemActions"
+import ItemAlert from "./ItemAlert"
+import KindBadge from "./KindBadge"
+import RaceOutcome from "./RaceOutcome"
+import RefundNotice from "./RefundNotice"
+
+const CalendarCard = ({ item, past }: { item: CalendarItem, past: boolean }) => {
+  const now = useNow()
+  const { entry, shift } = item
+  const cancelled = item.eventStatus === "cancelled"
+  const underWay = !past && isUnderWay(item, now)
+  return (
+    <Card style={styles.card}>
+      <Touchable href={pageOfItem(item)} style={styles.summary}>
+        <DateBlock date={dateIn(item.startTime, item.timezone)} />
+        <Column gap="xs" fill>
+          <Text variant="heading" style={cancelled && styles.struck}>{shift?.role ?? item.title}</Text>
+          {shift && <Fact icon={item.type} small>{item.title}</Fact>}
+          <Fact icon={shift ? "clock" : item.type} small>{whenInWords(item)}</Fact>
+          <Fact icon="place" small>{shift?.meetingPoint || item.placeLabel}</Fact>
+          {shift?.leadName && shift.status !== "leading" && !past ? <Fact icon="person" small>{`Lead: ${shift.leadName}`}</Fact> : null}
+          <Row wrap gap="xs">
+            {(!past || !entry || cancelled) && <KindBadge item={item} />}
+            {underWay && <Badge icon="clock" tone="accent" label={shift ? "On now" : "Under way"} />}
+            {!past && !underWay && isLive(item) && <Countdown start={item.startTime} zone={item.timezone} paused={isPaused(item)} />}
+            {!past && !cancelled && entry?.goalSeconds ? <Badge icon="goal" label={formatDuration(entry.goalSeconds)} /> : null}
+          </Row>
+        </Column>
+      </Touchable>
+      {!past && <ItemAlert item={item} />}
+      {entry?.refund && <RefundNotice refund={entry.refund} />}
+      {past ? entry && !cancelled && <RaceOutcome item={item} entry={entry} /> : <ItemActions item={item} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+  summary: { flexDirection: "row", gap: space.md },
+  struck: { textDecorationLine: "line-through" },
+})
+
+export default CalendarCard

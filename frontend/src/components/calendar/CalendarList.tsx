@@ -1,0 +1,50 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { CalendarPeriod } from "@racefinder/shared/schemas/calendar"
+import Button from "@/components/ui/Button"
+import Column from "@/components/ui/Column"
+import EmptyState from "@/components/ui/EmptyState"
+import PagedList from "@/components/ui/PagedList"
+import Text from "@/components/ui/Text"
+import { useCalendar } from "@/hooks/useCalendar"
+import { useNow } from "@/hooks/useNow"
+import { space } from "@/theme"
+import CalendarCard from "./CalendarCard"
+import { monthOf, nextRace } from "./calendarWords"
+import NextRaceHero from "./NextRaceHero"
+
+const EMPTY = {
+  upcoming: { icon: "calendar", title: "Nothing planned yet", message: "Races that you save or enter appear here with a countdown, and so do your volunteer shifts." },
+  past: { icon: "finish", title: "No past races yet", message: "After a race, your result stands here beside your goal." },
+} as const
+
+const CalendarList = ({ period }: { period: CalendarPeriod }) => {
+  const query = useCalendar(period)
+  const now = useNow()
+  const all = query.data?.items ?? []
+  const hero = period === "upcoming" ? nextRace(all, now) : undefined
+  const items = all.filter((item) => item !== hero)
+
+  return (
+    <PagedList
+      query={{ ...query, data: query.data && { ...query.data, items } } as typeof query}
+      keyOf={(item) => item.id}
+      header={hero && <NextRaceHero item={hero} />}
+      renderItem={(item, index) => {
+        const previous = items[index - 1]
+        return (
+          <Column gap="sm">
+            {(!previous || monthOf(previous) !== monthOf(item)) && (
+              <Text variant="heading" role="heading" aria-level={2} style={{ paddingTop: space.sm }}>{monthOf(item)}</Text>
+            )}
+            <CalendarCard item={item} past={period === "past"} />
+          </Column>
+        )
+      }}
+      empty={hero
+        ? <Button label="Find another race" icon="discover" variant="plain" href={links.discover} />
+        : <EmptyState {...EMPTY[period]}><Button label="Find a race" icon="discover" href={links.discover} /></EmptyState>}
+    />
+  )
+}
+
+export default CalendarList

@@ -1,0 +1,33 @@
+import type { CalendarPeriod } from "@racefinder/shared/schemas/calendar"
+import { useState } from "react"
+import Screen from "@/components/layout/Screen"
+import IconButton from "@/components/ui/IconButton"
+import Segmented from "@/components/ui/Segmented"
+import { useCalendar } from "@/hooks/useCalendar"
+import { useRefetchOnReturn } from "@/hooks/useRefetchOnReturn"
+import CalendarFeedSheet from "./CalendarFeedSheet"
+import CalendarList from "./CalendarList"
+
+const PERIODS = [{ value: "upcoming", label: "Upcoming" }, { value: "past", label: "Past" }] as const
+
+const CalendarScreen = () => {
+  const [period, setPeriod] = useState<CalendarPeriod>("upcoming")
+  const [syncing, setSyncing] = useState(false)
+  useRefetchOnReturn("calendar")
+  // Loaded before it is asked for, so that it is there offline.
+  useCalendar("past")
+
+  return (
+    <Screen
+      title="My calendar"
+      scroll={false}
+      actions={<IconButton icon="calendarAdd" label="Sync with your calendar" onPress={() => setSyncing(true)} />}
+      toolbar={<Segmented options={PERIODS} value={period} onChange={setPeriod} />}
+    >
+      <CalendarList key={period} period={period} />
+      {syncing && <CalendarFeedSheet onClose={() => setSyncing(false)} />}
+    </Screen>
+  )
+}
+
+export default CalendarScreen

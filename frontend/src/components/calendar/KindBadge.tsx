@@ -1,0 +1,15 @@
+import { STATUS_LABELS } from "@racefinder/shared/rules/shifts"
+import { ON_DUTY } from "@racefinder/shared/rules/reminders"
+import type { CalendarItem } from "@racefinder/shared/schemas/calendar"
+import Badge from "@/components/ui/Badge"
+
+/** Why this is in the calendar. */
+const KindBadge = ({ item: { eventStatus, entry, shift } }: { item: CalendarItem }) => {
+  if (eventStatus === "cancelled") return <Badge icon="block" tone="danger" label="Cancelled" />
+  if (entry) return <Badge icon="checkCircle" tone="success" label={entry.checkedIn ? "Checked in" : "Registered"} />
+  if (!shift) return <Badge icon="bookmark" label="Saved" />
+  if (shift.status === "leading") return <Badge icon="volunteer" tone="success" label="Shift lead" />
+  return ON_DUTY.includes(shift.status) ? <Badge icon="volunteer" tone="success" label="Volunteering" /> : <Badge icon="volunteer" tone="warning" label={STATUS_LABELS[shift.status]} />
+}
+
+export default KindBadge

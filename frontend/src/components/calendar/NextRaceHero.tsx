@@ -1,0 +1,62 @@
+import { formatDuration } from "@racefinder/shared/rules/duration"
+import { dateIn, formatDate, timeIn } from "@racefinder/shared/rules/time"
+import type { CalendarItem } from "@racefinder/shared/schemas/calendar"
+import { StyleSheet, View } from "react-native"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Stat from "@/components/ui/Stat"
+import { SurfaceContext } from "@/components/ui/surface"
+import Text from "@/components/ui/Text"
+import Touchable from "@/components/ui/Touchable"
+import { useIsWide } from "@/hooks/useIsWide"
+import { layout } from "@/styles/layout"
+import { colors, radius, space } from "@/theme"
+import BigCountdown from "./BigCountdown"
+import { pageOfItem, zoneHint } from "./calendarWords"
+import ItemActions from "./ItemActions"
+import ItemAlert from "./ItemAlert"
+import KindBadge from "./KindBadge"
+import TrackLanes from "./TrackLanes"
+
+const NextRaceHero = ({ item }: { item: CalendarItem }) => {
+  const isWide = useIsWide()
+  const { entry } = item
+  return (
+    <SurfaceContext value="sheet">
+      <View role="region" aria-label="Next race" style={[styles.hero, isWide && styles.sideBySide]}>
+        <Touchable href={pageOfItem(item)} style={[styles.half, styles.sign, isWide && layout.fill]}>
+          <TrackLanes />
+          <Text variant="label" style={styles.kicker}>NEXT RACE</Text>
+          <BigCountdown item={item} />
+          <Text variant="title">{item.title}</Text>
+          <Text variant="strong">{[formatDate(dateIn(item.startTime, item.timezone)), entry?.distanceName].filter(Boolean).join(" · ")}</Text>
+        </Touchable>
+        <Column style={[styles.half, isWide && layout.fill]}>
+          <ItemAlert item={item} />
+          <Row wrap gap="lg">
+            <Stat value={timeIn(item.startTime, item.timezone)} label={`${entry ? "Start" : "First start"}${zoneHint(item).replace(" ", ", ")}`} />
+            {entry?.bib ? <Stat value={String(entry.bib)} label="Bib" /> : null}
+            {entry?.goalSeconds ? <Stat value={formatDuration(entry.goalSeconds)} label="Goal" /> : null}
+            <KindBadge item={item} />
+          </Row>
+          <Column gap="xs">
+            <Fact icon="place" small>{item.placeLabel}</Fact>
+            {entry?.goalNote ? <Fact icon="goal" small>{entry.goalNote}</Fact> : null}
+          </Column>
+          <ItemActions item={item} prominent />
+        </Column>
+      </View>
+    </SurfaceContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: "hidden", borderRadius: radius.lg, backgroundColor: colors.white },
+  sideBySide: { flexDirection: "row" },
+  half: { padding: space.lg + space.xs, justifyContent: "space-between" },
+  sign: { overflow: "hidden", backgroundColor: colors.yellow },
+  kicker: { letterSpacing: 1.5, fontWeight: "700" },
+})
+
+export default NextRaceHero

@@ -1,0 +1,40 @@
+import { formatDuration } from "@racefinder/shared/rules/duration"
+import { links } from "@racefinder/shared/rules/links"
+import { formatCount } from "@racefinder/shared/rules/text"
+import type { CalendarEntry, CalendarItem } from "@racefinder/shared/schemas/calendar"
+import Badge from "@/components/ui/Badge"
+import Button from "@/components/ui/Button"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Stat from "@/components/ui/Stat"
+import Text from "@/components/ui/Text"
+
+const resultInWords = ({ finishSeconds, disqualified, status }: NonNullable<CalendarEntry["result"]>): string =>
+  finishSeconds !== null ? formatDuration(finishSeconds) : disqualified ? "DQ" : status.toUpperCase()
+
+const againstGoal = (secondsOver: number): string =>
+  secondsOver === 0 ? "Exactly on goal" : `${formatDuration(Math.abs(secondsOver))} ${secondsOver < 0 ? "under" : "over"} goal`
+
+/** A past race's result beside its goal. */
+const RaceOutcome = ({ item, entry: { result, goalSeconds, goalNote } }: { item: CalendarItem, entry: CalendarEntry }) => {
+  const secondsOver = result?.finishSeconds && goalSeconds ? result.finishSeconds - goalSeconds : null
+  return (
+    <>
+      <Row wrap gap="lg">
+        {result && <Stat value={resultInWords(result)} label="Result" />}
+        {goalSeconds ? <Stat value={formatDuration(goalSeconds)} label="Goal" /> : null}
+        {result?.place ? <Stat value={formatCount(result.place)} label="Place" /> : null}
+        {!result && <Text variant="small" tone="muted">No result published.</Text>}
+      </Row>
+      {goalNote ? <Fact icon="goal" small>{goalNote}</Fact> : null}
+      {result && (
+        <Row wrap justify={secondsOver === null ? "flex-end" : "space-between"}>
+          {secondsOver !== null && <Badge icon={secondsOver <= 0 ? "trophy" : "stopwatch"} tone={secondsOver <= 0 ? "accent" : "neutral"} label={againstGoal(secondsOver)} />}
+          <Button label="All results" aria-label={`All results of ${item.title}`} variant="plain" href={links.results(item.eventId)} />
+        </Row>
+      )}
+    </>
+  )
+}
+
+export default RaceOutcome
