@@ -18,7 +18,7 @@ export const broadcastInput = z.object({
 })
 export type BroadcastInput = z.input<typeof broadcastInput>
 
-export const broadcastPreviewInput = broadcastInput.pick({ filter: true, operational: true })
+export const broadcastPreviewInput = broadcastInput.pick({ filter: true, operational: true }).extend({ channels: z.array(channel).max(2).default(["push", "email"]) })
 
 export const broadcastPreview = z.object({
   recipientCount: z.int(),

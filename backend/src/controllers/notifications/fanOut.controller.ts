@@ -30,8 +30,13 @@ export const queueBatches = ({ queue }: Deps, tx: Db, addressed: Addressed[]): P
 
 export const fanOut = async (deps: Deps, requests: NoticeRequest[]): Promise<void> => {
   const addressed: Addressed[] = []
+  const taken = new Map<string, Set<string>>()
   for (const { audience, notice } of requests) {
-    addressed.push({ notice, userIds: audience.kind === "users" ? audience.userIds : await listAudience(deps.db, audience) })
+    const userIds = audience.kind === "users" ? audience.userIds : await listAudience(deps.db, audience)
+    // The first request under a key wins, though batches are written side by side.
+    const earlier = taken.get(notice.key) ?? new Set<string>()
+    taken.set(notice.key, earlier)
+    addressed.push({ notice, userIds: userIds.filter((userId) => !earlier.has(userId) && earlier.add(userId)) })
   }
   const size = addressed.reduce((sum, { userIds }) => sum + userIds.length, 0)
   await (size > BATCH_SIZE ? queueBatches(deps, deps.db, addressed) : writeBatch(deps, addressed))

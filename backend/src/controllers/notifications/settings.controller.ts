@@ -1,4 +1,5 @@
 import { links } from "@racefinder/shared/rules/links"
+import { TEST_KEY_PREFIX } from "@racefinder/shared/rules/noticeKeys"
 import type { notificationSettings, QuietHours, quietHoursInput } from "@racefinder/shared/schemas/push"
 import { and, desc, eq, sql } from "drizzle-orm"
 import type * as z from "zod"
@@ -11,7 +12,6 @@ import { events } from "../../db/schema/events"
 import { emailOptOuts, mutedEvents, pushDevices } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { randomToken } from "../../services/secrets"
-import { TEST_KEY_PREFIX } from "./wanted"
 
 const TESTS: RateLimit = { name: "test notifications", points: 20, seconds: 3600 }
 const MAX_LISTED = 500

@@ -1,3 +1,4 @@
+import { TEST_KEY_PREFIX } from "@racefinder/shared/rules/noticeKeys"
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { IdOperand } from "../../core/permissions/people"
 import { subquery } from "../../db/queries"
@@ -7,8 +8,6 @@ import { isCorrected } from "./series"
 export const settingsAllow = (category: string | SQLWrapper, eventId: IdOperand, passesMute: SQL = sql`false`): SQL<boolean> => subquery(sql`
   (users.notif_prefs ->> ${category}::text) is distinct from 'false'
   and (${passesMute} or not exists (select 1 from muted_events muted where muted.user_id = users.id and muted.event_id = ${eventId}))`)
-
-export const TEST_KEY_PREFIX = "test:"
 
 /** Of a row of `notifications` joined to its user: it may make a sound. A test always may. */
 export const isAudible = subquery<boolean>(sql`starts_with(notifications.key, ${TEST_KEY_PREFIX})

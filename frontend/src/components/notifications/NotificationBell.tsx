@@ -1,6 +1,10 @@
 import { links } from "@racefinder/shared/rules/links"
 import IconButton from "@/components/ui/IconButton"
+import { useUnreadCount } from "@/hooks/useNotifications"
 
-const NotificationBell = () => <IconButton icon="bell" label="Notifications" href={links.notifications} />
+const NotificationBell = () => {
+  const count = useUnreadCount()
+  return <IconButton icon="bell" label={count ? `Notifications, ${count} unread` : "Notifications"} count={count} href={links.notifications} />
+}
 
 export default NotificationBell

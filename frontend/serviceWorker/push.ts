@@ -1,0 +1,39 @@
+import type { PushMessage } from "@racefinder/shared/schemas/notification"
+import { set } from "idb-keyval"
+import { isTestKey } from "@racefinder/shared/rules/noticeKeys"
+import { COLD_TAP_KEY, type PushData, type WorkerMessage } from "../src/device/push.types"
+
+declare const self: ServiceWorkerGlobalScope
+
+const openWindows = (): Promise<readonly WindowClient[]> => self.clients.matchAll({ type: "window", includeUncontrolled: true })
+
+// Safari ends a subscription whose pushes are not shown.
+const mustAlwaysShow = async (): Promise<boolean> => {
+  const subscription = await self.registration.pushManager.getSubscription()
+  return subscription !== null && new URL(subscription.endpoint).hostname.endsWith(".apple.com")
+}
+
+export const showPush = async ({ data: payload }: PushEvent): Promise<void> => {
+  if (!payload) return
+  const { key, link, tag, title, body, unread } = payload.json() as PushMessage
+  const data: PushData = { key, link }
+  const windows = await openWindows()
+  for (const client of windows) client.postMessage({ type: "received", ...data } satisfies WorkerMessage)
+  // A window in use shows a toast instead.
+  if (windows.some(({ focused }) => focused) && !isTestKey(key) && !await mustAlwaysShow()) return
+  const options = { body, tag, data, renotify: true, icon: "/icons/icon-192.png", badge: "/icons/badge-96.png" }
+  await self.registration.showNotification(title, options)
+  await self.navigator.setAppBadge?.(unread)
+}
+
+export const openTapped = async ({ notification }: NotificationEvent): Promise<void> => {
+  const data = notification.data as PushData
+  notification.close()
+  const [client] = await openWindows()
+  if (client) {
+    client.postMessage({ type: "tapped", ...data } satisfies WorkerMessage)
+    await client.focus()
+  } else {
+    await Promise.all([set(COLD_TAP_KEY, data.key), self.clients.openWindow(data.link)])
+  }
+}

@@ -1,0 +1,53 @@
+import { countOf, formatCount } from "@racefinder/shared/rules/text"
+import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import type { Broadcast } from "@racefinder/shared/schemas/broadcast"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Badge from "@/components/ui/Badge"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useCancelBroadcast } from "@/hooks/useBroadcasts"
+import { askToConfirm } from "@/store/confirmation"
+import type { Tone } from "@/theme"
+import ChannelFigures from "./ChannelFigures"
+
+const statusOf = ({ sentAt, cancelledAt, report }: Broadcast): { label: string, tone: Tone } => {
+  if (cancelledAt) return { label: "Cancelled", tone: "neutral" }
+  if (!sentAt) return { label: "Scheduled", tone: "accent" }
+  if (report.some(({ queued }) => queued > 0)) return { label: "Sending", tone: "warning" }
+  return report.some(({ failed }) => failed > 0) ? { label: "Some failed", tone: "danger" } : { label: "Sent", tone: "success" }
+}
+
+const BroadcastCard = ({ broadcast, event }: { broadcast: Broadcast, event: EventDetail }) => {
+  const { id, subject, body, filter, recipientCount, sendAt, sentAt, cancelledAt, report, readCount } = broadcast
+  const cancel = useCancelBroadcast(event.id)
+  const distance = filter.distanceId ? event.distances.find((candidate) => candidate.id === filter.distanceId)?.name ?? "One distance" : "All entrants"
+
+  const askToCancel = async (): Promise<void> => {
+    if (await askToConfirm({ title: "Cancel this message?", message: `“${subject}” will not be sent.`, confirmLabel: "Cancel message", cancelLabel: "Keep it", destructive: true })) cancel.run(id)
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between">
+        <Text variant="small" tone="muted">{formatDayAndTime(sentAt ?? sendAt, event.timezone)}</Text>
+        <Badge {...statusOf(broadcast)} />
+      </Row>
+      <Column gap="xs">
+        <Text variant="strong">{subject}</Text>
+        <Text variant="small">{body}</Text>
+      </Column>
+      <Column gap="xs">
+        <Fact small icon="people">{distance}{filter.notCheckedIn && ", not checked in"}{sentAt && `: ${countOf(recipientCount, "recipient")}`}</Fact>
+        {report.map((channelReport) => <ChannelFigures key={channelReport.channel} report={channelReport} />)}
+        {sentAt && <Fact small icon="visible">{formatCount(readCount)} read in the app</Fact>}
+      </Column>
+      {!sentAt && !cancelledAt && <Button label="Cancel" aria-label={`Cancel ${subject}`} variant="danger" writes busy={cancel.isPending} onPress={askToCancel} />}
+    </Card>
+  )
+}
+
+export default BroadcastCard

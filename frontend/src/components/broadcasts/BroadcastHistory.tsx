@@ -1,0 +1,29 @@
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import Loaded from "@/components/ui/Loaded"
+import Section from "@/components/ui/Section"
+import Text from "@/components/ui/Text"
+import { useBroadcasts } from "@/hooks/useBroadcasts"
+import BroadcastCard from "./BroadcastCard"
+
+const BroadcastHistory = ({ event }: { event: EventDetail }) => {
+  const query = useBroadcasts(event.id)
+  return (
+    <Section title="History">
+      <Loaded query={query}>
+        {({ items }) => items.length === 0 ? <EmptyState icon="megaphone" title="No messages yet" message="What you send or schedule is listed here, with how far it got." /> : (
+          <>
+            {items.map((broadcast) => <BroadcastCard key={broadcast.id} broadcast={broadcast} event={event} />)}
+            {query.hasNextPage && <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />}
+            <Text variant="small" tone="muted">
+              Handed over means that a push service or mail server took it, which does not prove that it arrived. Not pushed means no device, push turned off, or read already.
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </Section>
+  )
+}
+
+export default BroadcastHistory

@@ -1,0 +1,23 @@
+import { countOf, formatCount } from "@racefinder/shared/rules/text"
+import type { BroadcastInput, BroadcastPreview } from "@racefinder/shared/schemas/broadcast"
+import type { UseQueryResult } from "@tanstack/react-query"
+import Button from "@/components/ui/Button"
+import Notice from "@/components/ui/Notice"
+import { messageOf } from "@/services/api"
+
+const ReachSummary = ({ preview, channels }: { preview: UseQueryResult<BroadcastPreview>, channels: BroadcastInput["channels"] }) => {
+  if (preview.error) {
+    return <Notice tone="danger" title="The count did not load" message={messageOf(preview.error)}><Button label="Try again" variant="secondary" onPress={() => void preview.refetch()} /></Notice>
+  }
+  if (!preview.data) return <Notice icon="people" title={preview.isPaused ? "You are offline" : "Counting…"} message="Only current entrants are counted." />
+
+  const { recipientCount, pushCount, emailCount, unreachableCount } = preview.data
+  const ways = [channels.includes("push") && `${formatCount(pushCount)} by push`, channels.includes("email") && `${formatCount(emailCount)} by email`].filter(Boolean).join(" and ")
+  const message = [
+    recipientCount > 0 ? `${ways && `${ways}. `}It is also listed in the app.` : "No current entrant matches.",
+    unreachableCount > 0 && `Not counted: ${countOf(unreachableCount, "entry", "entries")} without an account. Those with an address get email that is needed to take part.`,
+  ].filter(Boolean).join(" ")
+  return <Notice tone={recipientCount > 0 ? "neutral" : "warning"} icon="people" title={countOf(recipientCount, "recipient")} message={message} />
+}
+
+export default ReachSummary

@@ -1,0 +1,28 @@
+import { CATEGORY_WORDS } from "@racefinder/shared/rules/categories"
+import type { NotificationCategory } from "@racefinder/shared/schemas/notification"
+import Card from "@/components/ui/Card"
+import Loaded from "@/components/ui/Loaded"
+import Text from "@/components/ui/Text"
+import Toggle from "@/components/ui/Toggle"
+import { useSetCategories } from "@/hooks/useNotificationSettings"
+import { useOnline } from "@/hooks/useOnline"
+import { useAccount } from "@/hooks/useSession"
+
+const CATEGORIES = Object.keys(CATEGORY_WORDS) as NotificationCategory[]
+
+const CategoryToggles = () => {
+  const setCategories = useSetCategories()
+  const online = useOnline()
+  return (
+    <Card title="What to push">
+      <Text variant="small" tone="muted">What you turn off makes no sound, and still appears under the bell.</Text>
+      <Loaded query={useAccount()}>
+        {({ notifPrefs }) => CATEGORIES.map((category) => (
+          <Toggle key={category} {...CATEGORY_WORDS[category]} value={notifPrefs[category] ?? true} disabled={!online} onChange={(on) => setCategories.run({ [category]: on })} />
+        ))}
+      </Loaded>
+    </Card>
+  )
+}
+
+export default CategoryToggles

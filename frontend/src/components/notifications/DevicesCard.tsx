@@ -1,0 +1,31 @@
+import { dateIn, formatDate } from "@racefinder/shared/rules/time"
+import type { NotificationSettings } from "@racefinder/shared/schemas/push"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import IconButton from "@/components/ui/IconButton"
+import ListRow from "@/components/ui/ListRow"
+import Text from "@/components/ui/Text"
+import { deviceZone } from "@/device/zone"
+import { useRemoveDevice, useSendTest } from "@/hooks/useNotificationSettings"
+
+const DevicesCard = ({ devices }: Pick<NotificationSettings, "devices">) => {
+  const remove = useRemoveDevice()
+  const sendTest = useSendTest()
+  return (
+    <Card title="Devices">
+      {devices.length === 0 && <Text variant="small" tone="muted">No device gets pushes yet. Each one that you turn on is listed here until you sign out there.</Text>}
+      {devices.map(({ id, label, current, createdAt }) => (
+        <ListRow
+          key={id}
+          icon="bell"
+          title={label}
+          detail={current ? "This device" : `Added ${formatDate(dateIn(createdAt, deviceZone()))}`}
+          trailing={<IconButton icon="delete" label={`Remove ${label}`} writes onPress={() => remove.run(id)} />}
+        />
+      ))}
+      <Button label="Send a test" icon="send" variant="secondary" writes busy={sendTest.isPending} onPress={() => sendTest.run()} />
+    </Card>
+  )
+}
+
+export default DevicesCard

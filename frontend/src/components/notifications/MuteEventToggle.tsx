@@ -1,0 +1,22 @@
+import Toggle from "@/components/ui/Toggle"
+import { useNotificationSettings, useSetMuted } from "@/hooks/useNotificationSettings"
+import { useOnline } from "@/hooks/useOnline"
+
+/** Shows nothing to a visitor. */
+const MuteEventToggle = ({ eventId }: { eventId: string }) => {
+  const { data: settings } = useNotificationSettings()
+  const setMuted = useSetMuted()
+  const online = useOnline()
+  if (!settings) return null
+  return (
+    <Toggle
+      label="Mute this race"
+      hint="Delays and safety alerts still come through"
+      value={settings.mutedEvents.some(({ id }) => id === eventId)}
+      disabled={!online}
+      onChange={(muted) => setMuted.run({ eventId, muted })}
+    />
+  )
+}
+
+export default MuteEventToggle

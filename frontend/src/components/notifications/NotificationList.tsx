@@ -1,0 +1,57 @@
+import { links } from "@racefinder/shared/rules/links"
+import { formatCount } from "@racefinder/shared/rules/text"
+import { dateIn, daysBetween, formatDate } from "@racefinder/shared/rules/time"
+import Button from "@/components/ui/Button"
+import Column from "@/components/ui/Column"
+import EmptyState from "@/components/ui/EmptyState"
+import PagedList from "@/components/ui/PagedList"
+import Row from "@/components/ui/Row"
+import Section from "@/components/ui/Section"
+import Text from "@/components/ui/Text"
+import { deviceZone } from "@/device/zone"
+import { useMarkRead, useNotifications, useUnreadCount } from "@/hooks/useNotifications"
+import { useNow } from "@/hooks/useNow"
+import NotificationRow from "./NotificationRow"
+
+const dayName = (date: string, today: string): string => ["Today", "Yesterday"][daysBetween(date, today)] ?? formatDate(date)
+
+const NotificationList = () => {
+  const query = useNotifications()
+  const unread = useUnreadCount()
+  const markRead = useMarkRead()
+  const zone = deviceZone()
+  const today = dateIn(useNow(), zone)
+  const items = query.data?.items ?? []
+  const [newest] = items
+
+  return (
+    <PagedList
+      query={query}
+      keyOf={({ id }) => id}
+      extraData={today}
+      header={newest && !!unread && (
+        <Row justify="space-between" wrap>
+          <Text tone="muted">{formatCount(unread)} unread</Text>
+          <Button label="Mark all read" icon="check" variant="secondary" writes busy={markRead.isPending} onPress={() => markRead.run({ upToId: newest.id })} />
+        </Row>
+      )}
+      renderItem={(item, index) => {
+        const date = dateIn(item.createdAt, zone)
+        const previous = items[index - 1]
+        return (
+          <Column gap="sm">
+            {(!previous || dateIn(previous.createdAt, zone) !== date) && <Section title={dayName(date, today)} />}
+            <NotificationRow item={item} zone={zone} />
+          </Column>
+        )
+      }}
+      empty={(
+        <EmptyState icon="bell" title="Nothing yet" message="Save or enter a race, and its reminders and any change of start time will show here.">
+          <Button label="Find a race" icon="discover" href={links.discover} />
+        </EmptyState>
+      )}
+    />
+  )
+}
+
+export default NotificationList

@@ -1,0 +1,37 @@
+import { links } from "@racefinder/shared/rules/links"
+import ListRow from "@/components/ui/ListRow"
+import Loaded from "@/components/ui/Loaded"
+import Panes from "@/components/ui/Panes"
+import { useNotificationSettings } from "@/hooks/useNotificationSettings"
+import CategoryToggles from "./CategoryToggles"
+import DevicesCard from "./DevicesCard"
+import PermissionPrompt from "./PermissionPrompt"
+import QuietHoursCard from "./QuietHoursCard"
+import SilencedCard from "./SilencedCard"
+
+const NotificationSettingsPanel = () => (
+  <Loaded query={useNotificationSettings()}>
+    {(settings) => (
+      <>
+        <PermissionPrompt settings={settings} />
+        <Panes
+          main={(
+            <>
+              <CategoryToggles />
+              <ListRow icon="search" title="New race alerts" detail="The searches that you are told about" href={links.raceSearchAlerts} />
+            </>
+          )}
+          side={(
+            <>
+              <QuietHoursCard settings={settings} />
+              <DevicesCard devices={settings.devices} />
+              <SilencedCard settings={settings} />
+            </>
+          )}
+        />
+      </>
+    )}
+  </Loaded>
+)
+
+export default NotificationSettingsPanel

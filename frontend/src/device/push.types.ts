@@ -1,0 +1,31 @@
+import type { DeviceInput } from "@racefinder/shared/schemas/push"
+
+export type PushPermission = "granted" | "denied" | "undetermined" | "unsupported"
+
+export interface PushData {
+  key: string
+  link: string
+}
+
+/** The device's own push channel. */
+export interface PushGateway {
+  /** Null without permission, or on a build that has no push credentials. */
+  register(webPushKey: string): Promise<Omit<DeviceInput, "localKeys"> | null>
+  /** Makes the token useless and clears what is on show, also when the server cannot be told. */
+  unregister(): Promise<void>
+  /** A push arrived while the app was open. Gives back the function that stops listening. */
+  onReceive(listener: (data: PushData) => void): () => void
+  /** A notification was tapped, now or to start the app. `link` is left out when its page is open already. */
+  onTap(listener: (data: { key: string, link?: string }) => void): () => void
+  permission(): Promise<PushPermission>
+  requestPermission(): Promise<PushPermission>
+  setBadge(count: number): Promise<unknown>
+}
+
+/** From the service worker to the open windows. */
+export interface WorkerMessage extends PushData {
+  type: "received" | "tapped"
+}
+
+/** Where the service worker leaves the key of the notification whose tap opens a new window. */
+export const COLD_TAP_KEY = "tappedNotification"

@@ -1,0 +1,39 @@
+import { MAX_LOCAL_KEYS } from "@racefinder/shared/schemas/push"
+import { queryOptions } from "@tanstack/react-query"
+import { localReminderKeys } from "@/device/localReminders"
+import { offlineStore } from "@/device/offlineStore"
+import { pushGateway } from "@/device/push"
+import { fetchNotificationSettings, sendPushToken } from "@/services/notificationService"
+import { ACCOUNT_PREFIX } from "./offlineCache"
+import { KEPT_OFFLINE, queryClient } from "./queryClient"
+
+const SENT_TOKEN = `${ACCOUNT_PREFIX}pushToken`
+
+export const notificationSettingsQuery = queryOptions({ queryKey: ["me", "notificationSettings"], queryFn: fetchNotificationSettings, ...KEPT_OFFLINE })
+
+/** Gives the server this device's token and local reminders. False when the device has no token to give. */
+export const sendRegistration = async (): Promise<boolean> => {
+  const { webPushKey } = await queryClient.fetchQuery(notificationSettingsQuery)
+  const device = await pushGateway.register(webPushKey)
+  if (!device) return false
+  await sendPushToken({ ...device, localKeys: (await localReminderKeys()).slice(-MAX_LOCAL_KEYS) })
+  await offlineStore.setItem(SENT_TOKEN, device.token)
+  await queryClient.invalidateQueries({ queryKey: notificationSettingsQuery.queryKey })
+  return true
+}
+
+// A token that was sent and is no longer listed was removed in Settings, perhaps from another device.
+const wasRemoved = async (): Promise<boolean> => {
+  const sent = await offlineStore.getItem(SENT_TOKEN)
+  const { devices, webPushKey } = await fetchNotificationSettings()
+  return sent !== null && !devices.some(({ current }) => current) && sent === (await pushGateway.register(webPushKey))?.token
+}
+
+/** Keeps the server's record of this device up to date. A failure waits for the next start or sync. */
+export const registerDevice = async (): Promise<void> => {
+  try {
+    if (await pushGateway.permission() === "granted" && !await wasRemoved()) await sendRegistration()
+  } catch {
+    // Offline, or signed out meanwhile.
+  }
+}
