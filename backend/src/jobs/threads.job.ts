@@ -1,3 +1,4 @@
-import type { Job } from "./job"
+import { notifyOfUnread } from "../controllers/threads/unreadNotices"
+import { every } from "./job"
 
-export const threadJobs: Job[] = []
+export const threadJobs = [every(2, "notifyOfUnread", notifyOfUnread)]

@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm"
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import { subquery } from "../../db/queries"
 import { directorsOf, isServing } from "./events"
 import { blockBetween, type IdOperand } from "./people"
@@ -28,3 +28,10 @@ export const readersOf = (threadId: IdOperand): SQL => sql`(
 
 export const readsThread = (userId: IdOperand, threadId: IdOperand): SQL<boolean> =>
   subquery(sql`exists (select 1 from ${readersOf(threadId)} thread_reader where thread_reader.user_id = ${userId})`)
+
+/** A block hides two people's messages from each other in a group. A board ignores blocks: a crew has to hear each other. */
+export const seesSender = (viewerId: IdOperand, senderId: IdOperand, threadKind: SQLWrapper): SQL<boolean> =>
+  subquery(sql`${threadKind} <> 'group' or not ${blockBetween(viewerId, senderId)}`)
+
+export const leadsAShift = (userId: IdOperand, eventId: IdOperand): SQL<boolean> =>
+  subquery(sql`exists (select 1 from shifts own where own.event_id = ${eventId} and own.lead_id = ${userId})`)

@@ -1,0 +1,61 @@
+import type { Message } from "@racefinder/shared/schemas/message"
+import type { Person } from "@racefinder/shared/schemas/user"
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import type { SelectedFields } from "drizzle-orm/pg-core"
+import type { Deps } from "../../core/deps"
+import { seesSender } from "../../core/permissions/threads"
+import { personColumns, photoUrl, toPerson } from "../../core/photos"
+import type { Db } from "../../db/database"
+import { type UserRow, users } from "../../db/schema/accounts"
+import { type MessageRow, messages, threads } from "../../db/schema/threads"
+
+export type Writer = Pick<UserRow, "id" | "displayName" | "photoId" | "deletionRequestedAt">
+
+export const writerColumns = { ...personColumns, deletionRequestedAt: users.deletionRequestedAt }
+
+export const toWriter = (deps: Deps, user: Writer): Person =>
+  user.deletionRequestedAt ? { id: user.id, displayName: "Deleted account", photoUrl: null } : toPerson(deps, user)
+
+export interface MessageSource {
+  message: Omit<MessageRow, "searchText">
+  sender: Writer
+  eventId: string | null
+}
+
+export const toMessage = (deps: Deps, { message, sender, eventId }: MessageSource): Message => {
+  const { id, threadId, seq, revision, senderId, clientId, kind } = message
+  const removed = message.deletedAt || sender.deletionRequestedAt ? "deleted" : message.hidden ? "hidden" : null
+  return {
+    id, threadId, eventId, seq, revision, senderId, clientId, kind, removed,
+    sender: toWriter(deps, sender),
+    text: removed ? "" : message.text,
+    photoUrls: removed ? [] : message.photoIds.map((photoId) => photoUrl(deps, photoId)),
+    mentions: removed ? [] : message.mentions,
+    createdAt: message.createdAt.toISOString(),
+    editedAt: message.editedAt?.toISOString() ?? null,
+  }
+}
+
+export const messageColumns = { message: messages, sender: writerColumns, eventId: threads.eventId } satisfies SelectedFields
+
+export const selectMessages = (db: Db) =>
+  db.select(messageColumns).from(messages).innerJoin(users, eq(users.id, messages.senderId)).innerJoin(threads, eq(threads.id, messages.threadId))
+
+/** For a query that joins `messages`, its sender as `users`, and `threads`: the viewer can read what this message says. */
+export const isLegibleTo = (viewerId: string | SQL): SQL => sql`${and(
+  eq(messages.kind, "text"),
+  isNull(messages.deletedAt),
+  eq(messages.hidden, false),
+  isNull(users.deletionRequestedAt),
+  seesSender(viewerId, messages.senderId, threads.kind),
+)}`
+
+export const mentionsUser = (mentions: SQLWrapper, userId: string): SQL => sql`${mentions} @> ${JSON.stringify([{ userId }])}::text::jsonb`
+
+const EXCERPT_LENGTH = 160
+
+/** One line that stands for a message in a list or a notification. */
+export const excerptOf = (text: string): string => {
+  const characters = [...text.replace(/\s+/g, " ")]
+  return characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join("")}…` : characters.join("") || "Photo"
+}

@@ -1,0 +1,17 @@
+import { findMentions } from "@racefinder/shared/rules/mentions"
+import type { Mention } from "@racefinder/shared/schemas/threadKinds"
+import { and, type SQL, sql } from "drizzle-orm"
+import type { IdOperand } from "../../core/permissions/people"
+import { readersOf } from "../../core/permissions/threads"
+import type { Db } from "../../db/database"
+import { users } from "../../db/schema/accounts"
+
+/** Holds for the rows of `users` who can read the thread. */
+export const isReaderOf = (threadId: IdOperand): SQL => sql`${users.id} in ${readersOf(threadId)} and ${users.deletionRequestedAt} is null`
+
+export const readerIds = async (db: Db, threadId: string, condition?: SQL): Promise<string[]> =>
+  (await db.select({ id: users.id }).from(users).where(and(isReaderOf(threadId), condition)).orderBy(users.id)).map(({ id }) => id)
+
+/** Only a thread's readers can be mentioned in it. */
+export const mentionsIn = async (db: Db, threadId: string, text: string): Promise<Mention[]> =>
+  text.includes("@") ? findMentions(text, await db.select({ id: users.id, displayName: users.displayName }).from(users).where(isReaderOf(threadId))) : []

@@ -1,0 +1,61 @@
+import type { ThreadPowers } from "@racefinder/shared/schemas/thread"
+import { and, eq } from "drizzle-orm"
+import type { Db } from "../../db/database"
+import { type ThreadRow, threads } from "../../db/schema/threads"
+import { forbidden, found } from "../errors"
+import { directsEvent } from "./events"
+import { leadsAShift, readsThread } from "./threads"
+
+export interface ThreadAccess {
+  thread: ThreadRow
+  isDirector: boolean
+  isLead: boolean
+}
+
+export const accessColumns = (userId: string) => ({ thread: threads, isDirector: directsEvent(userId, threads.eventId), isLead: leadsAShift(userId, threads.eventId) })
+
+/** What one of a thread's readers may do in it. */
+export const powersIn = ({ thread, isDirector, isLead }: ThreadAccess, userId: string): ThreadPowers => {
+  const isAuthor = thread.authorId === userId
+  const handlesProblems = isDirector || isLead
+  const isOpenProblem = thread.purpose === "problem" && !thread.resolvedAt
+  const holdsClaim = thread.claimedById === userId
+  return {
+    post: !thread.locked || isDirector,
+    moderate: isDirector,
+    remove: isDirector || (isAuthor && thread.eventId !== null && thread.lastSeq === 1 && !thread.locked),
+    track: thread.purpose === "announcement" && (isDirector || isAuthor),
+    claim: isOpenProblem && !thread.claimedById && handlesProblems,
+    release: isOpenProblem && thread.claimedById !== null && (holdsClaim || isDirector),
+    resolve: isOpenProblem && (isDirector || isAuthor || holdsClaim || (isLead && !thread.claimedById)),
+    reopen: thread.resolvedAt !== null && (handlesProblems || isAuthor),
+  }
+}
+
+export type ThreadGrant = ThreadAccess & { can: ThreadPowers }
+
+/** A thread exists only for its readers. `lock` makes its other writers wait until the transaction ends. */
+export const requireThread = async (db: Db, user: { id: string }, threadId: string, { lock }: { lock?: boolean } = {}): Promise<ThreadGrant> => {
+  const query = db.select(accessColumns(user.id)).from(threads).where(and(eq(threads.id, threadId), readsThread(user.id, threadId)))
+  const access = found(await (lock ? query.for("no key update") : query), "thread")
+  return { ...access, can: powersIn(access, user.id) }
+}
+
+const REFUSALS: Record<keyof ThreadPowers, string> = {
+  post: "A director has locked this thread.",
+  moderate: "Only the race's directors can do this.",
+  remove: "Only the race's directors can delete this thread.",
+  track: "Only the directors and its author can follow up an announcement.",
+  claim: "Only a lead or a director can claim an open problem.",
+  release: "Only whoever claimed an open problem, or a director, can release it.",
+  resolve: "Only whoever reported or claimed an open problem, or a director, can resolve it.",
+  reopen: "Only a lead, a director or whoever reported a resolved problem can reopen it.",
+}
+
+export const requirePower = ({ can }: ThreadGrant, power: keyof ThreadPowers): void => {
+  if (!can[power]) throw forbidden(REFUSALS[power], power === "post" ? "locked" : undefined)
+}
+
+export const requireSender = (user: { id: string }, message: { senderId: string }): void => {
+  if (message.senderId !== user.id) throw forbidden("Only its sender can change a message.")
+}
