@@ -1,5 +1,1 @@
-import Screen from "@/components/layout/Screen"
-
-const ChatsPage = () => <Screen title="Chats" />
-
-export default ChatsPage
+export { default } from "@/components/chats/ChatsScreen"

@@ -1,0 +1,41 @@
+import { countOf } from "@racefinder/shared/rules/text"
+import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import type { ThreadSummary } from "@racefinder/shared/schemas/thread"
+import { useState } from "react"
+import PeopleList from "@/components/threads/PeopleList"
+import Button from "@/components/ui/Button"
+import Segmented from "@/components/ui/Segmented"
+import Sheet from "@/components/ui/Sheet"
+import { deviceZone } from "@/device/zone"
+import { useAction } from "@/hooks/useAction"
+import { usePagedQuery } from "@/hooks/usePagedQuery"
+import { fetchAcknowledgements, nudge } from "@/services/boardService"
+import type { Announcement } from "./threadStatus"
+
+const peopleOf = (count: number): string => countOf(count, "person", "people")
+
+const AcknowledgementsSheet = ({ thread, announcement, onClose }: { thread: ThreadSummary, announcement: Announcement, onClose: () => void }) => {
+  const missingCount = announcement.audienceCount - announcement.acknowledgedCount
+  const [state, setState] = useState<"missing" | "acknowledged">(missingCount > 0 ? "missing" : "acknowledged")
+  const people = usePagedQuery(["board", thread.eventId, "acknowledgements", thread.id, state], (cursor) => fetchAcknowledgements(thread.id, { state, cursor }))
+  const remind = useAction(() => nudge(thread.id), { success: ({ recipientCount }) => `Nudged ${peopleOf(recipientCount)}` })
+  const othersMissing = missingCount - Number(announcement.awaited)
+  return (
+    <Sheet title="Acknowledgements" onClose={onClose}>
+      <Segmented
+        value={state}
+        onChange={setState}
+        options={[{ value: "missing", label: `Missing (${missingCount})` }, { value: "acknowledged", label: `Got it (${announcement.acknowledgedCount})` }]}
+      />
+      {state === "missing" && othersMissing > 0 && <Button label={`Nudge ${peopleOf(othersMissing)}`} icon="bell" writes busy={remind.isPending} onPress={() => remind.run()} />}
+      <PeopleList
+        query={people}
+        empty={state === "missing" ? "Everyone has got it." : "Nobody has acknowledged it yet."}
+        detailOf={({ acknowledgedAt }) => acknowledgedAt ? formatDayAndTime(acknowledgedAt, deviceZone()) : undefined}
+        onLeave={onClose}
+      />
+    </Sheet>
+  )
+}
+
+export default AcknowledgementsSheet

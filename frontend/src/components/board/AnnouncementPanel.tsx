@@ -1,0 +1,56 @@
+import type { ThreadSummary } from "@racefinder/shared/schemas/thread"
+import { useState } from "react"
+import RoundIcon from "@/components/threads/RoundIcon"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Meter from "@/components/ui/Meter"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import Touchable from "@/components/ui/Touchable"
+import { layout } from "@/styles/layout"
+import { space, TOUCH_TARGET } from "@/theme"
+import AcknowledgementsSheet from "./AcknowledgementsSheet"
+import GotItButton from "./GotItButton"
+import { type Announcement, tallyOf } from "./threadStatus"
+
+interface Props {
+  thread: ThreadSummary
+  announcement: Announcement
+  /** Given when the announcement's own message is out of sight. */
+  onShowOpening?: () => void
+}
+
+const AnnouncementPanel = ({ thread, announcement, onShowOpening }: Props) => {
+  const [listing, setListing] = useState(false)
+  const { awaited, round, acknowledgedCount, audienceCount } = announcement
+  const request = round > 1 ? "This has changed. Please confirm that you have read it." : "Please confirm that you have read this."
+  return (
+    <Card style={{ gap: space.sm, padding: space.md }}>
+      {onShowOpening && (
+        <Touchable accessibilityHint="Shows the whole announcement" onPress={onShowOpening} style={{ minHeight: TOUCH_TARGET, justifyContent: "center" }}>
+          <Text variant="small" numberOfLines={awaited ? 6 : 2}>{announcement.text}</Text>
+        </Touchable>
+      )}
+      {(awaited || !thread.can.track) && (
+        <Row gap="md">
+          <RoundIcon icon={awaited ? "megaphone" : "check"} tone={awaited ? "accent" : "success"} />
+          <Text variant="label" style={layout.fill}>{awaited ? request : "You have acknowledged this announcement."}</Text>
+          {awaited && <GotItButton thread={thread} round={round} />}
+        </Row>
+      )}
+      {thread.can.track && (
+        <Row gap="md">
+          <Column gap="xs" fill>
+            <Text variant="heading">{tallyOf(announcement)} got it</Text>
+            <Meter value={acknowledgedCount} of={audienceCount} label="Acknowledged" />
+          </Column>
+          <Button label={acknowledgedCount < audienceCount ? "Who is missing" : "See who"} variant="secondary" onPress={() => setListing(true)} />
+        </Row>
+      )}
+      {listing && <AcknowledgementsSheet thread={thread} announcement={announcement} onClose={() => setListing(false)} />}
+    </Card>
+  )
+}
+
+export default AnnouncementPanel

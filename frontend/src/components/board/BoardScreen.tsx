@@ -1,0 +1,74 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { BoardView } from "@racefinder/shared/schemas/thread"
+import { useState } from "react"
+import Screen from "@/components/layout/Screen"
+import SplitView from "@/components/threads/SplitView"
+import AddButton from "@/components/ui/AddButton"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import { isWithdrawn } from "@/components/ui/Loaded"
+import PagedList from "@/components/ui/PagedList"
+import SearchField from "@/components/ui/SearchField"
+import Segmented from "@/components/ui/Segmented"
+import { useAudiences } from "@/hooks/useAudiences"
+import { useBoardThreads } from "@/hooks/useBoard"
+import { useEvent } from "@/hooks/useEvent"
+import { useIsWide } from "@/hooks/useIsWide"
+import { useThreadSelection } from "@/hooks/useThreadSelection"
+import BoardSearchResults from "./BoardSearchResults"
+import BoardThreadRow from "./BoardThreadRow"
+import NewThreadSheet from "./NewThreadSheet"
+
+const VIEWS: { value: BoardView, label: string, title: string, message: string }[] = [
+  { value: "all", label: "All", title: "The board is empty", message: "Announcements, problems and the crew's discussions appear here." },
+  { value: "unread", label: "Unread", title: "You are up to date", message: "Nothing on the board is waiting for you." },
+  { value: "announcements", label: "Notices", title: "No announcements", message: "What the directors and leads announce appears here." },
+  { value: "problems", label: "Problems", title: "No problems reported", message: "If something goes wrong, report it with the add button." },
+]
+
+const BoardScreen = ({ eventId }: { eventId: string }) => {
+  const [view, setView] = useState<BoardView>("all")
+  const [typed, setTyped] = useState("")
+  const [adding, setAdding] = useState(false)
+  const [isWide, selection, event] = [useIsWide(), useThreadSelection(), useEvent(eventId).data]
+  const [threads, audiences] = [useBoardThreads(eventId, view), useAudiences(eventId)]
+  const isCrew = !isWithdrawn(threads.error)
+  const searching = isCrew && typed.trim() !== ""
+  const empty = VIEWS.find(({ value }) => value === view)
+  const add = { label: "New thread", onPress: () => setAdding(true) }
+
+  return (
+    <Screen
+      title="Message board"
+      subtitle={event?.title}
+      back={event?.viewer.isDirector ? links.manage(eventId) : links.event(eventId)}
+      width={isWide ? "wide" : "regular"}
+      scroll={false}
+      actions={isCrew && isWide && <Button icon="add" writes {...add} />}
+      floating={isCrew && !isWide && <AddButton {...add} />}
+    >
+      <SplitView
+        selection={selection}
+        hint="Open problems and what you have yet to confirm come first."
+        toolbar={isCrew && (
+          <>
+            <SearchField label="Search the board" value={typed} onChangeText={setTyped} />
+            {!searching && <Segmented options={VIEWS} value={view} onChange={setView} />}
+          </>
+        )}
+      >
+        {searching ? <BoardSearchResults eventId={eventId} typed={typed} selection={selection} /> : (
+          <PagedList
+            query={threads}
+            keyOf={({ id }) => id}
+            renderItem={(thread) => <BoardThreadRow thread={thread} selection={selection} />}
+            empty={empty && <EmptyState icon="board" title={empty.title} message={empty.message} />}
+          />
+        )}
+      </SplitView>
+      {adding && <NewThreadSheet eventId={eventId} audiences={audiences.data ?? []} onStarted={selection.open} onClose={() => setAdding(false)} />}
+    </Screen>
+  )
+}
+
+export default BoardScreen

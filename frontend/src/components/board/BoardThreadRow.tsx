@@ -1,0 +1,25 @@
+import type { ThreadSummary } from "@racefinder/shared/schemas/thread"
+import RoundIcon from "@/components/threads/RoundIcon"
+import ThreadRow from "@/components/threads/ThreadRow"
+import Text from "@/components/ui/Text"
+import type { ThreadSelection } from "@/hooks/useThreadSelection"
+import GotItButton from "./GotItButton"
+import ThreadBadges from "./ThreadBadges"
+import { emblemOf } from "./threadStatus"
+
+/** An announcement that waits for the user is shown whole, so that one tap in the list confirms it. */
+const BoardThreadRow = ({ thread, selection }: { thread: ThreadSummary, selection: ThreadSelection }) => {
+  const waiting = thread.announcement?.awaited && selection.threadId !== thread.id ? thread.announcement : null
+  return (
+    <ThreadRow
+      thread={thread}
+      selection={selection}
+      leading={<RoundIcon {...emblemOf(thread)} />}
+      body={waiting && <Text>{waiting.text}</Text>}
+      badges={<ThreadBadges thread={thread} />}
+      footer={waiting && <GotItButton thread={thread} round={waiting.round} />}
+    />
+  )
+}
+
+export default BoardThreadRow

@@ -1,0 +1,56 @@
+import { MAX_MESSAGE_PHOTOS } from "@racefinder/shared/schemas/message"
+import { type AudienceChoice, boardThreadInput } from "@racefinder/shared/schemas/thread"
+import { type ThreadPurpose, URGENCIES } from "@racefinder/shared/schemas/threadKinds"
+import { nanoid } from "@reduxjs/toolkit"
+import { useState } from "react"
+import { useController } from "react-hook-form"
+import type * as z from "zod"
+import ChoiceField from "@/components/forms/ChoiceField"
+import FormSheet from "@/components/forms/FormSheet"
+import TextField from "@/components/forms/TextField"
+import PhotoPicker from "@/components/photos/PhotoPicker"
+import { useAction } from "@/hooks/useAction"
+import { useZodForm } from "@/hooks/useZodForm"
+import { startBoardThread } from "@/services/boardService"
+import { type DraftPhoto, uploadPhotos } from "@/services/mediaService"
+import AudiencePicker from "./AudiencePicker"
+import { PURPOSES } from "./purposes"
+import { URGENCY_LABELS } from "./threadStatus"
+
+interface Props {
+  eventId: string
+  purpose: ThreadPurpose
+  audiences: AudienceChoice[]
+  onStarted: (threadId: string) => void
+  onClose: () => void
+}
+
+const URGENCY_OPTIONS = URGENCIES.map((value) => ({ value, label: URGENCY_LABELS[value] }))
+
+const NewThreadForm = ({ eventId, purpose, audiences, onStarted, onClose }: Props) => {
+  const choices = audiences.filter(({ canAnnounce }) => canAnnounce || purpose !== "announcement")
+  const [clientId] = useState(() => nanoid())
+  const [photos, setPhotos] = useState<DraftPhoto[]>([])
+  const form = useZodForm(boardThreadInput, { purpose, title: "", text: "", urgency: "normal", audience: choices[0]?.audience })
+  const { control } = form
+  const audience = useController({ control, name: "audience" })
+  const start = useAction(
+    async (values: z.input<typeof boardThreadInput>) => startBoardThread(eventId, { ...values, clientId, photoIds: await uploadPhotos(photos) }),
+    { onSuccess: ({ id }) => onStarted(id), refreshes: [["board", eventId]] },
+  )
+  const { action, example, submitLabel } = PURPOSES[purpose]
+  const isProblem = purpose === "problem"
+  return (
+    <FormSheet title={action} form={form} submitLabel={submitLabel} onSubmit={start.submit} onClose={onClose}>
+      <TextField control={control} name="title" label="Title" placeholder={example} />
+      {isProblem && <ChoiceField control={control} name="urgency" label="Urgency" hint="Urgent alerts every lead and director at once." options={URGENCY_OPTIONS} />}
+      <TextField control={control} name="text" label={isProblem ? "Details (optional)" : "Text"} multiline />
+      <PhotoPicker photos={photos} onChange={setPhotos} max={MAX_MESSAGE_PHOTOS} />
+      {!isProblem && choices.length > 0 && (
+        <AudiencePicker choices={choices} value={audience.field.value} onChange={audience.field.onChange} error={audience.fieldState.error?.message} />
+      )}
+    </FormSheet>
+  )
+}
+
+export default NewThreadForm

@@ -1,0 +1,40 @@
+import type { ThreadSummary } from "@racefinder/shared/schemas/thread"
+import Badge from "@/components/ui/Badge"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useThreadAction } from "@/hooks/useThreadAction"
+import { moveProblem, type ProblemStep } from "@/services/boardService"
+import { layout } from "@/styles/layout"
+import { space } from "@/theme"
+import { type Problem, problemStatuses } from "./threadStatus"
+
+const STEPS: { step: ProblemStep, label: string }[] = [
+  { step: "claim", label: "Claim" },
+  { step: "resolve", label: "Resolve" },
+  { step: "release", label: "Release" },
+  { step: "reopen", label: "Reopen" },
+]
+
+const ProblemPanel = ({ thread, problem }: { thread: ThreadSummary, problem: Problem }) => {
+  const move = useThreadAction(thread, (step: ProblemStep) => moveProblem(thread.id, step))
+  const steps = STEPS.filter(({ step }) => thread.can[step])
+  return (
+    <Card style={{ gap: space.sm, padding: space.md }}>
+      <Row wrap gap="xs">
+        {problemStatuses(problem).map((status) => <Badge key={status.label} {...status} />)}
+        <Text variant="small" tone="muted">Reported by {thread.author?.displayName}</Text>
+      </Row>
+      {steps.length > 0 && (
+        <Row>
+          {steps.map(({ step, label }, index) => (
+            <Button key={step} label={label} variant={index === 0 && step !== "reopen" ? "primary" : "secondary"} writes disabled={move.isPending} onPress={() => move.run(step)} style={layout.fill} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  )
+}
+
+export default ProblemPanel

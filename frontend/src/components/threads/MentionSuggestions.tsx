@@ -1,0 +1,29 @@
+import { completeMention, mentionBeingTyped } from "@racefinder/shared/rules/mentions"
+import { keepPreviousData, useQuery } from "@tanstack/react-query"
+import { ScrollView } from "react-native"
+import Chip from "@/components/ui/Chip"
+import { useUserId } from "@/hooks/useSession"
+import { fetchMembers } from "@/services/threadService"
+import { space } from "@/theme"
+
+const SUGGESTIONS = 8
+
+/** After an "@", offers the thread's readers whose names match. */
+const MentionSuggestions = ({ threadId, text, onComplete }: { threadId: string, text: string, onComplete: (text: string) => void }) => {
+  const userId = useUserId()
+  const q = mentionBeingTyped(text)
+  const { data } = useQuery({
+    queryKey: ["members", threadId, q],
+    queryFn: () => fetchMembers(threadId, { q: q ?? "", limit: SUGGESTIONS }),
+    enabled: q !== null,
+    placeholderData: keepPreviousData,
+  })
+  const people = q === null ? [] : data?.items.filter(({ id, displayName }) => id !== userId && `${displayName} ` !== q) ?? []
+  return people.length > 0 && (
+    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: space.sm }}>
+      {people.map(({ id, displayName }) => <Chip key={id} label={displayName} aria-label={`Mention ${displayName}`} onPress={() => onComplete(completeMention(text, displayName))} />)}
+    </ScrollView>
+  )
+}
+
+export default MentionSuggestions

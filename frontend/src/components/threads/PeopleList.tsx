@@ -1,0 +1,34 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { Page } from "@racefinder/shared/schemas/common"
+import type { Person } from "@racefinder/shared/schemas/user"
+import Avatar from "@/components/ui/Avatar"
+import Button from "@/components/ui/Button"
+import Column from "@/components/ui/Column"
+import ListRow from "@/components/ui/ListRow"
+import Loaded from "@/components/ui/Loaded"
+import Text from "@/components/ui/Text"
+import type { PagedQuery } from "@/hooks/usePagedQuery"
+
+interface Props<Item> {
+  query: PagedQuery<Page<Item>>
+  empty: string
+  detailOf?: (person: Item) => string | undefined
+  /** Closes the sheet that holds the list. */
+  onLeave: () => void
+}
+
+const PeopleList = <Item extends Person>({ query, empty, detailOf, onLeave }: Props<Item>) => (
+  <Loaded query={query}>
+    {({ items }) => (
+      <Column gap="none">
+        {items.length === 0 && <Text tone="muted">{empty}</Text>}
+        {items.map((person) => (
+          <ListRow key={person.id} leading={<Avatar person={person} size={32} />} title={person.displayName} detail={detailOf?.(person)} href={links.person(person.id)} onPress={onLeave} />
+        ))}
+        {query.hasNextPage && <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />}
+      </Column>
+    )}
+  </Loaded>
+)
+
+export default PeopleList
