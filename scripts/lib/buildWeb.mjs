@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs"
 import path from "node:path"
 import { brotliCompressSync, constants, gzipSync } from "node:zlib"
+import { buildServiceWorker } from "./buildServiceWorker.mjs"
 import { ROOT, runTool } from "./run.mjs"
 import { whenChanged } from "./whenChanged.mjs"
 
@@ -18,10 +19,11 @@ const precompress = () => {
   }
 }
 
-const INPUTS = ["frontend/src", "frontend/public", "frontend/app.config.ts", "frontend/babel.config.js", "frontend/metro.config.js", "shared/src", "package-lock.json"]
+const INPUTS = ["frontend/src", "frontend/public", "frontend/serviceWorker", "frontend/app.config.ts", "frontend/babel.config.js", "frontend/metro.config.js", "shared/src", "package-lock.json"]
 
 export const ensureWebBuilt = () =>
   whenChanged({ label: "Building the web app (a minute or two the first time)", inputs: INPUTS, stamp: "dist/.web" }, async () => {
     expoExport(["--platform", "web", "--output-dir", WEB_DIR])
+    await buildServiceWorker(WEB_DIR)
     precompress()
   })

@@ -4,6 +4,9 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"))
 jest.mock("@gorhom/bottom-sheet", () => ({ ...require("@gorhom/bottom-sheet/mock"), useBottomSheetInternal: () => null }))
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"))
+jest.mock("expo-notifications", () => require("./notificationStandIn"))
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }))
+jest.mock("expo-background-task", () => ({ registerTaskAsync: jest.fn(async () => undefined), BackgroundTaskResult: { Success: 1, Failed: 2 } }))
 
 jest.mock("expo-secure-store", () => {
   const kept = new Map()

@@ -3,6 +3,7 @@ import { useFonts } from "expo-font"
 import { StatusBar } from "expo-status-bar"
 import { Platform, View } from "react-native"
 import SignInOnExpiry from "@/components/accounts/SignInOnExpiry"
+import PushHost from "@/components/notifications/PushHost"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useSocketConnection } from "@/hooks/useLive"
 import { useScanSync } from "@/hooks/useScanSync"
@@ -27,6 +28,7 @@ const AppShell = () => {
       {ready && isWide && <SideRail />}
       {ready && <View style={layout.fill}><PageStack /></View>}
       {ready && <SignInOnExpiry />}
+      {ready && <PushHost />}
     </View>
   )
 }
