@@ -4,6 +4,8 @@ import { createEvent } from "../controllers/directing/create.controller"
 import { listDirectedEvents } from "../controllers/directing/dashboard.controller"
 import { duplicateEvent } from "../controllers/directing/duplicate.controller"
 import { editDistance, editEvent } from "../controllers/directing/edit.controller"
+import { importTemplate } from "../controllers/directing/import/columns"
+import { importEvents, previewImport } from "../controllers/directing/import/import.controller"
 import { cancelEvent, deleteDraft, publishEvent } from "../controllers/directing/lifecycle.controller"
 import { readEventSetup } from "../controllers/directing/setup.controller"
 import { readEvent } from "../controllers/events/eventDetail.controller"
@@ -25,4 +27,7 @@ export const directingRoutes = [
   }),
   route(directingApi.remove, ({ deps, user, params }) => deleteDraft(deps, user, params.id)),
   route(directingApi.stepDown, ({ deps, user, params }) => stepDown(deps, user, params.id)),
+  route(directingApi.importTemplate, ({ deps }) => ({ content: importTemplate(deps.clock.now()), contentType: "text/csv", fileName: "races-template.csv" })),
+  route(directingApi.previewImport, ({ deps, user, file, body }) => previewImport(deps, user, file, body)),
+  route(directingApi.import, ({ deps, user, file, body, query }) => importEvents(deps, user, file, body, query.publish)),
 ]

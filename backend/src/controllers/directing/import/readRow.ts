@@ -1,0 +1,102 @@
+import zoneAt from "@photostructure/tz-lookup"
+import { instantAt } from "@racefinder/shared/rules/time"
+import { EVENT_TYPES, type EventType } from "@racefinder/shared/schemas/event"
+import type { DateOrder } from "@racefinder/shared/schemas/eventImport"
+import { distanceInput, type DistanceInput, eventInput } from "@racefinder/shared/schemas/eventInput"
+import type * as z from "zod"
+import type { Table } from "../../../services/spreadsheet/findHeader"
+import type { SheetRow } from "../../../services/spreadsheet/sheet"
+import { BadCell, badCell } from "./badCell"
+import { type Column, COLUMNS } from "./columns"
+import { readDate, readingsOf, readTime } from "./dateCells"
+import { isFree, readCoordinate, readLength } from "./numberCells"
+
+/** What makes rows one race. */
+export interface RaceKey {
+  title: string
+  startDate: string
+  lat: number
+  lon: number
+}
+
+export interface RaceRow extends RaceKey {
+  row: number
+  type: EventType
+  timezone: string
+  placeLabel: string
+  description: string
+  distance: DistanceInput
+}
+
+/** A faulty row keeps what could be read of its key, so that its race can be held back. */
+export type FaultyRow = Partial<RaceKey> & { row: number, message: string }
+
+export interface RowContext {
+  table: Table<Column>
+  now: Date
+  dateOrder: DateOrder | undefined
+  readFee(cell: string): number
+}
+
+const CELL_SHOWN = 40
+const LONGEST_PARSED_CELL = 100
+const FREE_TEXT: Column[] = ["title", "place", "description"]
+
+export const cellOf = ({ columns }: Table<Column>, { cells }: SheetRow, column: Column): string => {
+  const cell = cells[columns[column] ?? -1] ?? ""
+  return column === "description" ? cell : cell.replace(/\s+/g, " ")
+}
+
+const checked = <Value>(schema: z.ZodType<Value>, value: unknown): Value => {
+  const parsed = schema.safeParse(value)
+  return parsed.success ? parsed.data : badCell(`is not allowed: ${parsed.error.issues[0]?.message.toLowerCase()}`)
+}
+
+const readType = (cell: string): EventType => {
+  const word = cell.toLowerCase().replace(/^club|(race|run)$|[ -]/g, "")
+  return EVENT_TYPES.find((type) => type === word) ?? badCell(`is not one of ${EVENT_TYPES.join(", ")}`)
+}
+
+export const readRow = (sheetRow: SheetRow, { table, now, dateOrder, readFee }: RowContext): RaceRow | FaultyRow => {
+  const problems: string[] = []
+  const read = <Value>(column: Column, parse: (cell: string) => Value): Value | undefined => {
+    const cell = cellOf(table, sheetRow, column)
+    try {
+      return cell.length > LONGEST_PARSED_CELL && !FREE_TEXT.includes(column) ? badCell("is too long") : parse(cell)
+    } catch (error) {
+      if (!(error instanceof BadCell)) throw error
+      problems.push(`${COLUMNS[column][0]} ${cell ? `“${cell.slice(0, CELL_SHOWN)}${cell.length > CELL_SHOWN ? "…" : ""}” ${error.message}` : "is missing"}.`)
+      return undefined
+    }
+  }
+
+  const { row, cells } = sheetRow
+  const title = read("title", (cell) => checked(eventInput.shape.title, cell))
+  // A separator that is not in quotes shifts every cell after it, and may still leave plausible numbers there.
+  if (cells.slice(table.header.cells.length).some(Boolean)) return { row, title, message: "This row has more cells than the header. Put quotes around cells that hold a comma." }
+
+  const type = read("type", readType)
+  const startDate = read("date", (cell) => readDate(readingsOf(cell), dateOrder))
+  const lat = read("lat", (cell) => readCoordinate(cell, 90))
+  const lon = read("lon", (cell) => readCoordinate(cell, 180))
+  const timezone = lat === undefined || lon === undefined ? undefined : zoneAt(lat, lon)
+  const startTime = read("time", (cell) => {
+    const time = readTime(cell)
+    return startDate && timezone ? instantAt(startDate, time, timezone) ?? badCell("is skipped when the clocks change that day") : undefined
+  })
+  if (startTime && startTime <= now) read("date", () => badCell("has passed"))
+
+  const headerUnit = /[([]\s*(\w+)/.exec(cellOf(table, table.header, "distance").toLowerCase())?.[1]
+  const length = read("distance", (cell) => ({
+    meters: checked(distanceInput.shape.meters, readLength(cell, headerUnit)),
+    name: checked(distanceInput.shape.name, /\d$/.test(cell) ? `${cell} ${headerUnit}` : cell),
+  }))
+  const feeCents = read("fee", (cell) => isFree(cell) ? 0 : checked(distanceInput.shape.feeCents, readFee(cell)))
+  const cap = read("cap", (cell) => cell ? checked(distanceInput.shape.cap, Number(cell.replace(/[., ](?=\d{3}\b)/g, ""))) : null)
+  const placeLabel = read("place", (cell) => checked(eventInput.shape.placeLabel, cell))
+  const description = read("description", (cell) => checked(eventInput.shape.description, cell))
+
+  if (problems.length > 0) return { row, title, startDate, lat, lon, message: problems.join(" ") }
+  // With no problems, every value has been read.
+  return { row, title, type, startDate, lat, lon, timezone, placeLabel, description, distance: { ...length, startTime, feeCents, cap } } as RaceRow
+}
