@@ -24,6 +24,8 @@ export const currentValue = ({ event, distances }: Timetable, subject: string): 
   return subject === "date" ? event.startDate : distances.find(({ id }) => id === subject)?.startTime.toISOString()
 }
 
+export const isNews = ({ from, to }: ScheduleFact): boolean => from !== to
+
 export const movedStarts = ({ distances }: Timetable, facts: ScheduleFact[]): ScheduleFact[] => facts.filter(({ subject }) => distances.some(({ id }) => id === subject))
 
 /** Without distances, a change concerns every entrant. */

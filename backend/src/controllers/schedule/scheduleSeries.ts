@@ -8,7 +8,7 @@ import type { Db } from "../../db/database"
 import { selectRows } from "../../db/queries"
 import { notifications } from "../../db/schema/notifications"
 import { type ScheduleFact, scheduleNotices } from "../../db/schema/schedule"
-import { audienceOf, factsInWords, mergeFacts, type Timetable } from "./scheduleFacts"
+import { audienceOf, factsInWords, isNews, mergeFacts, type Timetable } from "./scheduleFacts"
 
 // A race's schedule notices are one numbered series, in which a later one replaces those that have not left yet.
 const seriesOf = (eventId: string): string => `schedule:${eventId}`
@@ -56,10 +56,16 @@ interface Announcement {
 }
 
 /** Sends the series' next notice. Whoever has not had the last ones is told the whole change from what they last knew. */
-export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, earlier: EarlierNotice[], { facts, notice }: Announcement): Promise<void> => {
+export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, recorded: EarlierNotice[], announcement: Announcement): Promise<void> => {
   const eventId = timetable.event.id
   const now = deps.clock.now()
-  const sequence = earlier.length + 1
+  const sequence = recorded.length + 1
+  await tx.insert(scheduleNotices).values({ eventId, sequence, facts: announcement.facts, announcedAt: now })
+  const { notice } = announcement
+  const facts = announcement.facts.filter(isNews)
+  if (facts.length === 0) return
+
+  const earlier = recorded.map((old) => ({ ...old, facts: old.facts.filter(isNews) })).filter((old) => old.facts.length > 0)
   const audience = audienceOf(timetable, facts)
   const unwritten = await firstUnwritten(tx, timetable, earlier, now)
 
@@ -69,7 +75,6 @@ export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, ea
   }
 
   const behind = earlier.length > 0 ? await readersBehind(tx, earlier, audience) : []
-  await tx.insert(scheduleNotices).values({ eventId, sequence, facts, announcedAt: now })
   // All share one key, so each person gets the first that names them.
   await notifyMany(deps, tx, [
     ...behind.map(({ since, userIds }) => ({ audience: { kind: "users" as const, userIds }, notice: noticeSince(since) })),

@@ -1,0 +1,71 @@
+import { EVENT_TYPE_LABELS } from "@racefinder/shared/rules/eventTypes"
+import { DEFAULT_RADIUS_KM, LENGTH_PRESETS, radiusSteps } from "@racefinder/shared/rules/searchPresets"
+import { formatLength } from "@racefinder/shared/rules/units"
+import { EVENT_TYPES } from "@racefinder/shared/schemas/event"
+import { type SavedSearch, type SearchAlert, searchAlertInput } from "@racefinder/shared/schemas/searchAlert"
+import { useFormState, useWatch } from "react-hook-form"
+import ChoiceField from "@/components/forms/ChoiceField"
+import DateField from "@/components/forms/DateField"
+import FieldFrame from "@/components/forms/FieldFrame"
+import FormSheet from "@/components/forms/FormSheet"
+import PlaceSearch from "@/components/places/PlaceSearch"
+import Chip from "@/components/ui/Chip"
+import Row from "@/components/ui/Row"
+import { useSaveSearchAlert } from "@/hooks/useSearchAlerts"
+import { useAccount, useUnits } from "@/hooks/useSession"
+import { useZodForm } from "@/hooks/useZodForm"
+import { lengthsInWords, sameLengths } from "./searchWords"
+
+const TYPES = [{ value: null, label: "Any" }, ...EVENT_TYPES.map((type) => ({ value: type, label: EVENT_TYPE_LABELS[type], icon: type }))]
+const LENGTHS: readonly (Pick<SavedSearch, "minMeters" | "maxMeters"> & { label: string })[] = [{ label: "Any" }, ...LENGTH_PRESETS]
+
+/** Without an alert it makes a new one, around home. */
+const SearchAlertSheet = ({ alert, onClose }: { alert?: SearchAlert, onClose: () => void }) => {
+  const { data: account } = useAccount()
+  const units = useUnits()
+  const save = useSaveSearchAlert(alert?.id)
+  const steps = radiusSteps(units)
+  const form = useZodForm(searchAlertInput, alert ?? {
+    placeLabel: account?.homeLabel ?? "",
+    lat: account?.homeLat ?? undefined,
+    lon: account?.homeLon ?? undefined,
+    radiusKm: steps.filter((step) => step <= DEFAULT_RADIUS_KM).at(-1),
+    type: null,
+    from: null,
+    to: null,
+  })
+  const { control } = form
+  const draft = useWatch({ control })
+  const { errors } = useFormState({ control })
+  const change = (changes: Partial<SavedSearch>): void => {
+    for (const [name, value] of Object.entries(changes)) form.setValue(name as keyof SavedSearch, value, { shouldDirty: true, shouldValidate: true })
+  }
+
+  // An alert made in Discover may hold a radius or a length that is none of the usual ones.
+  const radii = [...new Set([...steps, alert?.radiusKm ?? []].flat())].sort((one, other) => one - other)
+  const lengths = !alert || LENGTHS.some((usual) => sameLengths(usual, alert)) ? LENGTHS : [...LENGTHS, { ...alert, label: lengthsInWords(alert, units) ?? "Other" }]
+
+  return (
+    <FormSheet title={alert ? "Edit alert" : "New alert"} form={form} submitLabel="Save alert" onSubmit={save.submit} onClose={onClose}>
+      <PlaceSearch
+        label="Near"
+        value={{ label: draft.placeLabel ?? "" }}
+        error={errors.placeLabel || errors.lat ? "Choose a place from the list" : undefined}
+        onChange={({ label, lat, lon }) => change({ placeLabel: label, lat, lon })}
+      />
+      <ChoiceField control={control} name="radiusKm" label="Within" options={radii.map((value) => ({ value, label: formatLength(value * 1000, units) }))} />
+      <ChoiceField control={control} name="type" label="Type" options={TYPES} />
+      <FieldFrame label="Distance">
+        <Row wrap role="radiogroup" aria-label="Distance" style={{ rowGap: 0 }}>
+          {lengths.map(({ label, minMeters = null, maxMeters = null }) => (
+            <Chip key={label} role="radio" label={label} selected={sameLengths(draft, { minMeters, maxMeters })} onPress={() => change({ minMeters, maxMeters })} />
+          ))}
+        </Row>
+      </FieldFrame>
+      <DateField control={control} name="from" label="First date (optional)" nullable />
+      <DateField control={control} name="to" label="Last date (optional)" nullable />
+    </FormSheet>
+  )
+}
+
+export default SearchAlertSheet
