@@ -1,5 +1,5 @@
 import { DAY, shifted } from "@racefinder/shared/rules/time"
-import { and, eq, getTableColumns, isNull, lt, ne, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, inArray, isNull, like, lt, ne, or, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import type { Db } from "../../db/database"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -8,11 +8,14 @@ import { comments, posts, reports } from "../../db/schema/feed"
 import { media } from "../../db/schema/media"
 import { deliveries, emailOptOuts, mutedEvents, notifications } from "../../db/schema/notifications"
 import { blocks, follows } from "../../db/schema/people"
-import { registrations, waitingList } from "../../db/schema/registrations"
+import { registrations } from "../../db/schema/registrations"
 import { searchAlerts } from "../../db/schema/schedule"
+import { messages, threads } from "../../db/schema/threads"
 import { crewLinks, crewRemovals } from "../../db/schema/volunteers"
 import { randomToken } from "../../services/secrets"
 import { removePhotos } from "../media/unusedPhotos"
+import { eraseFromThreads } from "../threads/erasure"
+import { mentionsUser } from "../threads/messageView"
 
 const DELETED_NAME = "Deleted user"
 
@@ -21,16 +24,22 @@ const SETTLING_TIME = DAY
 
 /** A row goes when this column holds the user. */
 const OWNING_COLUMNS = [
-  posts.authorId, comments.authorId, reports.reporterId, saves.userId, searchAlerts.userId, waitingList.userId, crewRemovals.userId, mutedEvents.userId,
+  posts.authorId, comments.authorId, reports.reporterId, saves.userId, searchAlerts.userId, crewRemovals.userId, mutedEvents.userId,
   emailOptOuts.userId, follows.followerId, follows.followeeId, blocks.blockerId, blocks.blockedId,
 ]
 
 /** Their own notices go, and so do those about them. What they told entrants as a director belongs to the race, and stays. */
-const eraseNotices = (tx: Db, userId: string): Promise<unknown> => {
+const eraseNotices = async (tx: Db, userId: string): Promise<void> => {
   const aboutThem = and(eq(notifications.actorId, userId), ne(notifications.category, "schedule"), isNull(notifications.broadcastId))
-  return tx.execute(sql`
-    with erased as (delete from ${notifications} where ${notifications.userId} = ${userId} or ${aboutThem} returning id)
+  // Other people's notices quote a thread's title, and the names that a message mentions.
+  const quotingThem = or(
+    inArray(notifications.threadId, tx.select({ id: threads.id }).from(threads).where(eq(threads.authorId, userId))),
+    and(like(notifications.body, "%@%"), inArray(notifications.threadId, tx.select({ id: messages.threadId }).from(messages).where(mentionsUser(messages.mentions, userId)))),
+  )
+  await tx.execute(sql`
+    with erased as (delete from ${notifications} where ${or(eq(notifications.userId, userId), aboutThem, quotingThem)} returning id)
     delete from ${deliveries} where ${deliveries.notificationId} in (select id from erased)`)
+  await tx.update(notifications).set({ actorId: null }).where(eq(notifications.actorId, userId))
 }
 
 /** Mail to or from them that is still waiting, and jobs about them that failed for good. */
@@ -73,6 +82,7 @@ const erase = async (deps: Deps, user: UserRow): Promise<void> => {
     for (const column of OWNING_COLUMNS) await tx.delete(column.table).where(eq(column, user.id))
     await tx.delete(crewLinks).where(eq(crewLinks.email, user.email))
     await eraseNotices(tx, user.id)
+    await eraseFromThreads(deps, tx, user.id)
     await eraseJobs(tx, user)
     await anonymiseEntries(tx, user.id)
     await emptyRow(deps, tx, user)
