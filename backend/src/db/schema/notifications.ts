@@ -1,6 +1,6 @@
 import { NOTIFICATION_CATEGORIES } from "@racefinder/shared/schemas/notification"
 import { sql } from "drizzle-orm"
-import { bigint, boolean, check, index, integer, jsonb, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from "drizzle-orm/pg-core"
+import { bigint, boolean, check, index, integer, jsonb, pgTable, primaryKey, smallint, text, unique, uuid } from "drizzle-orm/pg-core"
 import { moment, oneOf, partOf, pointsTo, primaryId } from "../columns"
 import { sessions, users } from "./accounts"
 import { events } from "./events"
@@ -8,7 +8,9 @@ import { events } from "./events"
 // Only the user is a foreign key: every key is checked row by row, and a large race writes 50,000 at once.
 export const notifications = pgTable("notifications", {
   id: bigint({ mode: "number" }).primaryKey().generatedByDefaultAsIdentity(),
-  userId: partOf(() => users.id),
+  /** Null for an email to someone whom a director entered by hand. */
+  userId: uuid().references(() => users.id, { onDelete: "cascade" }),
+  guestEntryId: uuid(),
   /** The occasion. With the user it makes a repeat harmless. */
   key: text().notNull(),
   category: text({ enum: NOTIFICATION_CATEGORIES }).notNull(),
@@ -32,7 +34,7 @@ export const notifications = pgTable("notifications", {
   expiresAt: moment(),
   readAt: moment(),
 }, (row) => [
-  uniqueIndex("notifications_once").on(row.key, row.userId),
+  unique("notifications_once").on(row.key, row.userId).nullsNotDistinct(),
   index("notifications_by_user").on(row.userId, row.id),
   index("notifications_unread").on(row.userId).where(sql`${row.readAt} is null and not ${row.replaced}`),
   index("notifications_by_series").on(row.series, row.userId).where(sql`${row.series} is not null and not ${row.replaced}`),
