@@ -15,7 +15,7 @@ export interface Pixel {
   y: number
 }
 
-export const MIN_ZOOM = 1
+export const MIN_ZOOM = 0.5
 export const MAX_ZOOM = 17
 /** Where the square world ends. */
 export const MAX_MAP_LATITUDE = 85.0511

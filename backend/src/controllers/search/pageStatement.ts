@@ -16,7 +16,8 @@ export interface RaceRow extends Omit<RaceSummary, "distanceKm" | "friends" | "f
 
 const FRIENDS_SHOWN = sql.raw("3")
 
-const isoText = (column: SQL): SQL => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+// The colons are quoted, or pgbench would read ":MI" as a variable.
+const isoText = (column: SQL): SQL => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')`
 
 const rankOf = (search: Search, sort: SearchSort): SQL => {
   if (sort === "near") return versine(search)

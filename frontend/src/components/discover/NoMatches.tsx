@@ -37,7 +37,7 @@ const NoMatches = ({ discover, search }: { discover: Discover, search: SearchInp
         const [phrase, changes] = offerOf(widening)
         return <Button key={widening.kind} label={`${countOf(widening.total, "race")} ${phrase}`} variant={index === 0 ? "primary" : "secondary"} onPress={() => discover.change(changes)} />
       })}
-      {town && <Button label={`Look around ${town.label}`} icon="place" variant="secondary" onPress={() => discover.change({ ...aroundCentre(town), ...CLEARED.text })} />}
+      {town && <Button label={`Look around ${town.label.replace(/,.*,/, ",")}`} icon="place" variant="secondary" onPress={() => discover.change({ ...aroundCentre(town), ...CLEARED.text })} />}
       <SearchAlert discover={discover} />
     </EmptyState>
   )

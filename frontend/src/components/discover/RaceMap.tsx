@@ -20,7 +20,7 @@ import { radius, space } from "@/theme"
 import MapPreview from "./MapPreview"
 import { NO_MATCHES } from "./words"
 
-const WHOLE_WORLD: Circle = { lat: 25, lon: 0, radiusKm: 15_000 }
+const WHOLE_WORLD: Circle = { lat: 0, lon: 12, radiusKm: 18_000 }
 /** Races this close together share a venue, and no zoom would part them. */
 const ONE_VENUE_KM = 0.1
 

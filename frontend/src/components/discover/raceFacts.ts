@@ -20,7 +20,5 @@ export const availabilityOf = (race: RaceSummary): PlacesNote | null => {
   return note?.tone === "neutral" ? null : note
 }
 
-export const friendsGoing = ({ friends: [first], friendCount }: RaceSummary): string => {
-  const name = first?.displayName.split(" ")[0] ?? ""
-  return friendCount === 1 ? `${name} is going` : `${name} and ${friendCount - 1} more are going`
-}
+export const friendsGoing = ({ friends: [first], friendCount }: RaceSummary): string =>
+  friendCount === 1 ? `${first?.displayName} is going` : `${friendCount} friends going`

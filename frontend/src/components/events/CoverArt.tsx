@@ -18,12 +18,13 @@ const STRETCHES: Record<EventType, { width: number, draw: (x: number, level: num
 const CoverArt = ({ type, seed }: { type: EventType, seed: string }) => {
   const digits = seed.replace(/-/g, "")
   const chance = (index: number): number => parseInt(digits.charAt(index % digits.length), 16) / 15
+  const sunX = 420 + chance(0) * 110
   const { width, draw } = STRETCHES[type]
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMid slice" style={StyleSheet.absoluteFill} aria-hidden>
       <Rect width={WIDTH} height={HEIGHT} fill="#9CC7F2" />
-      {[150, 105, 68].map((size) => <Circle key={size} cx={340 + chance(0) * 140} cy={78} r={size} fill={colors.paleYellow} opacity={0.25} />)}
-      <Circle cx={340 + chance(0) * 140} cy={78} r={40} fill={colors.yellow} />
+      {[150, 105, 68].map((size) => <Circle key={size} cx={sunX} cy={78} r={size} fill={colors.paleYellow} opacity={0.25} />)}
+      <Circle cx={sunX} cy={78} r={40} fill={colors.yellow} />
       {LAYERS.map(({ level, fill }, layer) => {
         const start = -layer * width * 0.37
         const horizon = Array.from({ length: WIDTH / width + 2 }, (_, step) => draw(start + step * width, level, chance(step + layer * 11)))

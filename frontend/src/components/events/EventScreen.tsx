@@ -1,5 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
+import EventComments from "@/components/feed/EventComments"
 import Screen from "@/components/layout/Screen"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
 import Panes from "@/components/ui/Panes"
@@ -22,7 +23,7 @@ const EventScreen = ({ event }: { event: EventDetail }) => {
   const entering = <><EventLinks event={event} /><DistanceList event={event} /><FriendsCard friends={event.friendsAttending} /></>
   const reading = <><AboutCard event={event} /><VenueCard event={event} /></>
   const helping = null
-  const talking = null
+  const talking = isPublic && <EventComments event={event} />
 
   return (
     <Screen title={event.title} back={links.discover} width="wide" actions={actions}>

@@ -12,7 +12,7 @@ import { placeTownLabels } from "./townLabels"
 import { useTiles } from "./useTiles"
 
 const RING_POINTS = 90
-const LABEL_FONT = Platform.OS === "web" ? "system-ui, sans-serif" : undefined
+const LABEL_FONT = Platform.OS === "web" ? "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif" : undefined
 
 // Far from the equator a circle on the globe is an egg on the map.
 const ringPath = (ring: Circle, view: Viewport): string => {

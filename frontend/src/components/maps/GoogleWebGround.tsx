@@ -24,7 +24,7 @@ const GoogleWebGround = ({ apiKey, onFailure, camera, ring, still, onMove, onPre
         >
           {ring && (
             <Circle center={{ lat: ring.lat, lng: ring.lon }} radius={ring.radiusKm * 1000} clickable={false}
-              strokeColor={RING.stroke} strokeWeight={RING.strokeWidth} fillColor={RING.stroke} fillOpacity={0.06} />
+              strokeColor={RING.stroke} strokeWeight={RING.strokeWidth} fillColor={RING.stroke} fillOpacity={0.04} />
           )}
         </GoogleMap>
       </div>
