@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar"
 import { Platform, View } from "react-native"
 import SignInOnExpiry from "@/components/accounts/SignInOnExpiry"
 import PushHost from "@/components/notifications/PushHost"
+import { useCalendarSync } from "@/hooks/useCalendarSync"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useSocketConnection } from "@/hooks/useLive"
 import { useScanSync } from "@/hooks/useScanSync"
@@ -18,6 +19,7 @@ const AppShell = () => {
   const restored = useAppSelector((state) => state.session.restored)
   const isWide = useIsWide()
   useSocketConnection()
+  useCalendarSync()
   useScanSync()
 
   // A browser swaps the font in when it arrives; a phone would keep the fallback.
