@@ -1,0 +1,37 @@
+import { countOf } from "@racefinder/shared/rules/text"
+import { formatDate } from "@racefinder/shared/rules/time"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import ListRow from "@/components/ui/ListRow"
+import Loaded from "@/components/ui/Loaded"
+import Sheet from "@/components/ui/Sheet"
+import Text from "@/components/ui/Text"
+import { useEarlierPlans } from "@/hooks/useRoster"
+import { useCrewAction } from "@/hooks/useShifts"
+import { copyPlan } from "@/services/volunteerService"
+
+const CopyPlanSheet = ({ eventId, onClose }: { eventId: string, onClose: () => void }) => {
+  const plans = useEarlierPlans(eventId)
+  const copy = useCrewAction(eventId, (fromEventId: string) => copyPlan(eventId, fromEventId), { success: ({ count }) => `${countOf(count, "shift")} copied`, onSuccess: onClose })
+  return (
+    <Sheet title="Copy a plan" onClose={onClose}>
+      <Loaded query={plans}>
+        {({ items }) => items.length === 0 ? <EmptyState icon="copy" title="Nothing to copy yet" message="None of your other races has shifts." /> : (
+          <>
+            <Text tone="muted">Its shifts are added to this race, at the same times before and after the start. People and leads are not copied.</Text>
+            {items.map((plan) => (
+              <ListRow
+                key={plan.eventId}
+                title={plan.title}
+                detail={`${formatDate(plan.startDate)} · ${countOf(plan.shiftCount, "shift")} · ${countOf(plan.slots, "slot")}`}
+                trailing={<Button label="Copy" aria-label={`Copy ${plan.title}`} variant="secondary" writes disabled={copy.isPending} onPress={() => copy.run(plan.eventId)} />}
+              />
+            ))}
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  )
+}
+
+export default CopyPlanSheet

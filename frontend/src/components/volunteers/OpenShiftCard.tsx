@@ -1,0 +1,37 @@
+import { formatMinutes, formatSpan, minutesOf } from "@racefinder/shared/rules/shifts"
+import { countOf } from "@racefinder/shared/rules/text"
+import type { Shift } from "@racefinder/shared/schemas/shift"
+import Badge from "@/components/ui/Badge"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
+import Notice from "@/components/ui/Notice"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import JoinButton from "./JoinButton"
+import ShiftBadges from "./ShiftBadges"
+import { missingFrom } from "./shiftFacts"
+
+const OpenShiftCard = ({ shift, link, now }: { shift: Shift, link?: string, now: Date }) => {
+  const missing = missingFrom(shift)
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="heading" role="heading" aria-level={3}>{shift.role}</Text>
+        <Fact icon="clock">{formatSpan(shift, shift.event.timezone)} · {formatMinutes(minutesOf(shift))}</Fact>
+        {shift.meetingPoint !== "" && <Fact icon="place">{shift.meetingPoint}</Fact>}
+      </Column>
+      {shift.viewer.clashes.length > 0 && <Notice tone="warning" message={`Clashes with ${shift.viewer.clashes.join(" and ")}.`} />}
+      <Row wrap justify="space-between">
+        <ShiftBadges shift={shift} now={now}>
+          {missing > 0
+            ? <Badge tone="success" icon="people" label={`${countOf(missing, "slot")} free`} />
+            : <Badge icon="people" label={shift.waitlisted > 0 ? `Full, ${shift.waitlisted} waiting` : "Full"} />}
+        </ShiftBadges>
+        <JoinButton shift={shift} link={link} opensShift />
+      </Row>
+    </Card>
+  )
+}
+
+export default OpenShiftCard

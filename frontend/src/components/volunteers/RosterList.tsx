@@ -1,0 +1,47 @@
+import { STATUS_LABELS } from "@racefinder/shared/rules/shifts"
+import { countOf } from "@racefinder/shared/rules/text"
+import { ASSIGNMENT_STATUSES, type AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
+import { useState } from "react"
+import { useDebounce } from "use-debounce"
+import Column from "@/components/ui/Column"
+import EmptyState from "@/components/ui/EmptyState"
+import PagedList from "@/components/ui/PagedList"
+import Text from "@/components/ui/Text"
+import { useRoster } from "@/hooks/useRoster"
+import ChipFilter from "./ChipFilter"
+import type { RosterContext } from "./RosterActions"
+import RosterRow from "./RosterRow"
+
+const STATUS_OPTIONS = ASSIGNMENT_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }))
+
+interface Props extends RosterContext {
+  search: string
+  roles: string[]
+  status: AssignmentStatus | undefined
+  onStatusChange: (status: AssignmentStatus | undefined) => void
+}
+
+const RosterList = ({ search, roles, status, onStatusChange, ...context }: Props) => {
+  const [role, setRole] = useState<string>()
+  const [q] = useDebounce(search.trim() || undefined, 250)
+  const roster = useRoster(context.eventId, { q, status, role })
+  return (
+    <PagedList
+      query={roster}
+      keyOf={(entry) => entry.shift.id + entry.person.id}
+      renderItem={(entry) => <RosterRow entry={entry} namesShift {...context} />}
+      header={(
+        <Column gap="none">
+          <ChipFilter label="Status" allLabel="Any status" options={STATUS_OPTIONS} value={status} onChange={onStatusChange} />
+          <ChipFilter label="Role" allLabel="All roles" options={roles.map((name) => ({ value: name, label: name }))} value={role} onChange={setRole} />
+          {roster.data && <Text variant="small" tone="muted">{countOf(roster.data.total, "assignment")}</Text>}
+        </Column>
+      )}
+      empty={q || status || role
+        ? <EmptyState icon="search" title="Nobody matches" message="Try another name, status or role." />
+        : <EmptyState icon="people" title="No volunteers yet" message="Open a shift to invite people, or share the sign-up link." />}
+    />
+  )
+}
+
+export default RosterList

@@ -1,0 +1,53 @@
+import { links } from "@racefinder/shared/rules/links"
+import { describeShift, formatMinutes, formatSpan } from "@racefinder/shared/rules/shifts"
+import type { RosterEntry } from "@racefinder/shared/schemas/shift"
+import Avatar from "@/components/ui/Avatar"
+import Column from "@/components/ui/Column"
+import ListRow from "@/components/ui/ListRow"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import Touchable from "@/components/ui/Touchable"
+import { useIsWide } from "@/hooks/useIsWide"
+import { space, TOUCH_TARGET } from "@/theme"
+import RosterActions, { type RosterContext } from "./RosterActions"
+import StatusBadge from "./StatusBadge"
+
+interface Props extends RosterContext {
+  entry: RosterEntry
+  /** False on a shift's own page. */
+  namesShift?: boolean
+}
+
+/** A table row on a computer, and stacked lines on a phone. */
+const RosterRow = ({ entry, namesShift, ...context }: Props) => {
+  const { person, shift, totalMinutes } = entry
+  const isWide = useIsWide()
+  const contact = [entry.phone, entry.email].filter(Boolean).join(" · ")
+  const hours = totalMinutes > 0 && <Text variant="small" tone="muted">{formatMinutes(totalMinutes)} in all</Text>
+  const status = <StatusBadge status={entry.status} waitlistPlace={entry.waitlistPlace} />
+  const actions = <RosterActions entry={entry} {...context} />
+
+  if (!isWide) {
+    return (
+      <ListRow title={person.displayName} detail={namesShift ? describeShift(shift, context.zone) : undefined} trailing={actions}>
+        <Row wrap style={{ paddingTop: space.xs }}>{status}{hours}</Row>
+      </ListRow>
+    )
+  }
+  return (
+    <ListRow leading={<Avatar person={person} />} title={person.displayName} detail={contact} trailing={(
+      <Row gap="lg">
+        {namesShift && (
+          <Touchable href={links.shift(shift.id)} style={{ width: 220, minHeight: TOUCH_TARGET, justifyContent: "center" }}>
+            <Text variant="label" tone="link">{shift.role}</Text>
+            <Text variant="small" tone="muted">{formatSpan(shift, context.zone)}</Text>
+          </Touchable>
+        )}
+        <Column gap="none" align="flex-start" style={{ width: 136 }}>{status}{hours}</Column>
+        <Column align="flex-end" style={namesShift && { width: 150 }}>{actions}</Column>
+      </Row>
+    )} />
+  )
+}
+
+export default RosterRow

@@ -1,0 +1,40 @@
+import { formatHours, formatMinutes, formatSpan, minutesOf } from "@racefinder/shared/rules/shifts"
+import { zoneName } from "@racefinder/shared/rules/time"
+import type { Shift } from "@racefinder/shared/schemas/shift"
+import Countdown from "@/components/calendar/Countdown"
+import Avatar from "@/components/ui/Avatar"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import DateBlock from "@/components/ui/DateBlock"
+import ListRow from "@/components/ui/ListRow"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import ShiftBadges from "./ShiftBadges"
+import { dayOf } from "./shiftFacts"
+
+/** When, where and whom to ask. */
+const ShiftDetails = ({ shift, now }: { shift: Shift, now: Date }) => {
+  const { lead, event: { timezone: zone, placeLabel } } = shift
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <DateBlock date={dayOf(shift)} />
+          <Column gap="none" fill>
+            <Text variant="display">{formatHours(shift, zone)}</Text>
+            <Text variant="small" tone="muted">{formatSpan(shift, zone)}</Text>
+            <Text variant="small" tone="muted">{formatMinutes(minutesOf(shift))} · {zoneName(zone)}</Text>
+          </Column>
+        </Row>
+        <ShiftBadges shift={shift} now={now}><Countdown start={shift.startsAt} zone={zone} /></ShiftBadges>
+        <Column gap="none">
+          <ListRow icon="place" title={shift.meetingPoint || placeLabel} detail={shift.meetingPoint ? `Meeting point · ${placeLabel}` : "No meeting point is set yet"} />
+          {lead && <ListRow leading={<Avatar person={lead} size={32} />} title={lead.displayName} detail="Shift lead" />}
+        </Column>
+      </Card>
+      {shift.instructions !== "" && <Card title="Instructions"><Text selectable>{shift.instructions}</Text></Card>}
+    </>
+  )
+}
+
+export default ShiftDetails

@@ -1,0 +1,37 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { Shift } from "@racefinder/shared/schemas/shift"
+import { router } from "expo-router"
+import { useState } from "react"
+import ActionMenu from "@/components/ui/ActionMenu"
+import IconButton from "@/components/ui/IconButton"
+import { useCrewAction } from "@/hooks/useShifts"
+import { cancelShift } from "@/services/volunteerService"
+import { askToConfirm } from "@/store/confirmation"
+import { manages } from "./shiftFacts"
+import ShiftFormSheet from "./ShiftFormSheet"
+
+const ShiftMenu = ({ shift }: { shift: Shift }) => {
+  const { eventId, event, viewer } = shift
+  const [purpose, setPurpose] = useState<"edit" | "duplicate" | null>(null)
+  const cancel = useCrewAction(eventId, () => cancelShift(shift.id), { success: "Shift cancelled", onSuccess: () => router.dismissTo(links.roster(eventId)) })
+  const changeable = manages(shift) && event.status !== "cancelled"
+
+  const confirmCancelling = async (): Promise<void> => {
+    const message = "The shift is deleted, and everyone on it is told. This cannot be undone."
+    if (await askToConfirm({ title: "Cancel this shift?", message, confirmLabel: "Cancel the shift", cancelLabel: "Keep it", destructive: true })) cancel.run()
+  }
+  return (
+    <>
+      {changeable && <IconButton icon="edit" label="Edit shift" writes onPress={() => setPurpose("edit")} />}
+      <ActionMenu title={shift.role} actions={[
+        { label: "Race page", icon: "finish", href: links.event(eventId) },
+        manages(shift) ? { label: "All volunteers", icon: "people", href: links.roster(eventId) } : { label: "Other shifts", icon: "volunteer", href: links.volunteer(eventId) },
+        changeable && viewer.isDirector && { label: "Duplicate", icon: "copy", onPress: () => setPurpose("duplicate") },
+        changeable && viewer.isDirector && { label: "Cancel this shift", icon: "delete", onPress: confirmCancelling },
+      ]} />
+      {purpose && <ShiftFormSheet purpose={purpose} shift={shift} eventId={eventId} zone={event.timezone} onClose={() => setPurpose(null)} />}
+    </>
+  )
+}
+
+export default ShiftMenu

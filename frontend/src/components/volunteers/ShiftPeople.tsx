@@ -1,0 +1,63 @@
+import type { RosterEntry, Shift } from "@racefinder/shared/schemas/shift"
+import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
+import { useState } from "react"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import EmptyState from "@/components/ui/EmptyState"
+import Loaded from "@/components/ui/Loaded"
+import Meter from "@/components/ui/Meter"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useRoster } from "@/hooks/useRoster"
+import HelpSheet from "./HelpSheet"
+import InviteSheet from "./InviteSheet"
+import LinkSheet from "./LinkSheet"
+import MailInvitations from "./MailInvitations"
+import RosterRow from "./RosterRow"
+import { isOpen, missingFrom } from "./shiftFacts"
+
+// Marking an arrival must not move the rows under a thumb, so the two serving statuses rank alike.
+const RANKS: Record<AssignmentStatus, number> = { requested: 0, confirmed: 1, arrived: 1, waitlisted: 2, invited: 3, noShow: 4, declined: 5 }
+
+const byUrgency = (one: RosterEntry, other: RosterEntry): number => RANKS[one.status] - RANKS[other.status] || (one.waitlistPlace ?? 0) - (other.waitlistPlace ?? 0)
+
+/** A shift's people and the ways to find more, for its lead and the directors. */
+const ShiftPeople = ({ shift, now }: { shift: Shift, now: Date }) => {
+  const { eventId, event, filled, slots } = shift
+  const roster = useRoster(eventId, { shiftId: shift.id })
+  const [sheet, setSheet] = useState<"invite" | "help" | "link" | null>(null)
+  const sheetProps = { shift, onClose: () => setSheet(null) }
+  return (
+    <>
+      <Card>
+        <Text variant="title" role="heading" aria-level={2}>{filled} of {slots} filled</Text>
+        <Meter value={filled} of={slots} label="Slots filled" />
+        {event.status === "draft" && <Text tone="muted">Publish the race to invite people.</Text>}
+        {event.status !== "draft" && isOpen(shift, now) && (
+          <Row wrap>
+            <Button label="Invite" icon="mail" writes onPress={() => setSheet("invite")} />
+            {missingFrom(shift) > 0 && <Button label="Ask for help" icon="megaphone" variant="secondary" writes onPress={() => setSheet("help")} />}
+            <Button label="Link or QR code" icon="qr" variant="secondary" onPress={() => setSheet("link")} />
+          </Row>
+        )}
+      </Card>
+      <Loaded query={roster}>
+        {({ items }) => items.length === 0 ? <EmptyState icon="people" title="Nobody yet" message="People appear here when they are invited or sign up." /> : (
+          <Column gap="sm">
+            {[...items].sort(byUrgency).map((entry) => (
+              <RosterRow key={entry.person.id} entry={entry} eventId={eventId} zone={event.timezone} isDirector={shift.viewer.isDirector} now={now} />
+            ))}
+            {roster.hasNextPage && <Button label="Show more" variant="plain" busy={roster.isFetchingNextPage} onPress={() => roster.fetchNextPage()} />}
+          </Column>
+        )}
+      </Loaded>
+      <MailInvitations shift={shift} />
+      {sheet === "invite" && <InviteSheet {...sheetProps} />}
+      {sheet === "help" && <HelpSheet {...sheetProps} />}
+      {sheet === "link" && <LinkSheet eventId={eventId} {...sheetProps} />}
+    </>
+  )
+}
+
+export default ShiftPeople

@@ -1,0 +1,35 @@
+import { links } from "@racefinder/shared/rules/links"
+import LoadedScreen from "@/components/layout/LoadedScreen"
+import Screen from "@/components/layout/Screen"
+import Panes from "@/components/ui/Panes"
+import { useShift } from "@/hooks/useMyShifts"
+import { useNow } from "@/hooks/useNow"
+import MyShiftActions from "./MyShiftActions"
+import MyStanding from "./MyStanding"
+import ShiftDetails from "./ShiftDetails"
+import { isMine, manages } from "./shiftFacts"
+import ShiftMenu from "./ShiftMenu"
+import ShiftPeople from "./ShiftPeople"
+
+const ShiftScreen = ({ shiftId }: { shiftId: string }) => {
+  const now = useNow()
+  return (
+    <LoadedScreen query={useShift(shiftId)} title="Shift" back={links.calendar}>
+      {(shift) => {
+        const header = { title: shift.role, subtitle: shift.event.title, actions: <ShiftMenu shift={shift} /> }
+        const details = (
+          <>
+            {(isMine(shift) || !manages(shift)) && <MyStanding shift={shift} now={now} />}
+            <ShiftDetails shift={shift} now={now} />
+            <MyShiftActions shift={shift} now={now} />
+          </>
+        )
+        return manages(shift)
+          ? <Screen {...header} back={links.roster(shift.eventId)} width="wide"><Panes main={<ShiftPeople shift={shift} now={now} />} side={details} sideFirst /></Screen>
+          : <Screen {...header} back={links.calendar}>{details}</Screen>
+      }}
+    </LoadedScreen>
+  )
+}
+
+export default ShiftScreen

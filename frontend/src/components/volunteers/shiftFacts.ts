@@ -1,0 +1,22 @@
+import { phaseOf } from "@racefinder/shared/rules/shifts"
+import { dateIn } from "@racefinder/shared/rules/time"
+import type { Shift } from "@racefinder/shared/schemas/shift"
+
+export const isOpen = (shift: Shift, now: Date): boolean => shift.event.status !== "cancelled" && phaseOf(shift, now) !== "over"
+
+export const missingFrom = ({ slots, filled }: Shift): number => slots - filled
+
+export const manages = ({ viewer }: Shift): boolean => viewer.isDirector || viewer.isLead
+
+/** The user leads the shift, serves on it, or may yet. */
+export const isMine = ({ viewer }: Shift): boolean => viewer.isLead || (viewer.status !== null && viewer.status !== "declined")
+
+/** Groups in the order of their first shift. */
+export const groupShifts = (shifts: Shift[], nameOf: (shift: Shift) => string): [name: string, shifts: Shift[]][] =>
+  [...new Set(shifts.map(nameOf))].map((name) => [name, shifts.filter((shift) => nameOf(shift) === name)])
+
+export const dayOf = (shift: Shift): string => dateIn(shift.startsAt, shift.event.timezone)
+
+export const rolesOf = (shifts: Shift[]): string[] => [...new Set(shifts.map(({ role }) => role))]
+
+export const totalOf = (shifts: Shift[], field: "slots" | "filled"): number => shifts.reduce((sum, shift) => sum + shift[field], 0)

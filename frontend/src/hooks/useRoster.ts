@@ -1,0 +1,30 @@
+import type { Page } from "@racefinder/shared/schemas/common"
+import type { CrewLink, EarlierPlan, RosterEntry, RosterQuery } from "@racefinder/shared/schemas/shift"
+import type { Person } from "@racefinder/shared/schemas/user"
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { saveFile } from "@/device/saveFile"
+import { fetchCrewLinks, fetchEarlierPlans, fetchFreeCrew, fetchRoster, fetchRosterCsv } from "@/services/volunteerService"
+import { type Action, useAction } from "./useAction"
+import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
+
+export type RosterFilter = Omit<RosterQuery, "limit" | "cursor">
+
+/** The whole roster and each shift's own are kept for race morning. Searches are not. */
+export const useRoster = (eventId: string, filter: RosterFilter): PagedQuery<Page<RosterEntry> & { total: number }> =>
+  usePagedQuery(["crew", eventId, "roster", filter], (cursor) => fetchRoster(eventId, { ...filter, cursor, limit: 50 }), {
+    keepsPrevious: !filter.shiftId,
+    keptOffline: !filter.q && !filter.status && !filter.role,
+  })
+
+export const useCrewLinks = (eventId: string, shiftId?: string): PagedQuery<Page<CrewLink>> =>
+  usePagedQuery(["crew", eventId, "links", shiftId ?? "all"], (cursor) => fetchCrewLinks(eventId, shiftId, cursor))
+
+export const useFreeCrew = (eventId: string, shiftId: string): UseQueryResult<{ count: number, first: Person[] }> =>
+  useQuery({ queryKey: ["crew", eventId, "free", shiftId], queryFn: () => fetchFreeCrew(shiftId) })
+
+export const useEarlierPlans = (eventId: string): UseQueryResult<Page<EarlierPlan>> =>
+  useQuery({ queryKey: ["crew", eventId, "earlierPlans"], queryFn: () => fetchEarlierPlans(eventId) })
+
+// Decoding the reply drops the byte order mark, which Excel needs to read accents.
+export const useExportRoster = (eventId: string): Action<void, void> =>
+  useAction(async () => saveFile("roster.csv", (await fetchRosterCsv(eventId)).replace(/^\ufeff?/, "\ufeff"), "text/csv"))

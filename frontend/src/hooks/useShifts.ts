@@ -1,0 +1,23 @@
+import { countOf } from "@racefinder/shared/rules/text"
+import type { Coverage, ShiftPage } from "@racefinder/shared/schemas/shift"
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { fetchCoverage, fetchShifts, moveShifts } from "@/services/volunteerService"
+import { KEPT_OFFLINE } from "@/store/queryClient"
+import { type Action, useAction } from "./useAction"
+
+/** Every shift of an event that the user, or the holder of this link, may see. */
+export const useShifts = (eventId: string, link?: string): UseQueryResult<ShiftPage> =>
+  useQuery({ queryKey: ["shifts", eventId, link ?? "all"], queryFn: () => fetchShifts(eventId, link), ...KEPT_OFFLINE })
+
+export const useCoverage = (eventId: string): UseQueryResult<Coverage> =>
+  useQuery({ queryKey: ["crew", eventId, "coverage"], queryFn: () => fetchCoverage(eventId), ...KEPT_OFFLINE })
+
+/** A write to an event's crew, after which all that shows the crew is fetched again. */
+export const useCrewAction = <Outcome, Input = void>(
+  eventId: string,
+  write: (input: Input) => Promise<Outcome>,
+  options: Omit<NonNullable<Parameters<typeof useAction<Outcome, Input>>[1]>, "refreshes"> = {},
+): Action<Input, Outcome> => useAction(write, { ...options, refreshes: [["shifts", eventId], ["crew", eventId], ["event", eventId], ["myShifts"], ["calendar"]] })
+
+export const useMoveShifts = (eventId: string, onSuccess?: () => void): Action<number, { count: number }> =>
+  useCrewAction(eventId, (minutes: number) => moveShifts(eventId, minutes), { success: ({ count }) => `${countOf(count, "shift")} moved`, onSuccess })
