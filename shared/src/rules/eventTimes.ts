@@ -13,3 +13,7 @@ export const sameTimeOfDay = (moment: Moment, zone: string, { days = 0, toZone =
 
 /** The same weekday, 52 weeks on. */
 export const sameDayNextYear = (date: string): string => addDaysToDate(date, 364)
+
+/** Of starts in ISO 8601 UTC. Empty ones are passed over. */
+export const firstStartOf = (distances: { startTime: string | null }[]): string | undefined =>
+  distances.flatMap(({ startTime }) => startTime || []).sort()[0]

@@ -1,0 +1,6 @@
+import { useLocalSearchParams } from "expo-router"
+import LazyEditor from "@/components/editor/LazyEditor"
+
+const EditEventPage = () => <LazyEditor eventId={useLocalSearchParams<{ id: string }>().id} />
+
+export default EditEventPage

@@ -1,0 +1,5 @@
+import LazyEditor from "@/components/editor/LazyEditor"
+
+const NewEventPage = () => <LazyEditor />
+
+export default NewEventPage

@@ -1,0 +1,48 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { DashboardView } from "@racefinder/shared/schemas/directing"
+import { useState } from "react"
+import { useDebounce } from "use-debounce"
+import Screen from "@/components/layout/Screen"
+import AddButton from "@/components/ui/AddButton"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import PagedList from "@/components/ui/PagedList"
+import SearchField from "@/components/ui/SearchField"
+import Segmented, { type Option } from "@/components/ui/Segmented"
+import { useDirectedEvents } from "@/hooks/useDirecting"
+import DirectedEventRow from "./DirectedEventRow"
+
+const VIEWS: Option<DashboardView>[] = [{ value: "upcoming", label: "Upcoming" }, { value: "drafts", label: "Drafts" }, { value: "past", label: "Past" }]
+
+const WHEN_EMPTY: Record<DashboardView, { title: string, message: string }> = {
+  upcoming: { title: "Put on a race", message: "Anyone can. List a race or a club run, take entries and organise your crew." },
+  drafts: { title: "No drafts", message: "A race stays private to its directors until you publish it." },
+  past: { title: "No past races", message: "Finished and cancelled races are kept here, with their entrants and results." },
+}
+
+const Dashboard = () => {
+  const [view, setView] = useState<DashboardView>("upcoming")
+  const [typed, setTyped] = useState("")
+  const [search] = useDebounce(typed.trim(), 250)
+  const events = useDirectedEvents(view, search)
+
+  const empty = search
+    ? <EmptyState icon="search" title="None of your races match" message="Check the spelling, or look under another tab." />
+    : <EmptyState icon="finish" {...WHEN_EMPTY[view]}>{view !== "past" && <Button label="Create your race" icon="add" href={links.newEvent} writes />}</EmptyState>
+
+  return (
+    <Screen
+      title="Director dashboard"
+      back={links.more}
+      width="wide"
+      scroll={false}
+      actions={<Button label="Import" icon="upload" variant="plain" href={links.importEvents} />}
+      toolbar={<><SearchField label="Search your races" value={typed} onChangeText={setTyped} /><Segmented options={VIEWS} value={view} onChange={setView} /></>}
+      floating={<AddButton label="Create event" href={links.newEvent} />}
+    >
+      <PagedList query={events} keyOf={(event) => event.id} renderItem={(event) => <DirectedEventRow event={event} />} empty={empty} />
+    </Screen>
+  )
+}
+
+export default Dashboard

@@ -1,0 +1,29 @@
+import { sameDayNextYear } from "@racefinder/shared/rules/eventTimes"
+import { links } from "@racefinder/shared/rules/links"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import { duplication } from "@racefinder/shared/schemas/eventInput"
+import { router } from "expo-router"
+import DateField from "@/components/forms/DateField"
+import FormSheet from "@/components/forms/FormSheet"
+import Text from "@/components/ui/Text"
+import { useAction } from "@/hooks/useAction"
+import { showingEvent } from "@/hooks/useDirecting"
+import { useZodForm } from "@/hooks/useZodForm"
+import { duplicateEvent } from "@/services/directingService"
+
+const DuplicateSheet = ({ event, onClose }: { event: EventDetail, onClose: () => void }) => {
+  const form = useZodForm(duplication, { startDate: sameDayNextYear(event.startDate) })
+  const duplicate = useAction((body: { startDate: string }) => duplicateEvent(event.id, body), {
+    refreshes: showingEvent(),
+    success: "The copy is a draft. Check it, then publish.",
+    onSuccess: (copy) => router.push(links.manage(copy.id)),
+  })
+  return (
+    <FormSheet title="Duplicate this race" form={form} submitLabel="Make a draft" onSubmit={duplicate.submit} onClose={onClose}>
+      <Text>The copy has the same distances, prices, terms and directors, with every date moved along. Entrants and volunteers are not copied.</Text>
+      <DateField control={form.control} name="startDate" label="New date" hint="It starts out as the same weekday next year." />
+    </FormSheet>
+  )
+}
+
+export default DuplicateSheet

@@ -1,0 +1,48 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { Person } from "@racefinder/shared/schemas/user"
+import Avatar from "@/components/ui/Avatar"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import ListRow from "@/components/ui/ListRow"
+import Loaded from "@/components/ui/Loaded"
+import Sheet from "@/components/ui/Sheet"
+import Text from "@/components/ui/Text"
+import { useAction } from "@/hooks/useAction"
+import { showingEvent, useEventSetup } from "@/hooks/useDirecting"
+import { handOverEvent } from "@/services/directingService"
+
+const HandOverSheet = ({ eventId, onClose }: { eventId: string, onClose: () => void }) => {
+  const setup = useEventSetup(eventId)
+  const handOver = useAction((heir: Person) => handOverEvent(eventId, { userId: heir.id }), {
+    refreshes: showingEvent(eventId),
+    success: (_event, heir) => `${heir.displayName} now owns this race`,
+    onSuccess: onClose,
+  })
+  return (
+    <Sheet title="Hand over this race" onClose={onClose}>
+      <Loaded query={setup}>
+        {({ coDirectors }) => coDirectors.length === 0
+          ? (
+            <EmptyState icon="people" title="Add a co-director first" message="A race can be handed over only to one of its co-directors.">
+              <Button label="Open the editor" href={links.editEvent(eventId)} onPress={onClose} />
+            </EmptyState>
+          )
+          : (
+            <>
+              <Text>The new owner chooses the co-directors and receives future entry fees. You stay on as a co-director, and only they can hand it back.</Text>
+              {coDirectors.map((heir) => (
+                <ListRow
+                  key={heir.id}
+                  leading={<Avatar person={heir} />}
+                  title={heir.displayName}
+                  trailing={<Button label="Make owner" aria-label={`Make ${heir.displayName} the owner`} variant="secondary" writes disabled={handOver.isPending} onPress={() => handOver.run(heir)} />}
+                />
+              ))}
+            </>
+          )}
+      </Loaded>
+    </Sheet>
+  )
+}
+
+export default HandOverSheet

@@ -1,0 +1,43 @@
+import { links } from "@racefinder/shared/rules/links"
+import { DAY } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import ConfirmEmailNotice from "@/components/accounts/ConfirmEmailNotice"
+import Button from "@/components/ui/Button"
+import Notice from "@/components/ui/Notice"
+import { useAction } from "@/hooks/useAction"
+import { showingEvent } from "@/hooks/useDirecting"
+import { useNow } from "@/hooks/useNow"
+import { publishEvent } from "@/services/directingService"
+
+/** What the race's stage asks of its director now. */
+const NextStep = ({ event }: { event: EventDetail }) => {
+  const now = useNow().getTime()
+  const publish = useAction(() => publishEvent(event.id), { refreshes: showingEvent(event.id), success: "Published. Runners can find it now." })
+
+  if (event.status === "draft") {
+    return (
+      <>
+        <ConfirmEmailNotice />
+        <Notice tone="warning" icon="hidden" title="Only its directors can see this draft" message="Publish it to appear in Discover and take entries.">
+          <Button label="Publish" writes busy={publish.isPending} onPress={() => publish.run()} />
+        </Notice>
+      </>
+    )
+  }
+  if (event.status === "cancelled") {
+    return (
+      <Notice icon="block" title="This race is cancelled" message="Entries are refunded automatically. A refund that fails is retried, and shown under Entrants.">
+        <Button label="Check the refunds" variant="secondary" href={links.entrants(event.id)} />
+      </Notice>
+    )
+  }
+  const isRaceDay = event.status === "published" && event.distances.some(({ startTime }) => Math.abs(Date.parse(startTime) - now) < DAY)
+  return isRaceDay && (
+    <Notice tone="warning" icon="stopwatch" title="Race day" message="Open the console while you have signal. It then checks runners in without any.">
+      <Button label="Open the console" icon="qr" href={links.console(event.id)} />
+      <Button label="Delay or warn" variant="secondary" href={links.raceAlert(event.id)} />
+    </Notice>
+  )
+}
+
+export default NextStep

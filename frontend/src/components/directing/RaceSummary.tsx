@@ -1,0 +1,42 @@
+import { firstStartOf } from "@racefinder/shared/rules/eventTimes"
+import { links } from "@racefinder/shared/rules/links"
+import { formatDayAndTime, zoneName } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Countdown from "@/components/calendar/Countdown"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import DateBlock from "@/components/ui/DateBlock"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import { useNow } from "@/hooks/useNow"
+import { layout } from "@/styles/layout"
+import StatusBadge from "./StatusBadge"
+
+const RaceSummary = ({ event }: { event: EventDetail }) => {
+  const { timezone, status, registrationClosesAt } = event
+  const start = firstStartOf(event.distances) ?? event.endsAt
+  const stillOpen = new Date(registrationClosesAt) > useNow()
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <DateBlock date={event.startDate} />
+        <Column gap="xs" fill>
+          <Row wrap gap="xs">
+            <StatusBadge status={status} />
+            {status === "published" && <Countdown start={start} zone={timezone} paused={event.onHoldSince !== null} />}
+          </Row>
+          <Fact icon="place" small>{event.placeLabel}</Fact>
+          <Fact icon="clock" small>Starts {formatDayAndTime(start, timezone)} {zoneName(timezone)}</Fact>
+          {status !== "cancelled" && <Fact icon="ticket" small>Entries {stillOpen ? "close" : "closed"} {formatDayAndTime(registrationClosesAt, timezone)}</Fact>}
+        </Column>
+      </Row>
+      <Row>
+        {status !== "cancelled" && <Button label="Edit race" icon="edit" href={links.editEvent(event.id)} style={layout.fill} />}
+        <Button label={status === "draft" ? "Preview" : "Race page"} icon="visible" variant="secondary" href={links.event(event.id)} style={layout.fill} />
+      </Row>
+    </Card>
+  )
+}
+
+export default RaceSummary

@@ -1,0 +1,14 @@
+import type { EventStatus } from "@racefinder/shared/schemas/event"
+import Badge from "@/components/ui/Badge"
+import type { Tone } from "@/theme"
+
+const LOOKS: Record<EventStatus, { label: string, tone: Tone }> = {
+  draft: { label: "Draft", tone: "warning" },
+  published: { label: "Published", tone: "success" },
+  cancelled: { label: "Cancelled", tone: "danger" },
+  completed: { label: "Completed", tone: "neutral" },
+}
+
+const StatusBadge = ({ status }: { status: EventStatus }) => <Badge {...LOOKS[status]} />
+
+export default StatusBadge

@@ -1,0 +1,27 @@
+import { View } from "react-native"
+import FieldFrame from "@/components/forms/FieldFrame"
+import TextBox from "@/components/forms/TextBox"
+import Chip from "@/components/ui/Chip"
+import Row from "@/components/ui/Row"
+
+interface Props {
+  value: string
+  onChange: (code: string) => void
+  /** Offered first. */
+  likely: string
+  locked?: boolean
+  error?: string
+}
+
+const CurrencyBox = ({ value, onChange, likely, locked, error }: Props) => (
+  <FieldFrame label="Currency" error={error} hint={locked ? "It cannot change, because entries have been sold in it." : "Choose one, or type any three-letter code."}>
+    <Row wrap>
+      <View style={{ width: 76 }}>
+        <TextBox label="Currency" value={value} onChangeText={(code) => onChange(code.toUpperCase())} maxLength={3} autoCapitalize="characters" autoCorrect={false} readOnly={locked} invalid={!!error} />
+      </View>
+      {!locked && [...new Set([likely, "EUR", "GBP", "USD"])].map((code) => <Chip key={code} label={code} selected={code === value} onPress={() => onChange(code)} />)}
+    </Row>
+  </FieldFrame>
+)
+
+export default CurrencyBox

@@ -1,0 +1,44 @@
+import { useState } from "react"
+import { useFormState } from "react-hook-form"
+import Button from "@/components/ui/Button"
+import Notice from "@/components/ui/Notice"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useIsWide } from "@/hooks/useIsWide"
+import { layout } from "@/styles/layout"
+import type { EditorForm } from "./editorValues"
+
+interface Props {
+  form: EditorForm
+  isDraft: boolean
+  onSubmit: (publish: boolean) => Promise<void>
+}
+
+const EditorFooter = ({ form, isDraft, onSubmit }: Props) => {
+  const { errors: { root, ...fieldErrors }, isSubmitting } = useFormState({ control: form.control })
+  const [publishing, setPublishing] = useState(false)
+  const size = useIsWide() ? { minWidth: 180 } : layout.fill
+  const submitter = (publish: boolean) => ({
+    writes: true,
+    busy: isSubmitting && publishing === publish,
+    disabled: isSubmitting,
+    style: size,
+    onPress: () => {
+      setPublishing(publish)
+      void onSubmit(publish)
+    },
+  })
+
+  return (
+    <>
+      {root?.message && <Notice tone="danger" message={root.message} />}
+      {!root && Object.keys(fieldErrors).length > 0 && <Text variant="small" tone="danger">Check the marked fields.</Text>}
+      <Row justify="flex-end">
+        <Button label={isDraft ? "Save draft" : "Save changes"} variant={isDraft ? "secondary" : "primary"} {...submitter(false)} />
+        {isDraft && <Button label="Publish" {...submitter(true)} />}
+      </Row>
+    </>
+  )
+}
+
+export default EditorFooter

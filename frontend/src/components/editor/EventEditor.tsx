@@ -1,0 +1,73 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { EventSetup } from "@racefinder/shared/schemas/directing"
+import { router } from "expo-router"
+import { useState } from "react"
+import { useFormState } from "react-hook-form"
+import ConfirmEmailNotice from "@/components/accounts/ConfirmEmailNotice"
+import CallOffButton from "@/components/directing/CallOffButton"
+import Screen from "@/components/layout/Screen"
+import { goBack } from "@/components/layout/ScreenHeader"
+import Panes from "@/components/ui/Panes"
+import { deviceZone } from "@/device/zone"
+import { useIsWide } from "@/hooks/useIsWide"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
+import { useAccount } from "@/hooks/useSession"
+import { useZodForm } from "@/hooks/useZodForm"
+import BasicsCard from "./BasicsCard"
+import DistancesSection from "./DistancesSection"
+import EditorFooter from "./EditorFooter"
+import { blankValues, type EditorLimits, editorSchema, valuesOf } from "./editorValues"
+import EntryTermsCard from "./EntryTermsCard"
+import MerchSection from "./MerchSection"
+import PlaceCard from "./PlaceCard"
+import TeamCard from "./TeamCard"
+import TimetableCard from "./TimetableCard"
+import { useSaveEvent } from "./useSaveEvent"
+
+/** Edits an event, or without one creates a draft. */
+const EventEditor = ({ event }: { event?: EventSetup }) => {
+  const { data: account } = useAccount()
+  const isWide = useIsWide()
+  const [startingValues] = useState(() => event ? valuesOf(event) : blankValues(deviceZone()))
+  const form = useZodForm(editorSchema, startingValues)
+  const releaseGuard = useLeaveGuard(useFormState({ control: form.control }).isDirty)
+  const save = useSaveEvent(form, event)
+
+  const leave = (eventId: string): void => {
+    releaseGuard()
+    if (event) goBack(links.manage(eventId))
+    else router.replace(links.manage(eventId))
+  }
+  const submit = (publish: boolean): Promise<void> => form.submitWith(async (values) => {
+    const saved = await save(values, publish)
+    if (saved) leave(saved.id)
+  })()
+
+  const limits: EditorLimits = event ?? { whyNoFees: account?.whyNoFees ?? null, currencyLocked: false, boughtIds: [] }
+  const basics = <BasicsCard form={form} />
+  const place = <PlaceCard form={form} suggestsCurrency={!event} />
+  const timetable = <TimetableCard form={form} />
+  const offer = <><DistancesSection form={form} limits={limits} /><MerchSection form={form} limits={limits} /></>
+  const terms = (
+    <>
+      <EntryTermsCard form={form} />
+      <TeamCard form={form} owner={event?.viewer.isOwner === false ? event.owner : undefined} />
+      {event && <CallOffButton event={event} onDone={releaseGuard} />}
+    </>
+  )
+
+  return (
+    <Screen
+      title={event ? "Edit race" : "New race"}
+      subtitle={event?.title}
+      back={event ? links.manage(event.id) : links.dashboard}
+      width="wide"
+      footer={<EditorFooter form={form} isDraft={!event || event.status === "draft"} onSubmit={submit} />}
+    >
+      <ConfirmEmailNotice />
+      {isWide ? <Panes main={<>{basics}{timetable}{offer}</>} side={<>{place}{terms}</>} /> : <>{basics}{place}{timetable}{offer}{terms}</>}
+    </Screen>
+  )
+}
+
+export default EventEditor

@@ -1,0 +1,60 @@
+import { firstStartOf } from "@racefinder/shared/rules/eventTimes"
+import { likelyCurrency } from "@racefinder/shared/rules/localCurrency"
+import type { EventSetup } from "@racefinder/shared/schemas/directing"
+import { distanceInput, eventInput, MAX_CO_DIRECTORS, merchItemInput } from "@racefinder/shared/schemas/eventInput"
+import { person } from "@racefinder/shared/schemas/user"
+import * as z from "zod"
+import type { ZodForm } from "@/hooks/useZodForm"
+import { type DraftPhoto, toDraftPhoto } from "@/services/mediaService"
+
+const storedId = z.string().optional()
+
+export const editorSchema = eventInput.omit({ startDate: true, coverId: true, coDirectorIds: true }).extend({
+  timezone: z.string(),
+  lat: z.number("Choose a place from the list"),
+  cover: z.array(z.custom<DraftPhoto>()),
+  coDirectors: z.array(person).max(MAX_CO_DIRECTORS),
+  distances: z.array(distanceInput.extend({ id: storedId })),
+  merchItems: z.array(merchItemInput.extend({ id: storedId, stockSeen: z.int().optional() })),
+})
+
+export type EditorValues = z.input<typeof editorSchema>
+export type EditorForm = ZodForm<EditorValues>
+export type DistanceValues = EditorValues["distances"][number]
+
+/** What the server says may not be changed. */
+export type EditorLimits = Pick<EventSetup, "whyNoFees" | "currencyLocked" | "boughtIds">
+
+export const newDistance = (name: string, meters: number, startTime = ""): DistanceValues => ({ name, meters, startTime, feeCents: 0, priceSteps: [], cap: null })
+
+export const blankValues = (timezone: string): Partial<EditorValues> => ({
+  title: "",
+  type: "road",
+  description: "",
+  cover: [],
+  placeLabel: "",
+  lat: undefined,
+  lon: undefined,
+  timezone,
+  currency: likelyCurrency(timezone),
+  distances: [newDistance("10K", 10_000)],
+  merchItems: [],
+  registrationClosesAt: null,
+  customEndsAt: null,
+  refundPercent: null,
+  refundUntil: null,
+  minAge: null,
+  waiverText: null,
+  coDirectors: [],
+})
+
+export const valuesOf = (event: EventSetup): EditorValues => {
+  const { title, type, description, placeLabel, lat, lon, timezone, currency, customEndsAt, refundPercent, refundUntil, minAge, waiverText, coDirectors } = event
+  return {
+    title, type, description, placeLabel, lat, lon, timezone, currency, customEndsAt, refundPercent, refundUntil, minAge, waiverText, coDirectors,
+    cover: event.coverId && event.coverUrl ? [toDraftPhoto({ id: event.coverId, url: event.coverUrl })] : [],
+    registrationClosesAt: event.registrationClosesAt === firstStartOf(event.distances) ? null : event.registrationClosesAt,
+    distances: event.distances.map(({ id, name, meters, startTime, feeCents, priceSteps, cap }) => ({ id, name, meters, startTime, feeCents, priceSteps, cap })),
+    merchItems: event.merchItems.map(({ id, name, priceCents, sizes, stock }) => ({ id, name, priceCents, sizes, stock, stockSeen: stock })),
+  }
+}

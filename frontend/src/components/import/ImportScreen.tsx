@@ -1,0 +1,51 @@
+import { links } from "@racefinder/shared/rules/links"
+import { formatCount } from "@racefinder/shared/rules/text"
+import { type ImportOutcome, MAX_IMPORT_ROWS } from "@racefinder/shared/schemas/eventImport"
+import { useState } from "react"
+import Screen from "@/components/layout/Screen"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import type { PickedFile } from "@/device/files.types"
+import { pickSpreadsheet } from "@/device/pickFile"
+import { saveFile } from "@/device/saveFile"
+import { useAction } from "@/hooks/useAction"
+import { fetchImportTemplate } from "@/services/directingService"
+import ImportResult from "./ImportResult"
+import ImportReview from "./ImportReview"
+
+const ImportScreen = () => {
+  const [file, setFile] = useState<PickedFile | null>(null)
+  const [outcome, setOutcome] = useState<ImportOutcome | null>(null)
+  const template = useAction(async () => saveFile("races-template.csv", await fetchImportTemplate(), "text/csv"))
+  const choose = async (): Promise<void> => {
+    const picked = await pickSpreadsheet()
+    if (!picked) return
+    setOutcome(null)
+    setFile(picked)
+  }
+
+  return (
+    <Screen title="Import races" back={links.dashboard}>
+      <Card title={file?.name ?? "List a whole season at once"}>
+        {!file && (
+          <>
+            <Text>Choose a CSV or xlsx file of up to {formatCount(MAX_IMPORT_ROWS)} rows. You see what it holds before anything is created.</Text>
+            <Fact icon="list" small>Columns: Title, Type, Date, Start time, Distance, Fee, Place, Latitude, Longitude.</Fact>
+            <Fact icon="road" small>One row for each distance. Rows with the same title, date and coordinates become one race.</Fact>
+            <Fact icon="copy" small>Races that you have listed already are skipped, so a corrected file can be imported again.</Fact>
+          </>
+        )}
+        <Row wrap>
+          <Button label={file ? "Choose another file" : "Choose a file"} icon="upload" variant={file ? "secondary" : "primary"} writes onPress={choose} />
+          <Button label="Download the template" icon="download" variant="plain" writes busy={template.isPending} onPress={() => template.run()} />
+        </Row>
+      </Card>
+      {outcome ? <ImportResult outcome={outcome} /> : file && <ImportReview key={file.uri} file={file} onImported={setOutcome} />}
+    </Screen>
+  )
+}
+
+export default ImportScreen
