@@ -40,6 +40,7 @@ const serve = async (settings: Settings, options?: ServerOptions): Promise<void>
 const serveDemo = async (): Promise<void> => {
   const settings = readSettings({ DATA_DIR: ".data/demo", OPERATOR_EMAILS: SAMPLE_ACCOUNTS.director.email, ...process.env })
   if (settings.production) throw new StartupError("The demo does not run in production.")
+  console.log("Setting up the demo…")
   await serve(settings, { prepare: seedDemo })
   console.log(describeDemo())
 }

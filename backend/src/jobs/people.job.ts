@@ -1,3 +1,4 @@
+import { refreshCalendars } from "../controllers/calendar/calendarRows"
 import { tellOfEntry, tellOfResults } from "../controllers/people/friendNotices"
 import { entryPaid, resultsShown } from "../core/topics"
 import { onTopic } from "./job"
@@ -5,4 +6,6 @@ import { onTopic } from "./job"
 export const peopleJobs = [
   onTopic(entryPaid, "tellFriendsOfEntry", (deps, { registrationId }) => tellOfEntry(deps, registrationId), { lane: "bulk" }),
   onTopic(resultsShown, "tellFriendsOfResults", (deps, { eventId, registrationIds }) => tellOfResults(deps, eventId, registrationIds), { lane: "bulk" }),
+  // Only at publishing: each later time would make every entrant's calendar load again.
+  onTopic(resultsShown, "showResultsInCalendars", async (deps, { eventId, registrationIds }) => registrationIds ?? refreshCalendars(deps, eventId)),
 ]

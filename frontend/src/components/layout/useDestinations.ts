@@ -2,6 +2,7 @@ import { links } from "@racefinder/shared/rules/links"
 import { usePathname } from "expo-router"
 import type { IconName } from "@/components/ui/icons"
 import { useUserId } from "@/hooks/useSession"
+import { useUnreadChats } from "@/hooks/useThreads"
 
 export interface Destination {
   label: string
@@ -15,6 +16,7 @@ export interface Destination {
 export const useDestinations = (withExtras: boolean): Destination[] => {
   const pathname = usePathname()
   const signedIn = useUserId() !== null
+  const unreadChats = useUnreadChats()
   const extras: Omit<Destination, "current">[] = [
     { label: "People", icon: "people", href: links.people },
     { label: "Direct races", icon: "finish", href: links.dashboard },
@@ -23,7 +25,7 @@ export const useDestinations = (withExtras: boolean): Destination[] => {
     { label: "Discover", icon: "discover", href: links.discover },
     { label: "Calendar", icon: "calendar", href: links.calendar },
     { label: "Feed", icon: "feed", href: links.feed },
-    { label: "Chats", icon: "chat", href: links.chats },
+    { label: "Chats", icon: "chat", href: links.chats, unread: unreadChats },
     ...withExtras ? extras : [],
     { label: "More", icon: "menu", href: links.more },
   ]

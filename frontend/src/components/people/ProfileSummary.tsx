@@ -1,6 +1,7 @@
 import { links } from "@racefinder/shared/rules/links"
 import { countOf, formatCount } from "@racefinder/shared/rules/text"
 import type { Profile } from "@racefinder/shared/schemas/people"
+import MessageButton from "@/components/chats/MessageButton"
 import Avatar from "@/components/ui/Avatar"
 import Badge from "@/components/ui/Badge"
 import Button from "@/components/ui/Button"
@@ -29,6 +30,7 @@ const ProfileSummary = ({ profile, isOwn }: { profile: Profile, isOwn: boolean }
       </Row>
       <Row wrap>
         {isOwn ? <Button label="Edit profile" icon="edit" variant="secondary" href={links.account} /> : <FollowButton person={profile} />}
+        {!isOwn && <MessageButton person={profile} />}
       </Row>
     </Card>
     <Section title="Upcoming races">

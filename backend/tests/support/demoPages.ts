@@ -1,0 +1,30 @@
+import { readdirSync } from "node:fs"
+import path from "node:path"
+
+const APP_DIR = path.join(__dirname, "../../../frontend/src/app")
+
+/** Every page of the app, as a pattern such as /events/[id], with the sample account to open it as. */
+export const PAGES = readdirSync(APP_DIR, { recursive: true }).map(String).filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx")).sort().map((file) => {
+  const pattern = `/${file.replaceAll(path.sep, "/").replace(/\([^)]*\)\/|\/?index\.tsx$|\.tsx$/g, "")}`
+  const role = /^\/(sign-|forgot|reset)/.test(pattern) ? null : /^\/(manage|crew|more\/(approvals|reports))/.test(pattern) && !pattern.endsWith("volunteer") ? "director" : "runner"
+  return { pattern, role }
+})
+
+/** Looks up the demo's records, and gives a function that turns a pattern into a page that shows one. */
+export const demoPathMaker = async (get: (role: string, route: string) => Promise<{ items: Record<string, never>[] }>) => {
+  const first = async (role, route) => (await get(role, route)).items[0]?.id
+  const [race, raceDay, finished] = [
+    await first("runner", "/events?q=Riverside+Half+Marathon"),
+    await first("runner", "/events?q=Heath+Hills+10K"),
+    (await get("runner", "/feed")).items.find((post) => post.eventTitle === "Canal Path Dash").eventId,
+  ]
+  const ids = {
+    people: await first("runner", "/users?circle=following"),
+    posts: await first("runner", "/feed"),
+    threads: await first("runner", "/threads"),
+    tickets: await first("runner", "/registrations"),
+    shifts: await first("director", `/events/${race}/shifts`),
+  }
+  return (pattern: string) =>
+    pattern.replace(/\[\w+\]/, ids[pattern.split("/")[1]] ?? (pattern.endsWith("results") ? finished : pattern.endsWith("console") ? raceDay : race))
+}
