@@ -1,0 +1,97 @@
+import { fillPath } from "@racefinder/shared/api/endpoint"
+import { volunteersApi } from "@racefinder/shared/api/volunteers"
+import { volunteerRoutes } from "../src/routes/volunteers.route"
+import { ok } from "./support/client"
+import { CREW_ROLES, crewCast, type CrewRole, shiftInput } from "./support/crewCast"
+import { publishedRace } from "./support/fixtures"
+import { testServer } from "./support/testServer"
+
+const app = testServer()
+
+// An hour after the test clock, so that arrivals are open.
+const SOON = { startsAt: "2027-03-01T13:00:00.000Z", endsAt: "2027-03-01T15:00:00.000Z" }
+
+let cast: Awaited<ReturnType<typeof crewCast>>
+let helper, earlierRace
+
+beforeAll(async () => {
+  cast = await crewCast(app)
+  helper = await app.signUp("Helper")
+  earlierRace = await publishedRace(cast.coDirector)
+  await ok(cast.coDirector.post(`/events/${earlierRace.id}/shifts`, shiftInput()))
+})
+
+/** A new invite-only shift that `lead` leads, and on which `volunteer` and the helper serve. */
+const staffedShift = async () => {
+  const shift = await ok(cast.director.post(`/events/${cast.race.id}/shifts`, shiftInput({ ...SOON, inviteOnly: true, leadId: cast.lead.id })))
+  await app.rows`insert into assignments (shift_id, user_id, status, status_since) select ${shift.id}, id, 'confirmed', now() from users where id in (${cast.volunteer.id}, ${helper.id})`
+  return shift
+}
+
+const EVERYONE = [...CREW_ROLES]
+const ON_THE_SHIFT: CrewRole[] = ["volunteer", "lead", "coDirector"]
+const MANAGERS: CrewRole[] = ["lead", "coDirector"]
+const DIRECTORS: CrewRole[] = ["coDirector"]
+
+interface Rule {
+  allowed: CrewRole[]
+  /** The body or query, given the shift under test. */
+  input?: (shift) => object | Promise<object>
+  /** The id in the path, when it is neither the race's nor the shift's. */
+  id?: (shift) => Promise<string>
+}
+
+const TABLE: Record<keyof typeof volunteersApi, Rule> = {
+  listShifts: { allowed: EVERYONE },
+  myShifts: { allowed: EVERYONE },
+  readShift: { allowed: ON_THE_SHIFT },
+  createShift: { allowed: DIRECTORS, input: () => shiftInput() },
+  createSeries: { allowed: DIRECTORS, input: () => shiftInput({ everyMinutes: 60 }) },
+  earlierPlans: { allowed: DIRECTORS },
+  copyPlan: { allowed: DIRECTORS, input: () => ({ fromEventId: earlierRace.id }) },
+  moveShifts: { allowed: DIRECTORS, input: () => ({ minutes: 5 }) },
+  updateShift: { allowed: MANAGERS, input: () => ({ meetingPoint: "Gate 3" }) },
+  cancelShift: { allowed: DIRECTORS },
+  join: { allowed: ON_THE_SHIFT, input: () => ({ acceptClash: true }) },
+  arrive: { allowed: ["volunteer"] },
+  leave: { allowed: MANAGERS },
+  mark: { allowed: MANAGERS, input: () => ({ status: "arrived" }) },
+  moveVolunteer: {
+    allowed: MANAGERS,
+    input: async () => ({ acceptClash: true, toShiftId: (await ok(cast.director.post(`/events/${cast.race.id}/shifts`, shiftInput({ leadId: cast.lead.id })))).id }),
+  },
+  removeFromCrew: { allowed: DIRECTORS },
+  invite: { allowed: MANAGERS, input: () => ({ emails: ["kit@example.com"] }) },
+  freeCrew: { allowed: MANAGERS },
+  askForHelp: { allowed: MANAGERS },
+  listLinks: { allowed: MANAGERS, input: (shift) => ({ shiftId: shift.id }) },
+  createLink: { allowed: DIRECTORS },
+  revokeLink: { allowed: MANAGERS, id: async (shift) => (await ok(cast.director.post(`/events/${cast.race.id}/crew-links`, { shiftId: shift.id }))).id },
+  coverage: { allowed: MANAGERS },
+  roster: { allowed: MANAGERS },
+  exportRoster: { allowed: MANAGERS },
+}
+
+const attempt = async (name: string, client, shift): Promise<number> => {
+  const { method, path } = volunteersApi[name]
+  const { id, input } = TABLE[name]
+  const params = { id: await id?.(shift) ?? (path.startsWith("/shifts") ? shift.id : cast.race.id), userId: helper.id }
+  return (await client[method](fillPath(path, params), await input?.(shift))).status
+}
+
+test("the table names every volunteers route", () => {
+  expect(volunteerRoutes.map(({ endpoint }) => `${endpoint.method} ${endpoint.path}`).sort())
+    .toEqual(Object.keys(TABLE).map((name) => `${volunteersApi[name].method} ${volunteersApi[name].path}`).sort())
+})
+
+test.each(Object.keys(TABLE))("%s is open to exactly the roles in the table", async (name) => {
+  const outcomes = {}
+  let shift = await staffedShift()
+  for (const role of CREW_ROLES) {
+    const status = await attempt(name, cast[role], shift)
+    outcomes[role] = status < 300 ? "allowed" : [403, 404].includes(status) ? "refused" : status
+    if (status < 300 && volunteersApi[name].method !== "get") shift = await staffedShift()
+  }
+  expect(outcomes).toEqual(Object.fromEntries(CREW_ROLES.map((role) => [role, TABLE[name].allowed.includes(role) ? "allowed" : "refused"])))
+  expect(await attempt(name, app.visitor, shift)).toBe(name === "listShifts" ? 200 : 401)
+})
