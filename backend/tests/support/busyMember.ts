@@ -96,5 +96,7 @@ export const busyMember = async (app: TestServer) => {
   const news = (await app.mailTo(member.email)).find(({ subject }) => subject.includes("Next year"))
   await ok(app.visitor.post(/\/api(\/unsubscribe\/\S+)/.exec(news.text)[1]))
 
-  return { member, owner, friend, next, race, ownDraft, sharedDraft, shifts, entry, friendsEntry, soldOut, today, staffed, post, friendsPost, problem, feed, photoIds, friendsPhoto }
+  return {
+    member, owner, friend, next, race, ownDraft, sharedDraft, shifts, entry, friendsEntry, soldOut, today, staffed, post, friendsPost, problem, feed, photoIds, friendsPhoto,
+  }
 }

@@ -8,7 +8,7 @@ import { openApp, signInAs } from "../../../../tests/support/openApp"
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }))
 jest.mock("expo-crypto", () => {
-  const crypto = require("node:crypto")
+  const crypto = jest.requireActual("node:crypto")
   return {
     CryptoDigestAlgorithm: {},
     CryptoEncoding: {},
