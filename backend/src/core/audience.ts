@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from "drizzle-orm"
+import { and, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { isAnyOf, onlyRow, selectRows } from "../db/queries"
 import { registrations } from "../db/schema/registrations"
@@ -12,6 +12,8 @@ export interface EntrantFilter {
 /** Who is told. It is worked out when the job runs, and a person in several groups is told once. */
 export type Audience =
   | { kind: "users", userIds: string[] }
+  /** Entries without an account, which only email can reach. An event's entrants include them. */
+  | { kind: "guests", entryIds: string[] }
   | { kind: "followers", userId: string }
   | {
     kind: "event"
@@ -30,7 +32,10 @@ export const isCurrentEntry = (eventId: string, { distanceIds, notCheckedIn }: E
   notCheckedIn ? isNull(registrations.checkedInAt) : undefined,
 )
 
+const NOBODY = sql`select null::uuid`
+
 const candidatesOf = (audience: Audience): SQL => {
+  if (audience.kind === "guests") return NOBODY
   if (audience.kind === "users") return sql`select unnest(${sql.param(audience.userIds)}::uuid[])`
   if (audience.kind === "followers") return sql`select follower_id from follows where followee_id = ${audience.userId} and approved`
   const { eventId, entrants, savers, crew } = audience
@@ -39,7 +44,7 @@ const candidatesOf = (audience: Audience): SQL => {
     savers && sql`select user_id from saves where event_id = ${eventId}`,
     crew && crewOf(eventId),
   ].filter((group) => !!group)
-  return groups.length > 0 ? sql.join(groups, sql` union all `) : sql`select null::uuid`
+  return groups.length > 0 ? sql.join(groups, sql` union all `) : NOBODY
 }
 
 /** Holds for the rows of `users` that are in the audience. */
@@ -51,3 +56,13 @@ export const countAudience = async (db: Db, audience: Audience, actorId?: string
 
 export const listAudience = async (db: Db, audience: Audience): Promise<string[]> => onlyRow(await selectRows<{ ids: string[] | null }>(db, sql`
   select json_agg(users.id order by users.id) as ids from users where ${isInAudience(audience)}`)).ids ?? []
+
+/** The audience's entries that have an address and no account. */
+export const listGuestEntries = async (db: Db, audience: Audience): Promise<string[]> => {
+  const among = audience.kind === "guests"
+    ? isAnyOf(registrations.id, audience.entryIds)
+    : audience.kind === "event" && audience.entrants && isCurrentEntry(audience.eventId, audience.entrants)
+  if (!among) return []
+  const entries = await db.select({ id: registrations.id }).from(registrations).where(and(among, isNull(registrations.userId), isNotNull(registrations.email)))
+  return entries.map(({ id }) => id)
+}

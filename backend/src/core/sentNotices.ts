@@ -10,7 +10,7 @@ export const isUnsent = sql<boolean>`(${notifications.readAt} is null and not ${
 /** Takes back a notice and its text, such as that of a deleted message, with any push that has not left. */
 export const withdrawNotices = async ({ live }: Deps, tx: Db, { key }: { key: string }): Promise<void> => {
   const withdrawn = await tx.update(notifications).set({ replaced: true, title: "", body: "" }).where(eq(notifications.key, key)).returning({ userId: notifications.userId })
-  live.touchUsers(tx, withdrawn.map(({ userId }) => userId), "notifications")
+  live.touchUsers(tx, withdrawn.flatMap(({ userId }) => userId ?? []), "notifications")
 }
 
 export const markNoticesRead = async ({ clock, live }: Deps, tx: Db, userId: string, which: SQL): Promise<void> => {

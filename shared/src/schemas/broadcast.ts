@@ -25,7 +25,7 @@ export const broadcastPreview = z.object({
   /** Recipients with a device that takes this race's messages. */
   pushCount: z.int(),
   emailCount: z.int(),
-  /** Entries that were added by hand and have no account to write to. They are not among the recipients. */
+  /** Entries added by hand that it cannot reach, having no account. They are not among the recipients. */
   unreachableCount: z.int(),
 })
 export type BroadcastPreview = z.output<typeof broadcastPreview>

@@ -3,9 +3,10 @@ import { DAY, MINUTE, shifted } from "@racefinder/shared/rules/time"
 import type { broadcastInput, BroadcastPreview, broadcastPreviewInput } from "@racefinder/shared/schemas/broadcast"
 import { and, eq, gt, isNull, lte, sql } from "drizzle-orm"
 import type * as z from "zod"
-import { type Audience, countAudience, type EntrantFilter, isCurrentEntry, isInAudience, listAudience } from "../../core/audience"
+import { type Audience, countAudience, type EntrantFilter, isCurrentEntry, isInAudience, listAudience, listGuestEntries } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import { conflict, found, invalid } from "../../core/errors"
+import type { Notice } from "../../core/notify"
 import { requireConfirmedEmail } from "../../core/permissions/accounts"
 import { requireDirector } from "../../core/permissions/events"
 import { throttle } from "../../core/rateLimits"
@@ -16,7 +17,7 @@ import { distances } from "../../db/schema/events"
 import { type BroadcastRow, broadcasts } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { sha256 } from "../../services/secrets"
-import { queueBatches } from "../notifications/fanOut.controller"
+import { queueBatches, toGuests } from "../notifications/fanOut.controller"
 import { hasUnsubscribedFrom, settingsAllow } from "../notifications/wanted"
 
 const MESSAGES_BY_EVENT: RateLimit = { name: "messages for this race", points: 60, seconds: 24 * 3600 }
@@ -29,36 +30,42 @@ const toEntrantFilter = ({ distanceId, notCheckedIn }: Filter): EntrantFilter =>
 
 const audienceOf = (eventId: string, filter: Filter): Audience => ({ kind: "event", eventId, entrants: toEntrantFilter(filter) })
 
+// Someone without an account cannot unsubscribe, so gets operational email only.
+const guestsOf = async (db: Db, eventId: string, { filter, channels, operational }: Pick<BroadcastRow, "filter" | "channels" | "operational">): Promise<string[]> =>
+  operational && channels.includes("email") ? listGuestEntries(db, audienceOf(eventId, filter)) : []
+
 const requireOwnDistance = async (db: Db, eventId: string, { distanceId }: Filter): Promise<void> => {
   if (distanceId && await db.$count(distances, and(eq(distances.id, distanceId), eq(distances.eventId, eventId))) === 0) {
     throw invalid({ "filter.distanceId": "Choose one of this race's distances" })
   }
 }
 
-export const previewBroadcast = async (deps: Deps, user: UserRow, eventId: string, { filter, operational }: z.output<typeof broadcastPreviewInput>): Promise<BroadcastPreview> => {
+export const previewBroadcast = async (deps: Deps, user: UserRow, eventId: string, input: z.output<typeof broadcastPreviewInput>): Promise<BroadcastPreview> => {
+  const { filter, operational } = input
   const { event } = await requireDirector(deps.db, user, eventId)
   await requireOwnDistance(deps.db, eventId, filter)
+  const guests = (await guestsOf(deps.db, eventId, input)).length
   const hasDevice = sql`exists (select 1 from push_devices device where device.user_id = users.id and (platform = 'web' or ${deps.pushRelay !== null}))`
   return onlyRow(await selectRows<BroadcastPreview>(deps.db, sql`
-    select count(*)::int as "recipientCount",
+    select count(*)::int + ${guests} as "recipientCount",
       count(*) filter (where ${hasDevice} and ${settingsAllow("director", eventId)})::int as "pushCount",
-      count(*) filter (where ${operational} or not ${hasUnsubscribedFrom(event.ownerId)})::int as "emailCount",
-      (select count(*)::int from registrations where ${isCurrentEntry(eventId, toEntrantFilter(filter))} and user_id is null) as "unreachableCount"
+      count(*) filter (where ${operational} or not ${hasUnsubscribedFrom(event.ownerId)})::int + ${guests} as "emailCount",
+      (select count(*)::int - ${guests} from registrations where ${isCurrentEntry(eventId, toEntrantFilter(filter))} and user_id is null) as "unreachableCount"
     from users where ${isInAudience(audienceOf(eventId, filter))}`))
 }
 
 /** Fixes the recipients in the transaction that marks it sent, so the count is exactly who gets it. */
-const dispatch = async (deps: Deps, tx: Db, { id, eventId, filter, channels, subject, body }: BroadcastRow): Promise<BroadcastRow> => {
+const dispatch = async (deps: Deps, tx: Db, broadcast: BroadcastRow): Promise<BroadcastRow> => {
+  const { id, eventId, filter, channels, subject, body } = broadcast
+  const notice: Notice = {
+    category: "director", key: `broadcast:${id}`, title: subject, body, link: links.event(eventId), eventId, broadcastId: id,
+    push: channels.includes("push"), email: channels.includes("email"),
+  }
   const userIds = await listAudience(tx, audienceOf(eventId, filter))
-  await queueBatches(deps, tx, [{
-    userIds,
-    notice: {
-      category: "director", key: `broadcast:${id}`, title: subject, body, link: links.event(eventId), eventId, broadcastId: id,
-      push: channels.includes("push"), email: channels.includes("email"),
-    },
-  }])
+  const guests = toGuests(notice, await guestsOf(tx, eventId, broadcast))
+  await queueBatches(deps, tx, [{ notice, userIds }, ...guests])
   deps.live.touchEvent(tx, eventId, "broadcasts")
-  return onlyRow(await tx.update(broadcasts).set({ sentAt: deps.clock.now(), recipientCount: userIds.length }).where(eq(broadcasts.id, id)).returning())
+  return onlyRow(await tx.update(broadcasts).set({ sentAt: deps.clock.now(), recipientCount: userIds.length + guests.length }).where(eq(broadcasts.id, id)).returning())
 }
 
 export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string, given: z.output<typeof broadcastInput>): Promise<BroadcastRow> => {
@@ -80,7 +87,7 @@ export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string
     if (repeated) return repeated
 
     const sendAt = input.sendAt && input.sendAt > now ? input.sendAt : null
-    const recipientCount = sendAt ? await countAudience(tx, audienceOf(eventId, input.filter)) : 0
+    const recipientCount = sendAt ? await countAudience(tx, audienceOf(eventId, input.filter)) + (await guestsOf(tx, eventId, input)).length : 0
     const created = onlyRow(await tx.insert(broadcasts).values({ ...input, eventId, authorId: user.id, fingerprint, recipientCount, createdAt: now, sendAt: sendAt ?? now }).returning())
     deps.live.touchEvent(tx, eventId, "broadcasts")
     return sendAt ? created : dispatch(deps, tx, created)

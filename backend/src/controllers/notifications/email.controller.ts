@@ -1,3 +1,4 @@
+import { links } from "@racefinder/shared/rules/links"
 import { sql } from "drizzle-orm"
 import pLimit from "p-limit"
 import type { Deps } from "../../core/deps"
@@ -14,30 +15,32 @@ const LETTERS_AT_ONCE = 2
 
 interface Pending {
   id: number
-  userId: string
+  userId: string | null
   to: string
   title: string
   body: string
   link: string
+  eventId: string | null
   raceTitle: string | null
   /** Whose news this is, when it is not operational. */
   newsFrom: string | null
 }
 
 const loadPending = ({ db, clock }: Deps, ids: number[]): Promise<Pending[]> => selectRows<Pending>(db, sql`
-  select notifications.id, users.id as "userId", users.email as to, notifications.title, notifications.body, link,
+  select notifications.id, users.id as "userId", coalesce(users.email, guest.email) as to, notifications.title, notifications.body, link,
+    notifications.event_id as "eventId",
     case when broadcasts.id is not null then events.title end as "raceTitle", case when not operational then owner_id end as "newsFrom"
-  from notifications join users on users.id = notifications.user_id
+  from notifications left join users on users.id = notifications.user_id left join registrations guest on guest.id = notifications.guest_entry_id
   left join broadcasts on broadcasts.id = notifications.broadcast_id left join events on events.id = broadcasts.event_id
-  where notifications.id = any(${idList(ids)}) and users.deletion_requested_at is null and ${isShown} and ${isStillTrue(clock.now())}
-    and (operational is not false or not ${hasUnsubscribedFrom(sql`events.owner_id`)})`)
+  where notifications.id = any(${idList(ids)}) and coalesce(users.email, guest.email) is not null and users.deletion_requested_at is null
+    and ${isShown} and ${isStillTrue(clock.now())} and (operational is not false or not ${hasUnsubscribedFrom(sql`events.owner_id`)})`)
 
-const toLetter = (deps: Deps, { userId, to, title, body, link, raceTitle, newsFrom }: Pending): Letter => ({
+const toLetter = (deps: Deps, { userId, to, title, body, link, eventId, raceTitle, newsFrom }: Pending): Letter => ({
   to,
   subject: title,
   paragraphs: raceTitle ? [body, `Sent by the directors of ${raceTitle}, which you have entered.`] : [body],
-  action: { label: "Open in Running Race Finder", url: deps.publicUrl + link },
-  unsubscribeUrl: newsFrom ? unsubscribeUrl(deps, userId, newsFrom) : undefined,
+  action: { label: "Open in Running Race Finder", url: deps.publicUrl + (userId || !eventId ? link : links.event(eventId)) },
+  unsubscribeUrl: newsFrom && userId ? unsubscribeUrl(deps, userId, newsFrom) : undefined,
 })
 
 // A refused recipient or message stays refused. A refused sign-in or sender is the operator's to fix, so it is tried again.

@@ -23,7 +23,8 @@ const MAX_MISSED = 10
 // A message sent by email alone is listed, but makes no sound.
 const isPushed = sql`not exists (select 1 from broadcasts where broadcasts.id = notifications.broadcast_id and 'push' <> all(broadcasts.channels))`
 
-const toItem = (row: typeof notifications.$inferSelect): Item => ({ ...row, id: String(row.id), urgent: row.priority === "urgent", read: row.readAt !== null })
+const toItem = (row: typeof notifications.$inferSelect): Item =>
+  ({ ...row, id: String(row.id), userId: String(row.userId), urgent: row.priority === "urgent", read: row.readAt !== null })
 
 export const unreadCountOf = (userId: IdOperand): SQL<number> =>
   subquery(sql`select count(*)::int from notifications where notifications.user_id = ${userId} and notifications.read_at is null and ${isShown}`)
@@ -59,7 +60,7 @@ export const listMissed = async (deps: Deps, user: UserRow, sessionId: string): 
 /** The new rows that belong to people who have the app open. */
 export const listArrivals = async ({ db }: Deps, ids: number[], isOnline: (userId: string) => boolean): Promise<{ item: Item, alert: boolean }[]> => {
   const owners = await db.select({ id: notifications.id, userId: notifications.userId }).from(notifications).where(sql`${notifications.id} = any(${idList(ids)})`)
-  const wanted = owners.filter(({ userId }) => isOnline(userId)).map(({ id }) => id)
+  const wanted = owners.filter(({ userId }) => userId && isOnline(userId)).map(({ id }) => id)
   if (wanted.length === 0) return []
   const rows = await db.select({ notifications, alert: sql<boolean>`${isAudible} and ${isPushed}` }).from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId)).where(and(inArray(notifications.id, wanted), isShown)).orderBy(notifications.id)

@@ -4,7 +4,9 @@ import { topic } from "../../services/queue"
 
 export interface Addressed {
   notice: Notice
-  userIds: string[]
+  /** A guest's notice has a single null. */
+  userIds: (string | null)[]
+  guestEntryId?: string
 }
 
 /** One part of a large audience, written in a transaction of its own. */

@@ -16,11 +16,12 @@ const rankOf = ({ priority, broadcastId }: Notice): number => RANKS[priority ?? 
 // A text that was cut in the middle of an emoji would make PostgreSQL refuse the whole batch.
 const storable = (value: string): string => Buffer.from(value).toString()
 
-const toRecord = ({ notice, userIds }: Addressed): object => ({
+const toRecord = ({ notice, userIds, guestEntryId }: Addressed): object => ({
   ...notice,
+  guestEntryId,
   title: storable(notice.title),
   body: storable(notice.body),
-  userIds: `{${userIds.join()}}`,
+  userIds: `{${userIds.map(String).join()}}`,
   series: seriesOf(notice),
   version: notice.correction?.version,
   count: notice.group?.count ?? 1,
@@ -37,18 +38,19 @@ const insertRows = async (tx: Db, batch: Addressed[], now: Date): Promise<number
   with notice as materialized (
     select * from json_to_recordset(${JSON.stringify(batch.map(toRecord))}::text::json) as given(
       key text, category text, title text, body text, link text, "eventId" uuid, "actorId" uuid, "threadId" uuid, "registrationId" uuid, "broadcastId" uuid,
-      priority text, series text, version int, count int, "expiresAt" timestamptz, rank smallint, push boolean, email text, "userIds" uuid[])
+      priority text, series text, version int, count int, "expiresAt" timestamptz, rank smallint, push boolean, email text, "guestEntryId" uuid, "userIds" uuid[])
   ), wanted as materialized (
     select nextval('notifications_id_seq') as id, person.id as user_id, key, category, title, body, link, "eventId", "actorId", "threadId", "registrationId",
-      "broadcastId", priority, series, version, count, "expiresAt", rank, push, email
+      "broadcastId", priority, series, version, count, "expiresAt", "guestEntryId", rank, push, email
     from notice, unnest(notice."userIds") as person(id)
-    where person.id is distinct from notice."actorId" and ${mayKnow}
-      and (notice."broadcastId" is not null or (select deletion_requested_at is null from users where users.id = person.id))
+    where person.id is null or (person.id is distinct from notice."actorId" and ${mayKnow}
+      and (notice."broadcastId" is not null or (select deletion_requested_at is null from users where users.id = person.id)))
   ), written as (
     insert into notifications (
-      id, user_id, key, category, title, body, link, event_id, actor_id, thread_id, registration_id, broadcast_id, priority, series, version, count, expires_at, created_at)
+      id, user_id, key, category, title, body, link, event_id, actor_id, thread_id, registration_id, broadcast_id, priority, series, version, count, expires_at,
+      guest_entry_id, created_at)
     select id, user_id, key, category, title, body, link, "eventId", "actorId", "threadId", "registrationId", "broadcastId", priority, series, version, count, "expiresAt",
-      ${now.toISOString()}::timestamptz
+      "guestEntryId", ${now.toISOString()}::timestamptz
     from wanted on conflict (key, user_id) do nothing returning id
   ), queued as (
     insert into deliveries (notification_id, channel, rank, due_at, broadcast_id)
