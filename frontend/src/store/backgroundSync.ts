@@ -1,0 +1,18 @@
+import { defineBackgroundWork, raiseNotification } from "@/device/background"
+import { pushGateway } from "@/device/push"
+import { fetchMissed } from "@/services/notificationService"
+import { syncReminders } from "./reminderSync"
+import { currentCredentials, restoreSession } from "./session"
+import { claimToShow } from "./shownNotices"
+
+/** What a closed phone app does when the system wakes it: rebuilds its reminders, and raises what it missed. */
+export const catchUp = async (): Promise<void> => {
+  await restoreSession()
+  if (!currentCredentials() || await pushGateway.permission() !== "granted") return
+  const { items, unreadCount } = await fetchMissed()
+  for (const item of items.reverse()) if (await claimToShow(item.key)) await raiseNotification(item)
+  await pushGateway.setBadge(unreadCount)
+  await syncReminders()
+}
+
+defineBackgroundWork(catchUp)

@@ -1,0 +1,2 @@
+// The service worker does this in a browser.
+export {}
