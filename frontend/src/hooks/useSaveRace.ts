@@ -4,6 +4,7 @@ import type { InfiniteData } from "@tanstack/react-query"
 import { setEventSaved } from "@/services/eventService"
 import { queryClient } from "@/store/queryClient"
 import { type Action, useAction } from "./useAction"
+import { useOfferPush } from "./usePush"
 
 // Changed in place, because refetching a long list would move it under the thumb.
 const showAsSaved = (eventId: string, saved: boolean): void => {
@@ -15,8 +16,14 @@ const showAsSaved = (eventId: string, saved: boolean): void => {
 }
 
 /** Run it with true to save, and false to stop saving. */
-export const useSaveRace = (eventId: string): Action<boolean, unknown> => useAction((saved: boolean) => setEventSaved(eventId, saved), {
-  refreshes: [["calendar"]],
-  success: (_, saved) => saved ? "Saved to your calendar" : "No longer saved",
-  onSuccess: (_, saved) => showAsSaved(eventId, saved),
-})
+export const useSaveRace = (eventId: string): Action<boolean, unknown> => {
+  const offerPush = useOfferPush()
+  return useAction((saved: boolean) => setEventSaved(eventId, saved), {
+    refreshes: [["calendar"]],
+    success: (_, saved) => saved ? "Saved to your calendar" : "No longer saved",
+    onSuccess(_, saved) {
+      showAsSaved(eventId, saved)
+      if (saved) offerPush()
+    },
+  })
+}

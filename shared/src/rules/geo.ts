@@ -19,10 +19,12 @@ export interface Circle extends Point {
   radiusKm: number
 }
 
+export const wrapLongitude = (lon: number): number => lon - 360 * Math.round(lon / 360)
+
 /** The point reached by going this far on a bearing, in degrees clockwise from north. */
 export const pointAway = (from: Point, km: number, bearing: number): Point => {
   const [arc, lat, heading] = [km / EARTH_RADIUS_KM, radians(from.lat), radians(bearing)]
   const sinOfLat = Math.sin(lat) * Math.cos(arc) + Math.cos(lat) * Math.sin(arc) * Math.cos(heading)
   const turn = Math.atan2(Math.sin(heading) * Math.sin(arc), Math.cos(lat) * Math.cos(arc) - Math.sin(lat) * Math.sin(arc) * Math.cos(heading))
-  return { lat: Math.asin(Math.max(-1, Math.min(1, sinOfLat))) * 180 / Math.PI, lon: (from.lon + turn * 180 / Math.PI + 540) % 360 - 180 }
+  return { lat: Math.asin(Math.max(-1, Math.min(1, sinOfLat))) * 180 / Math.PI, lon: wrapLongitude(from.lon + turn * 180 / Math.PI) }
 }

@@ -3,13 +3,13 @@ import { MAX_MAP_LATITUDE, type Pixel, project, worldWidth } from "@racefinder/s
 import type { Page } from "@racefinder/shared/schemas/common"
 import type { EventType } from "@racefinder/shared/schemas/event"
 import type { Cluster, ClusterQuery } from "@racefinder/shared/schemas/search"
-import { sql } from "drizzle-orm"
+import { type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { runStatement } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { matchingEvents } from "./matches"
-import { searchBy } from "./search.controller"
-import { toStatement } from "./statement"
+import { type SearchValues, searchValues } from "./searchValues"
+import { statementByShape } from "./statement"
 
 /** In pixels: a marker's touch target, so that no two overlap. */
 const SPACING = 46
@@ -41,17 +41,29 @@ const mergeCells = (cells: Cell[]): Cluster[] => {
   return merged
 }
 
-export const findClusters = async (deps: Deps, user: UserRow | null, query: ClusterQuery): Promise<Page<Cluster>> => {
+/** In pixels, with the world's width and the view's centre. */
+type ViewValues = Record<"world" | "centreX" | "centreY" | "reachX" | "reachY", number>
+
+const view = (name: keyof ViewValues): SQL => sql`${sql.placeholder(name)}::float8`
+const constant = (number: number): SQL => sql.raw(String(number))
+
+const MARKER_COLUMNS = sql`events.lat, events.lon, events.type, ${view("world")} * (events.lon + 180) / 360 as x, ${view("world")} *
+  (0.5 - ln(tand((90 + greatest(${constant(-MAX_MAP_LATITUDE)}, least(${constant(MAX_MAP_LATITUDE)}, events.lat))) / 2)) / (2 * pi())) as y`
+
+const cellStatement = statementByShape<SearchValues & ViewValues>("search cells", (has) => sql`
+  select count(*)::int as count, min(type) as type, avg(lat) as lat, avg(lon) as lon, avg(x) as x, avg(y) as y,
+    min(lat) as south, max(lat) as north, min(lon) as west, max(lon) as east
+  from ${matchingEvents(has, MARKER_COLUMNS)} matches
+  where least(abs(x - ${view("centreX")}), ${view("world")} - abs(x - ${view("centreX")})) <= ${view("reachX")} and abs(y - ${view("centreY")}) <= ${view("reachY")}
+  group by floor(matches.x / ${constant(SPACING)}), floor(matches.y / ${constant(SPACING)})
+  order by count desc, lat, lon`)
+
+export const findClusters = async ({ db, clock }: Deps, user: UserRow | null, query: ClusterQuery): Promise<Page<Cluster>> => {
   const world = worldWidth(query.zoom)
-  const view = project({ lat: query.viewLat, lon: query.viewLon })
-  const matches = matchingEvents(searchBy(deps, user, query), sql`events.lat, events.lon, events.type, (events.lon + 180) / 360 as x,
-    0.5 - ln(tand((90 + greatest(${-MAX_MAP_LATITUDE}, least(${MAX_MAP_LATITUDE}, events.lat))) / 2)) / (2 * pi()) as y`)
-  const cells = await runStatement<Cell>(deps.db, toStatement(sql`
-    select count(*)::int as count, min(type) as type, avg(lat) as lat, avg(lon) as lon, avg(x) * ${world} as x, avg(y) * ${world} as y,
-      min(lat) as south, max(lat) as north, min(lon) as west, max(lon) as east
-    from ${matches} matches
-    where abs(x - ${view.x} - round(x - ${view.x})) <= ${(query.width / 2 + OVERSCAN) / world} and abs(y - ${view.y}) <= ${(query.height / 2 + OVERSCAN) / world}
-    group by floor(matches.x * ${world / SPACING}), floor(matches.y * ${world / SPACING})
-    order by count desc, lat, lon`))
+  const { x, y } = project({ lat: query.viewLat, lon: query.viewLon })
+  const cells = await runStatement<Cell>(db, cellStatement({
+    ...searchValues(query, user?.id, clock.now()),
+    world, centreX: x * world, centreY: y * world, reachX: query.width / 2 + OVERSCAN, reachY: query.height / 2 + OVERSCAN,
+  }))
   return { items: mergeCells(cells), nextCursor: null }
 }

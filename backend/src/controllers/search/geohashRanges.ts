@@ -1,4 +1,4 @@
-import { type Circle, KM_PER_DEGREE, radians } from "@racefinder/shared/rules/geo"
+import { type Circle, KM_PER_DEGREE, radians, wrapLongitude } from "@racefinder/shared/rules/geo"
 import ngeohash from "ngeohash"
 
 const ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz"
@@ -20,7 +20,7 @@ const gridOver = ({ lat, lon, radiusKm }: Circle, precision: number) => {
   const columns = Math.min(360 / width, Math.floor((lon + sideways + 180) / width) - firstColumn + 1)
   const rows = Math.min(180 / height - 1, Math.floor((lat + reach + 90) / height)) - firstRow + 1
   const cellAt = (_: unknown, index: number): string =>
-    ngeohash.encode((firstRow + Math.floor(index / columns) + 0.5) * height - 90, ((firstColumn + index % columns + 0.5) * width + 360) % 360 - 180, precision)
+    ngeohash.encode((firstRow + Math.floor(index / columns) + 0.5) * height - 90, wrapLongitude((firstColumn + index % columns + 0.5) * width - 180), precision)
   return { count: columns * rows, cellAt }
 }
 

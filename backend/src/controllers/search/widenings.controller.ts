@@ -6,8 +6,8 @@ import type { Deps } from "../../core/deps"
 import { onlyRow, runStatement } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { matchingEvents } from "./matches"
-import { searchBy } from "./search.controller"
-import { toStatement } from "./statement"
+import { type SearchValues, searchValues } from "./searchValues"
+import { statementByShape } from "./statement"
 
 const LOOSENED: [Widening["kind"], (keyof SearchFilters)[]][] = [
   ["dates", ["from", "to"]],
@@ -18,11 +18,13 @@ const LOOSENED: [Widening["kind"], (keyof SearchFilters)[]][] = [
   ["text", ["q"]],
 ]
 
+const countStatement = statementByShape<SearchValues>("search count", (has) => sql`select count(*)::int as total from ${matchingEvents(has, sql`1 as one`)} matches`)
+
 /** Each single change that would find races: the next radius that has any, or else anywhere, and each filter dropped. */
 export const findWidenings = async (deps: Deps, user: UserRow | null, filters: SearchFilters): Promise<Page<Widening>> => {
   const countWith = async (changes: Partial<SearchFilters>): Promise<number> => {
-    const matches = matchingEvents(searchBy(deps, user, { ...filters, ...changes }), sql`1 as one`)
-    return onlyRow(await runStatement<{ total: number }>(deps.db, toStatement(sql`select count(*)::int as total from ${matches} matches`))).total
+    const statement = countStatement(searchValues({ ...filters, ...changes }, user?.id, deps.clock.now()))
+    return onlyRow(await runStatement<{ total: number }>(deps.db, statement)).total
   }
 
   const fartherAfield = async (): Promise<Widening> => {

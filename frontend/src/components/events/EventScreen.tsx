@@ -2,7 +2,9 @@ import { links } from "@racefinder/shared/rules/links"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import EventComments from "@/components/feed/EventComments"
 import Screen from "@/components/layout/Screen"
+import MuteEventToggle from "@/components/notifications/MuteEventToggle"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
+import Card from "@/components/ui/Card"
 import Panes from "@/components/ui/Panes"
 import { useIsWide } from "@/hooks/useIsWide"
 import AboutCard from "./AboutCard"
@@ -22,7 +24,8 @@ const EventScreen = ({ event }: { event: EventDetail }) => {
 
   const entering = <><EventLinks event={event} /><DistanceList event={event} /><FriendsCard friends={event.friendsAttending} /></>
   const reading = <><AboutCard event={event} /><VenueCard event={event} /></>
-  const helping = null
+  const follows = event.status === "published" && (event.viewer.saved || event.viewer.entries.length > 0 || event.viewer.isCrew)
+  const helping = <>{follows && <Card><MuteEventToggle eventId={event.id} /></Card>}</>
   const talking = isPublic && <EventComments event={event} />
 
   return (

@@ -1,4 +1,4 @@
-import type { Circle } from "@racefinder/shared/rules/geo"
+import { type Circle, wrapLongitude } from "@racefinder/shared/rules/geo"
 import { type Camera, clamp, kmPerPixel, MAX_ZOOM, MIN_ZOOM, type Size } from "@racefinder/shared/rules/mercator"
 import { useEffect, useEffectEvent, useState } from "react"
 import { StyleSheet, View } from "react-native"
@@ -20,7 +20,7 @@ const MapFrame = ({ label: _label, focus, onView, children, ...content }: MapPro
   const [size, setSize] = useState<Size>()
   const [moved, setMoved] = useState<{ from: Circle, camera: Camera }>()
   const camera = moved?.from === focus ? moved.camera : size && cameraOver(focus, size)
-  const move = (to: Camera): void => setMoved({ from: focus, camera: { ...to, zoom: clamp(to.zoom, MIN_ZOOM, MAX_ZOOM) } })
+  const move = (to: Camera): void => setMoved({ from: focus, camera: { lat: to.lat, lon: wrapLongitude(to.lon), zoom: clamp(to.zoom, MIN_ZOOM, MAX_ZOOM) } })
 
   const reportView = useEffectEvent(() => camera && size && onView?.({ camera, ...size }))
   useEffect(() => {

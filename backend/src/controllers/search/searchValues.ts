@@ -1,0 +1,23 @@
+import { EARTH_RADIUS_KM, radians } from "@racefinder/shared/rules/geo"
+import { foldForSearch } from "@racefinder/shared/rules/text"
+import type { SearchFilters } from "@racefinder/shared/schemas/search"
+import { geohashRanges } from "./geohashRanges"
+
+const circleValues = (lat: number, lon: number, radiusKm: number) =>
+  ({ lat, lon, cosOfLat: Math.cos(radians(lat)), maxVersine: 1 - Math.cos(radiusKm / EARTH_RADIUS_KM), ...geohashRanges({ lat, lon, radiusKm }) })
+
+/** A search as the values of its SQL. A filter that is off is undefined or false. */
+export const searchValues = (filters: SearchFilters, viewerId: string | undefined, now: Date) => {
+  const { lat, lon, radiusKm, type, minMeters, maxMeters, from, to, q = "", upcoming = from === undefined, open, free, friends } = filters
+  // Folding leaves only letters and digits, so nothing typed can act as a wildcard.
+  const patterns = foldForSearch(q).split(" ").filter(Boolean).map((word) => `%${word}%`)
+  return {
+    ...lat !== undefined && lon !== undefined && circleValues(lat, lon, radiusKm),
+    now: now.toISOString(),
+    lengths: minMeters === undefined && maxMeters === undefined ? undefined : `[${Math.ceil(minMeters ?? 0)},${maxMeters === undefined ? "" : Math.floor(maxMeters) + 1})`,
+    patterns: patterns.length > 0 ? patterns : undefined,
+    viewerId, type, from, to, upcoming, open, free, friends,
+  }
+}
+
+export type SearchValues = ReturnType<typeof searchValues>
