@@ -1,5 +1,6 @@
 import { readdirSync } from "node:fs"
 import path from "node:path"
+import axios from "axios"
 
 const APP_DIR = path.join(__dirname, "../../../frontend/src/app")
 
@@ -10,8 +11,16 @@ export const PAGES = readdirSync(APP_DIR, { recursive: true }).map(String).filte
   return { pattern, role }
 })
 
+// axios, because this also runs under the phone presets, where fetch is not Node's.
+export const sampleAccount = async (origin: string, role: string) => {
+  const { data } = await axios.post(`${origin}/api/auth/login`, { email: `${role}@example.com`, password: "race-day-demo" })
+  return { token: data.token, id: data.user.id }
+}
+
 /** Looks up the demo's records, and gives a function that turns a pattern into a page that shows one. */
-export const demoPathMaker = async (get: (role: string, route: string) => Promise<{ items: Record<string, never>[] }>) => {
+export const demoPathMaker = async (origin: string) => {
+  const tokens = { runner: (await sampleAccount(origin, "runner")).token, director: (await sampleAccount(origin, "director")).token }
+  const get = async (role, route) => (await axios.get(`${origin}/api${route}`, { headers: { Authorization: `Bearer ${tokens[role]}` } })).data
   const first = async (role, route) => (await get(role, route)).items[0]?.id
   const [race, raceDay, finished] = [
     await first("runner", "/events?q=Riverside+Half+Marathon"),

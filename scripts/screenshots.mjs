@@ -1,0 +1,5 @@
+import { prepareApp } from "./lib/prepare.mjs"
+import { run } from "./lib/run.mjs"
+
+await prepareApp()
+run(process.execPath, ["--import", "tsx", "e2e/support/takeScreenshots.ts"])
