@@ -2,6 +2,7 @@ import { createECDH, randomBytes } from "node:crypto"
 import { once } from "node:events"
 import { createServer as createHttpServer } from "node:http"
 import { createServer as createHttpsServer } from "node:https"
+import { createRequire } from "node:module"
 import { buffer, json } from "node:stream/consumers"
 import ece from "http_ece"
 import { simpleParser } from "mailparser"
@@ -47,7 +48,7 @@ export const startRelay = async (onNotification?: (notification) => void) => {
 export const startPushService = async () => {
   const service = { connections: 0, requests: [], statuses: new Map<string, number>() }
   // The mail library ships a self-signed certificate for tests.
-  const { key, cert } = new SMTPServer().options
+  const { key, cert } = createRequire(createRequire(__filename).resolve("smtp-server"))("./tls-options.js")()
   const server = await listening(createHttpsServer({ key, cert }, async (request, response) => {
     service.requests.push({ path: request.url, headers: request.headers, body: await buffer(request) })
     response.writeHead(service.statuses.get(request.url) ?? 201).end()

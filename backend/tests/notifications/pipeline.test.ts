@@ -27,7 +27,7 @@ afterAll(() => Promise.all([relay.close(), pushService.close(), mail.close()]))
 // Every name resolves to the stand-in, so nothing leaves this machine.
 const toStandIn = { resolve: async () => [{ address: "127.0.0.1", family: 4 }], tls: { rejectUnauthorized: false } }
 const useNetwork = async (isForbidden) => {
-  app.deps.webPush = createWebPush(await keptVapidKeys(app.dataDir), app.deps.publicUrl, { ...toStandIn, isForbidden })
+  app.deps.webPush = createWebPush(await keptVapidKeys(app.dataDir), app.deps.publicUrl, app.deps.log, { ...toStandIn, isForbidden })
 }
 beforeEach(() => useNetwork(() => false))
 

@@ -1,0 +1,73 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { phone } from "expo-notifications"
+import { defineTask } from "expo-task-manager"
+import { Platform } from "react-native"
+import { offlineStore } from "@/device/offlineStore"
+import { fetchNotifications, fetchNotificationSettings, fetchUnreadCount, sendTest } from "@/services/notificationService"
+import "@/store/backgroundSync"
+import { registerDevice } from "@/store/pushRegistration"
+import { openApp, signInAs } from "../../../../tests/support/openApp"
+
+const [[, runBackgroundTask]] = defineTask.mock.calls
+
+const newNotice = async () => {
+  const known = (await fetchNotifications()).items.map(({ key }) => key)
+  await sendTest()
+  return waitFor(async () => {
+    const fresh = (await fetchNotifications()).items.find(({ key }) => key.startsWith("test:") && !known.includes(key))
+    expect(fresh).toBeDefined()
+    return fresh
+  }, { interval: 200 })
+}
+
+// Both platforms' runs share one server.
+beforeEach(async () => {
+  Object.assign(phone, { permission: "granted", answer: "granted", token: null, shown: [], lastTap: null })
+  await signInAs(Platform.OS === "ios" ? "volunteer" : "lead")
+})
+
+test("the list is grouped by day, and the app icon follows the unread count", async () => {
+  await newNotice()
+  openApp("/notifications")
+  await screen.findByText("Today")
+  await waitFor(() => expect(phone.badge).toBeGreaterThan(0))
+  fireEvent.press(await screen.findByText("Mark all read"))
+  await waitFor(async () => expect(phone.badge).toBe((await fetchUnreadCount()).unreadCount))
+  await waitFor(() => expect(screen.queryByLabelText("Mark as read: This is a test")).toBeNull())
+})
+
+test("a tap that starts the app opens its page and marks it read", async () => {
+  const { key, link } = await newNotice()
+  phone.tap({ key, link })
+  openApp("/")
+  await screen.findByText("What to push")
+  await waitFor(async () => expect((await fetchNotifications()).items.find((item) => item.key === key).read).toBe(true))
+})
+
+test("allowing notifications registers the phone, and it stays removed once removed", async () => {
+  Object.assign(phone, { permission: "undetermined", token: `token-of-${Platform.OS}` })
+  openApp("/more/notifications")
+  fireEvent.press(await screen.findByText("Turn on notifications"))
+  await screen.findByText("This device")
+  expect(phone.channels.size).toBe(Platform.OS === "android" ? 8 : 0)
+
+  fireEvent.press(screen.getByLabelText(/^Remove /))
+  await screen.findByText(/No device gets pushes yet/)
+  await registerDevice()
+  expect((await fetchNotificationSettings()).devices).toEqual([])
+})
+
+test("a refusal shows the way to the phone's settings", async () => {
+  Object.assign(phone, { permission: "undetermined", answer: "denied" })
+  openApp("/more/notifications")
+  fireEvent.press(await screen.findByText("Turn on notifications"))
+  expect(await screen.findByText("Open settings")).toBeTruthy()
+})
+
+test("the background task raises what was missed once, but not what the phone raised by itself", async () => {
+  const [missed, local] = [await newNotice(), await newNotice()]
+  await offlineStore.setItem("account:reminders", JSON.stringify({ [local.key]: Date.now() }))
+  expect([await runBackgroundTask(), await runBackgroundTask()]).toEqual([1, 1])
+  const raised = phone.shown.filter(({ identifier }) => [missed.key, local.key].includes(identifier))
+  expect(raised).toMatchObject([{ identifier: missed.key, content: { data: { link: missed.link } }, trigger: { channelId: "reminder" } }])
+})
