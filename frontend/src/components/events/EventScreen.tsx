@@ -6,6 +6,7 @@ import MuteEventToggle from "@/components/notifications/MuteEventToggle"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
 import Card from "@/components/ui/Card"
 import Panes from "@/components/ui/Panes"
+import VolunteerCard from "@/components/volunteers/VolunteerCard"
 import { useIsWide } from "@/hooks/useIsWide"
 import AboutCard from "./AboutCard"
 import DistanceList from "./DistanceList"
@@ -25,7 +26,7 @@ const EventScreen = ({ event }: { event: EventDetail }) => {
   const entering = <><EventLinks event={event} /><DistanceList event={event} /><FriendsCard friends={event.friendsAttending} /></>
   const reading = <><AboutCard event={event} /><VenueCard event={event} /></>
   const follows = event.status === "published" && (event.viewer.saved || event.viewer.entries.length > 0 || event.viewer.isCrew)
-  const helping = <>{follows && <Card><MuteEventToggle eventId={event.id} /></Card>}</>
+  const helping = <><VolunteerCard event={event} />{follows && <Card><MuteEventToggle eventId={event.id} /></Card>}</>
   const talking = isPublic && <EventComments event={event} />
 
   return (
