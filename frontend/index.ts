@@ -1,1 +1,3 @@
 import "expo-router/entry"
+// The system can start the app for its background task alone, and then no route is loaded.
+import "@/store/backgroundSync"

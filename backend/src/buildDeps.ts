@@ -23,7 +23,7 @@ export const buildDeps = async (base: Pick<Deps, "settings" | "publicUrl" | "clo
     queue: await openQueue(database, allJobs.filter(isSubscriber), log),
     live: createLive(database.db, log),
     mailer: createMailer(settings, publicUrl),
-    webPush: createWebPush(await keptVapidKeys(settings.DATA_DIR), publicUrl),
+    webPush: createWebPush(await keptVapidKeys(settings.DATA_DIR), publicUrl, log),
     pushRelay: settings.PUSH_RELAY_URL ? createRelay(settings.PUSH_RELAY_URL, settings.PUSH_RELAY_IOS_TOPIC, clock, log) : null,
     payments: await openGateway(settings, database.db),
     identityProvider: createIdentityProvider(settings, publicUrl + links.signInReturn),

@@ -5,6 +5,7 @@ import type { ConnectionOptions } from "node:tls"
 import pLimit from "p-limit"
 import { Agent, request } from "undici"
 import { generateRequestDetails, generateVAPIDKeys, type VapidKeys } from "web-push"
+import type { Log } from "../log"
 import { isPrivateHost } from "../network"
 import { keptSecret, sha256 } from "../secrets"
 import { whyNotAnEndpoint } from "./endpointRule"
@@ -46,7 +47,7 @@ const outcomeOf = (status: number): PushOutcome => {
 export const keptVapidKeys = async (dataDir: string): Promise<VapidKeys> =>
   JSON.parse(await keptSecret(dataDir, "web-push", () => JSON.stringify(generateVAPIDKeys()))) as VapidKeys
 
-export const createWebPush = (vapidKeys: VapidKeys, publicUrl: string, network: Network = publicInternet): WebPush => {
+export const createWebPush = (vapidKeys: VapidKeys, publicUrl: string, log: Log, network: Network = publicInternet): WebPush => {
   // Push services want a way to reach the sender, and Apple's refuses localhost.
   const subject = isPrivateHost(new URL(publicUrl).hostname) ? "mailto:operator@example.com" : publicUrl.replace(/^http:/, "https:")
   const dispatcher = new Agent({
@@ -56,7 +57,7 @@ export const createWebPush = (vapidKeys: VapidKeys, publicUrl: string, network: 
     bodyTimeout: TIMEOUT_MS,
   })
 
-  const sendOne = async ({ target: { token, keys }, message, pressing, ttlSeconds }: Push): Promise<PushOutcome> => {
+  const sendOne = async ({ target: { token, keys }, message, pressing, ttlSeconds }: Push, onFailure: (error: unknown) => void): Promise<PushOutcome> => {
     if (!keys || whyNotAnEndpoint(token)) return "gone"
     try {
       const { headers, body } = generateRequestDetails({ endpoint: token, keys }, JSON.stringify(message), {
@@ -67,7 +68,9 @@ export const createWebPush = (vapidKeys: VapidKeys, publicUrl: string, network: 
       await reply.body.dump().catch(() => undefined)
       return outcomeOf(reply.statusCode)
     } catch (error) {
-      return error instanceof ForbiddenAddress ? "gone" : "retry"
+      if (error instanceof ForbiddenAddress) return "gone"
+      onFailure(error)
+      return "retry"
     }
   }
 
@@ -76,8 +79,11 @@ export const createWebPush = (vapidKeys: VapidKeys, publicUrl: string, network: 
     async send(pushes) {
       const limit = pLimit(REQUESTS_AT_ONCE)
       const deadline = Date.now() + SEND_DEADLINE_MS
-      const inTime = async (push: Push): Promise<PushOutcome> => Date.now() < deadline ? sendOne(push) : "retry"
-      return new Map(await Promise.all(pushes.map((push) => limit(async () => [push, await inTime(push)] as const))))
+      const failures: unknown[] = []
+      const inTime = async (push: Push): Promise<PushOutcome> => Date.now() < deadline ? sendOne(push, (error) => failures.push(error)) : "retry"
+      const outcomes = await Promise.all(pushes.map((push) => limit(async () => [push, await inTime(push)] as const)))
+      if (failures.length > 0) log.warn({ err: failures[0], count: failures.length }, "a browser's push service could not be reached")
+      return new Map(outcomes)
     },
   }
 }
