@@ -55,6 +55,7 @@ const TABLE: Record<keyof typeof volunteersApi, Rule> = {
   join: { allowed: ON_THE_SHIFT, input: () => ({ acceptClash: true }) },
   arrive: { allowed: ["volunteer"] },
   leave: { allowed: MANAGERS },
+  stepDown: { allowed: ["lead"] },
   mark: { allowed: MANAGERS, input: () => ({ status: "arrived" }) },
   moveVolunteer: {
     allowed: MANAGERS,

@@ -235,7 +235,7 @@ describe("check-in shifts", () => {
     await ok(lead.post(`/shifts/${shift.id}/invitations`, { userIds: [ben.id] }))
     await ok(director.post(`/shifts/${shift.id}/invitations`, { userIds: [cy.id] }))
     expect([await join(ana, shift, { link }), await join(ben, shift), await join(cy, shift)]).toEqual(["requested", "requested", "confirmed"])
-    expect(await headlines(director)).toContain("Ana asks to join a shift")
+    expect(await headlines(director)).toEqual(["2 requests to join shifts"])
     expect((await lead.patch(assignment(shift, ana), { status: "confirmed" })).status).toBe(403)
 
     await ok(director.patch(assignment(shift, ana), { status: "confirmed" }))
@@ -274,6 +274,12 @@ describe("running the crew", () => {
     expect((await lead.get(`/events/${race.id}/roster.csv`)).text).not.toContain(ben.email)
     const attempts = [lead.delete(assignment(other, ben)), lead.patch(`/shifts/${other.id}`, { slots: 9 }), lead.post(`${assignment(own, ana)}/move`, { toShiftId: other.id })]
     for (const attempt of attempts) expect((await attempt).status).toBe(403)
+  })
+
+  test("a lead who steps down loses the roster, and the directors are told", async () => {
+    await ok(lead.delete(`/shifts/${(await addShift({ leadId: lead.id })).id}/lead`))
+    expect((await lead.get(`/events/${race.id}/roster`)).status).toBe(403)
+    expect(await headlines(director)).toEqual(["Lee stepped down as lead"])
   })
 
   test("a move names a clash, never overfills, and hands the old slot on", async () => {

@@ -9,7 +9,7 @@ import { copyPlan, createShifts, listEarlierPlans } from "../controllers/volunte
 import { readCoverage, searchRoster } from "../controllers/volunteers/roster.controller"
 import { rosterCsv } from "../controllers/volunteers/rosterExport.controller"
 import { listMyShifts, listShifts, readShift } from "../controllers/volunteers/shiftViews.controller"
-import { arrive, joinShift } from "../controllers/volunteers/signUp.controller"
+import { arrive, joinShift, stepDown } from "../controllers/volunteers/signUp.controller"
 import { onlyRow } from "../db/queries"
 import { route } from "./route"
 
@@ -32,6 +32,7 @@ export const volunteerRoutes = [
   route(api.join, async ({ deps, user, params, body }) => ({ status: await joinShift(deps, user, params.id, body) })),
   route(api.arrive, ({ deps, user, params }) => arrive(deps, user, params.id)),
   route(api.leave, ({ deps, user, params }) => leaveShift(deps, user, params.id, params.userId)),
+  route(api.stepDown, ({ deps, user, params }) => stepDown(deps, user, params.id)),
   route(api.mark, async ({ deps, user, params, body }) => ({ status: await markAssignment(deps, user, params.id, params.userId, body.status) })),
   route(api.moveVolunteer, ({ deps, user, params, body }) => moveVolunteer(deps, user, params.id, params.userId, body)),
   route(api.removeFromCrew, ({ deps, user, params }) => removeFromCrew(deps, user, params.id, params.userId)),

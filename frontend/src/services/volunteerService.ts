@@ -24,6 +24,7 @@ export const cancelShift = (id: string) => request(api.cancelShift, { params: { 
 export const joinShift = (id: string, body: BodyOf<typeof api.join>) => request(api.join, { params: { id }, body })
 export const arriveAtShift = (id: string) => request(api.arrive, { params: { id } })
 export const leaveShift = (id: string, userId: string) => request(api.leave, { params: { id, userId } })
+export const stepDownAsLead = (id: string) => request(api.stepDown, { params: { id } })
 export const markAssignment = (id: string, userId: string, status: Mark) => request(api.mark, { params: { id, userId }, body: { status } })
 export const moveVolunteer = (id: string, userId: string, body: BodyOf<typeof api.moveVolunteer>) => request(api.moveVolunteer, { params: { id, userId }, body })
 export const removeFromCrew = (id: string, userId: string) => request(api.removeFromCrew, { params: { id, userId } })

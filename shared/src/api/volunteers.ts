@@ -26,6 +26,7 @@ export const volunteersApi = {
   join: endpoint({ method: "post", path: "/shifts/:id/join", summary: "Join a shift, or accept an invitation to it", access: "member", body: joinInput, reply: joinOutcome }),
   arrive: endpoint({ method: "post", path: "/shifts/:id/arrive", summary: "Say that you are at your shift", access: "member", reply: acknowledgement }),
   leave: endpoint({ method: "delete", path: "/shifts/:id/assignments/:userId", summary: "Decline or drop out, or take someone off a shift", access: "member", reply: acknowledgement }),
+  stepDown: endpoint({ method: "delete", path: "/shifts/:id/lead", summary: "Stop leading a shift", access: "member", reply: acknowledgement }),
   mark: endpoint({ method: "patch", path: "/shifts/:id/assignments/:userId", summary: "Answer a request, or mark an arrival or a no-show", access: "member", body: markInput, reply: z.object({ status: assignmentStatus }) }),
   moveVolunteer: endpoint({ method: "post", path: "/shifts/:id/assignments/:userId/move", summary: "Move someone to another shift", access: "member", body: moveVolunteerInput, reply: acknowledgement }),
   removeFromCrew: endpoint({ method: "delete", path: "/events/:id/crew/:userId", summary: "Take someone off every shift", access: "member", reply: acknowledgement }),

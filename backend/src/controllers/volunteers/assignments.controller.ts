@@ -2,12 +2,11 @@ import { links } from "@racefinder/shared/rules/links"
 import { describeShift, serves } from "@racefinder/shared/rules/shifts"
 import type { Mark, MoveVolunteerInput } from "@racefinder/shared/schemas/shiftInput"
 import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
-import { and, eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, invalid, notFound } from "../../core/errors"
 import { requireDirects, requireManages, requireShift } from "../../core/permissions/shifts"
 import type { UserRow } from "../../db/schema/accounts"
-import { type AssignmentRow, assignments, crewRemovals } from "../../db/schema/volunteers"
+import { type AssignmentRow, assignments } from "../../db/schema/volunteers"
 import { findClashes, refuseClashes } from "./clashes"
 import { announce, changeShift, requireRecruiting, type ShiftChange } from "./crewChange"
 import { tell } from "./notices"
@@ -35,7 +34,7 @@ export const leaveShift = (deps: Deps, user: UserRow, shiftId: string, userId: s
 })
 
 const answerRequest = async (change: ShiftChange, userId: string, approves: boolean): Promise<AssignmentStatus> => {
-  const { tx, shift, event } = change
+  const { shift, event } = change
   requireDirects(change, "answer requests")
   if (!approves) {
     await setStatus(change, shift, [userId], "declined", false)
@@ -44,7 +43,6 @@ const answerRequest = async (change: ShiftChange, userId: string, approves: bool
   }
   requireRecruiting(change, shift)
   const status = await admit(change, shift, userId, true)
-  await tx.delete(crewRemovals).where(and(eq(crewRemovals.eventId, event.id), eq(crewRemovals.userId, userId)))
   await tell(change, { userIds: [userId], shift, title: status === "confirmed" ? "Your request was approved" : "You are approved, and on the waiting list", email: true })
   return status
 }
@@ -88,7 +86,7 @@ export const moveVolunteer = (deps: Deps, user: UserRow, shiftId: string, userId
     if (serves((await findAssignment(tx, to.id, userId))?.status)) throw conflict("already_on_shift", "This person is already on that shift.")
     await requireFreeSlot(tx, to)
     // What someone does at other events is not this crew's business.
-    if (!acceptClash) refuseClashes((await findClashes(tx, [userId], [to.id])).filter((clash) => clash.eventId === event.id && clash.shiftId !== from.id && (isDirector || clash.shiftId)))
+    if (!acceptClash) refuseClashes((await findClashes(tx, [userId], [to.id])).filter((clash) => clash.eventId === event.id && clash.shiftId !== from.id))
 
     await tx.delete(assignments).where(assignmentOf(from.id, userId))
     await admit(change, to, userId, isDirector)

@@ -10,6 +10,7 @@ import { throttle } from "../../core/rateLimits"
 import { isAnyOf, onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { assignments, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { followRenamedRole } from "../board/audiences.controller"
 import { announce, changePlan, changeShift, requireNotCancelled, type ShiftChange } from "./crewChange"
 import { PLAN_CHANGES } from "./limits"
 import { peopleOn, tell, tellPerPerson } from "./notices"
@@ -52,6 +53,7 @@ export const updateShift = async (deps: Deps, user: UserRow, shiftId: string, ch
     if (fields.includes("leadId")) await requireAskableLead(change, changes.leadId)
     const shift = onlyRow(await tx.update(shifts).set(changes).where(eq(shifts.id, shiftId)).returning())
 
+    if (fields.includes("role")) await followRenamedRole(tx, shift.eventId, before.role, shift.role)
     if (shift.canCheckIn && !before.canCheckIn) await turnSignUpsIntoRequests(change, shift)
     const newLeadId = fields.includes("leadId") ? shift.leadId : null
     const formerLeadIds = fields.includes("leadId") && before.leadId ? [before.leadId] : []

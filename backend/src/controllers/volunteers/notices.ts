@@ -9,7 +9,7 @@ import { isAnyOf } from "../../db/queries"
 import { assignments, type ShiftRow } from "../../db/schema/volunteers"
 import type { CrewChange } from "./crewChange"
 
-export interface ShiftNews extends Partial<Pick<Notice, "key" | "link" | "email">> {
+export interface ShiftNews extends Partial<Pick<Notice, "key" | "link" | "email" | "group">> {
   userIds: string[]
   shift: ShiftRow
   title: string
@@ -20,7 +20,7 @@ export interface ShiftNews extends Partial<Pick<Notice, "key" | "link" | "email"
 /** News of a shift that starts within a day passes quiet hours. Nobody hears of a draft. */
 export const tell = async ({ deps, tx, event, now, actor }: CrewChange, ...news: ShiftNews[]): Promise<void> => {
   if (!event.publishedAt) return
-  await notifyMany(deps, tx, news.filter(({ userIds }) => userIds.length > 0).map(({ userIds, shift, title, detail, key, link, email }) => ({
+  await notifyMany(deps, tx, news.filter(({ userIds }) => userIds.length > 0).map(({ userIds, shift, title, detail, key, link, ...options }) => ({
     audience: { kind: "users", userIds },
     notice: {
       category: "volunteer",
@@ -32,7 +32,7 @@ export const tell = async ({ deps, tx, event, now, actor }: CrewChange, ...news:
       eventId: event.id,
       actorId: actor?.id,
       priority: shift.startsAt < shifted(now, DAY) ? "timely" : undefined,
-      email,
+      ...options,
     },
   })))
 }

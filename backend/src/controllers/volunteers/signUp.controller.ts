@@ -1,3 +1,4 @@
+import { links } from "@racefinder/shared/rules/links"
 import { ARRIVALS_OPEN_HOURS, arrivalsAreOpen, serves } from "@racefinder/shared/rules/shifts"
 import { countOf } from "@racefinder/shared/rules/text"
 import { HOUR, shifted } from "@racefinder/shared/rules/time"
@@ -9,7 +10,7 @@ import { conflict, forbidden } from "../../core/errors"
 import { needsApproval, requireWayIn } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
 import type { UserRow } from "../../db/schema/accounts"
-import { crewLinks, type ShiftRow } from "../../db/schema/volunteers"
+import { crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { findClashes, refuseClashes } from "./clashes"
 import { announce, changeShift, type CrewChange, directorIds, requireNotCancelled, requireRecruiting, type ShiftChange } from "./crewChange"
 import { SIGN_UPS } from "./limits"
@@ -19,9 +20,10 @@ import { admit, findAssignment, freeSlots, promoteWaiting, setStatus } from "./s
 const LATE_DROP_OUT = 48 * HOUR
 
 const askDirectors = async (change: ShiftChange): Promise<"requested"> => {
-  const { shift, actor } = change
+  const { shift, event, actor } = change
   await setStatus(change, shift, [actor.id], "requested")
-  await tell(change, { userIds: await directorIds(change), shift, title: `${actor.displayName} asks to join a shift` })
+  const group = { key: `shiftRequests:${event.id}`, title: "{count} requests to join shifts", body: event.title, link: `${links.roster(event.id)}?status=requested` }
+  await tell(change, { userIds: await directorIds(change), shift, title: `${actor.displayName} asks to join a shift`, group })
   return "requested"
 }
 
@@ -38,7 +40,7 @@ export const joinShift = async (deps: Deps, user: UserRow, shiftId: string, inpu
     if (held === "noShow") throw conflict("marked_no_show", "You were marked as a no-show. Ask the shift's lead to mark you as arrived.")
     if (!input.acceptClash) refuseClashes(await findClashes(tx, [user.id], [shiftId]))
 
-    const status = needsApproval(shift, { manages, approved, removed }) ? await askDirectors(change) : await admit(change, shift, user.id, approved || manages)
+    const status = needsApproval(shift, { manages, approved, removed }) ? await askDirectors(change) : await admit(change, shift, user.id, approved || change.isDirector)
     await tx.delete(crewLinks).where(and(eq(crewLinks.shiftId, shiftId), or(eq(crewLinks.email, user.email), link?.email ? eq(crewLinks.id, link.id) : undefined)))
     await announce(change, [shift], [user.id])
     return status
@@ -65,6 +67,15 @@ export const dropOut = async (change: ShiftChange): Promise<void> => {
   await setStatus(change, shift, [actor.id], "declined", false)
   await announce(change, [shift], [actor.id, ...serves(held.status) ? await afterDropOut(change, shift, actor.displayName) : []])
 }
+
+/** A lead is chosen without being asked, so they can always say no. */
+export const stepDown = (deps: Deps, user: UserRow, shiftId: string): Promise<void> => changeShift(deps, user, shiftId, async (change) => {
+  const { tx, shift } = change
+  if (shift.leadId !== user.id) throw forbidden("You do not lead this shift.")
+  await tx.update(shifts).set({ leadId: null }).where(eq(shifts.id, shiftId))
+  await tell(change, { userIds: await directorIds(change), shift, title: `${user.displayName} stepped down as lead` })
+  await announce(change, [shift], [user.id])
+})
 
 export const requireArrivalsOpen = ({ event, shift, now }: ShiftChange): void => {
   requireNotCancelled(event)

@@ -5,7 +5,7 @@ import { isServing } from "../../core/permissions/events"
 import { oneOf } from "../../db/columns"
 import type { Db } from "../../db/database"
 import { subquery } from "../../db/queries"
-import { type AssignmentRow, assignments, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { type AssignmentRow, assignments, crewRemovals, type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { findClashes, nameClashes } from "./clashes"
 import type { CrewChange } from "./crewChange"
 import { tell } from "./notices"
@@ -41,11 +41,12 @@ const closeCallForHelp = async ({ tx }: CrewChange, shift: ShiftRow): Promise<vo
   if (shift.helpAskedAt) await tx.update(shifts).set({ helpAskedAt: null }).where(eq(shifts.id, shift.id))
 }
 
-/** Gives someone a slot, or the last place on the waiting list. */
+/** Gives someone a slot, or the last place on the waiting list. A director's approval also undoes a removal from the crew. */
 export const admit = async (change: CrewChange, shift: ShiftRow, userId: string, approved?: boolean): Promise<"confirmed" | "waitlisted"> => {
   const free = await freeSlots(change.tx, shift)
   const status = free > 0 ? "confirmed" : "waitlisted"
   await setStatus(change, shift, [userId], status, approved)
+  if (approved) await change.tx.delete(crewRemovals).where(and(eq(crewRemovals.eventId, shift.eventId), eq(crewRemovals.userId, userId)))
   if (free === 1) await closeCallForHelp(change, shift)
   return status
 }

@@ -3,6 +3,7 @@ import { describeShift } from "@racefinder/shared/rules/shifts"
 import type { JoinStatus, Shift } from "@racefinder/shared/schemas/shift"
 import { router } from "expo-router"
 import Button from "@/components/ui/Button"
+import { useOfferPush } from "@/hooks/usePush"
 import { useUserId } from "@/hooks/useSession"
 import { useCrewAction } from "@/hooks/useShifts"
 import { joinShift } from "@/services/volunteerService"
@@ -31,10 +32,14 @@ interface Props {
 
 const JoinButton = ({ shift, link, opensShift }: Props) => {
   const signedIn = useUserId() !== null
+  const offerPush = useOfferPush()
   const { clashes, status } = shift.viewer
   const join = useCrewAction(shift.eventId, () => joinShift(shift.id, { link, acceptClash: clashes.length > 0 }), {
     success: (outcome) => OUTCOMES[outcome.status],
-    onSuccess: () => opensShift && router.navigate(links.shift(shift.id)),
+    onSuccess() {
+      if (opensShift) router.navigate(links.shift(shift.id))
+      offerPush()
+    },
   })
   const label = labelFor(shift)
   const look = {

@@ -1,14 +1,15 @@
 import type { Shift } from "@racefinder/shared/schemas/shift"
-import { setStringAsync } from "expo-clipboard"
 import QRCode from "react-qr-code"
 import Button from "@/components/ui/Button"
 import Column from "@/components/ui/Column"
 import Loaded from "@/components/ui/Loaded"
 import Sheet from "@/components/ui/Sheet"
 import Text from "@/components/ui/Text"
+import { shareLink } from "@/device/shareLink"
 import { useAction } from "@/hooks/useAction"
 import { useCrewLinks } from "@/hooks/useRoster"
 import { useCrewAction } from "@/hooks/useShifts"
+import { useToast } from "@/hooks/useToast"
 import { createCrewLink, revokeCrewLink } from "@/services/volunteerService"
 import { askToConfirm } from "@/store/confirmation"
 
@@ -17,7 +18,8 @@ const LinkSheet = ({ eventId, shift, onClose }: { eventId: string, shift?: Shift
   const links = useCrewLinks(eventId, shift?.id)
   const create = useCrewAction(eventId, () => createCrewLink(eventId, shift?.id))
   const revoke = useCrewAction(eventId, revokeCrewLink, { success: "The link no longer works" })
-  const copy = useAction((url: string) => setStringAsync(url), { success: "Link copied" })
+  const toast = useToast()
+  const share = useAction((url: string) => shareLink("Volunteer with us", url), { onSuccess: (how) => how === "copied" && toast("Link copied") })
 
   const confirmRevoking = async (linkId: string): Promise<void> => {
     const message = "The link and its QR code stop working. Those who have joined stay."
@@ -36,7 +38,7 @@ const LinkSheet = ({ eventId, shift, onClose }: { eventId: string, shift?: Shift
             <Column>
               <Column align="center" role="img" aria-label="QR code of the sign-up link"><QRCode value={link.url} size={200} /></Column>
               <Text variant="small" selectable center>{link.url}</Text>
-              <Button label="Copy link" icon="copy" onPress={() => copy.run(link.url)} />
+              <Button label="Share link" icon="share" onPress={() => share.run(link.url)} />
               <Button label="Revoke link" variant="danger" writes busy={revoke.isPending} onPress={() => confirmRevoking(link.id)} />
             </Column>
           ) : <Button label="Create a link" icon="link" writes busy={create.isPending} onPress={() => create.run()} />

@@ -22,7 +22,7 @@ interface Props extends RosterContext {
 const RosterRow = ({ entry, namesShift, ...context }: Props) => {
   const { person, shift, totalMinutes } = entry
   const isWide = useIsWide()
-  const contact = [entry.phone, entry.email].filter(Boolean).join(" · ")
+  const contact = [entry.phone, entry.email].filter(Boolean).join(namesShift ? " · " : "\n")
   const hours = totalMinutes > 0 && <Text variant="small" tone="muted">{formatMinutes(totalMinutes)} in all</Text>
   const status = <StatusBadge status={entry.status} waitlistPlace={entry.waitlistPlace} />
   const actions = <RosterActions entry={entry} {...context} />
@@ -44,7 +44,7 @@ const RosterRow = ({ entry, namesShift, ...context }: Props) => {
           </Touchable>
         )}
         <Column gap="none" align="flex-start" style={{ width: 136 }}>{status}{hours}</Column>
-        <Column align="flex-end" style={namesShift && { width: 150 }}>{actions}</Column>
+        <Column align="flex-end" style={{ minWidth: namesShift ? 150 : 116 }}>{actions}</Column>
       </Row>
     )} />
   )

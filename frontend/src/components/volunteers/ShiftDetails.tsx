@@ -2,6 +2,7 @@ import { formatHours, formatMinutes, formatSpan, minutesOf } from "@racefinder/s
 import { zoneName } from "@racefinder/shared/rules/time"
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import Countdown from "@/components/calendar/Countdown"
+import MessageButton from "@/components/chats/MessageButton"
 import Avatar from "@/components/ui/Avatar"
 import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
@@ -29,7 +30,7 @@ const ShiftDetails = ({ shift, now }: { shift: Shift, now: Date }) => {
         <ShiftBadges shift={shift} now={now}><Countdown start={shift.startsAt} zone={zone} /></ShiftBadges>
         <Column gap="none">
           <ListRow icon="place" title={shift.meetingPoint || placeLabel} detail={shift.meetingPoint ? `Meeting point · ${placeLabel}` : "No meeting point is set yet"} />
-          {lead && <ListRow leading={<Avatar person={lead} size={32} />} title={lead.displayName} detail="Shift lead" />}
+          {lead && <ListRow leading={<Avatar person={lead} size={32} />} title={lead.displayName} detail="Shift lead" trailing={!shift.viewer.isLead && <MessageButton person={lead} />} />}
         </Column>
       </Card>
       {shift.instructions !== "" && <Card title="Instructions"><Text selectable>{shift.instructions}</Text></Card>}

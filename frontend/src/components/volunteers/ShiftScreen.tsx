@@ -1,4 +1,5 @@
 import { links } from "@racefinder/shared/rules/links"
+import { formatSpan, phaseOf } from "@racefinder/shared/rules/shifts"
 import LoadedScreen from "@/components/layout/LoadedScreen"
 import Screen from "@/components/layout/Screen"
 import Panes from "@/components/ui/Panes"
@@ -16,7 +17,7 @@ const ShiftScreen = ({ shiftId }: { shiftId: string }) => {
   return (
     <LoadedScreen query={useShift(shiftId)} title="Shift" back={links.calendar}>
       {(shift) => {
-        const header = { title: shift.role, subtitle: shift.event.title, actions: <ShiftMenu shift={shift} /> }
+        const header = { title: shift.role, actions: <ShiftMenu shift={shift} /> }
         const details = (
           <>
             {(isMine(shift) || !manages(shift)) && <MyStanding shift={shift} now={now} />}
@@ -24,9 +25,12 @@ const ShiftScreen = ({ shiftId }: { shiftId: string }) => {
             <MyShiftActions shift={shift} now={now} />
           </>
         )
-        return manages(shift)
-          ? <Screen {...header} back={links.roster(shift.eventId)} width="wide"><Panes main={<ShiftPeople shift={shift} now={now} />} side={details} sideFirst /></Screen>
-          : <Screen {...header} back={links.calendar}>{details}</Screen>
+        if (!manages(shift)) return <Screen {...header} subtitle={shift.event.title} back={links.calendar}>{details}</Screen>
+        return (
+          <Screen {...header} subtitle={`${formatSpan(shift, shift.event.timezone)} · ${shift.event.title}`} back={links.roster(shift.eventId)} width="wide">
+            <Panes main={<ShiftPeople shift={shift} now={now} />} side={details} sideFirst={isMine(shift) && phaseOf(shift, now) === "upcoming"} />
+          </Screen>
+        )
       }}
     </LoadedScreen>
   )

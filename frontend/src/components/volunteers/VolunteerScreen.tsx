@@ -1,5 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
 import { zoneName } from "@racefinder/shared/rules/time"
+import type { Shift } from "@racefinder/shared/schemas/shift"
 import { useState } from "react"
 import Screen from "@/components/layout/Screen"
 import Button from "@/components/ui/Button"
@@ -7,6 +8,7 @@ import EmptyState from "@/components/ui/EmptyState"
 import Loaded from "@/components/ui/Loaded"
 import Notice from "@/components/ui/Notice"
 import Section from "@/components/ui/Section"
+import Text from "@/components/ui/Text"
 import { useEvent } from "@/hooks/useEvent"
 import { useNow } from "@/hooks/useNow"
 import { useUserId } from "@/hooks/useSession"
@@ -15,6 +17,9 @@ import ChipFilter from "./ChipFilter"
 import MyShiftRow from "./MyShiftRow"
 import OpenShiftCard from "./OpenShiftCard"
 import { isMine, isOpen, missingFrom, rolesOf } from "./shiftFacts"
+
+// Shifts that can be joined outright come first.
+const obstacles = (shift: Shift): number => (missingFrom(shift) > 0 ? 0 : 2) + (shift.viewer.clashes.length > 0 ? 1 : 0)
 
 /** Where people choose a shift. A sign-up link or an invitation by mail opens here, also for a visitor. */
 const VolunteerScreen = ({ eventId, link }: { eventId: string, link?: string }) => {
@@ -32,7 +37,7 @@ const VolunteerScreen = ({ eventId, link }: { eventId: string, link?: string }) 
           const open = items.filter((shift) => !isMine(shift) && isOpen(shift, now))
           const invitedTo = open.find(({ id }) => id === working?.shiftId)
           const others = open.filter((shift) => shift !== invitedTo)
-          const shown = others.filter((shift) => !role || shift.role === role).sort((one, other) => Number(missingFrom(other) > 0) - Number(missingFrom(one) > 0))
+          const shown = others.filter((shift) => !role || shift.role === role).sort((one, other) => obstacles(one) - obstacles(other))
           return (
             <>
               {event?.status === "cancelled" && <Notice tone="danger" title="This race is cancelled" message="So are its shifts. Thank you for offering to help." />}
@@ -42,6 +47,7 @@ const VolunteerScreen = ({ eventId, link }: { eventId: string, link?: string }) 
               {mine.length > 0 && <Section title="Your shifts">{mine.map((shift) => <MyShiftRow key={shift.id} shift={shift} />)}</Section>}
               {others.length > 0 && (
                 <Section title="Open shifts">
+                  <Text variant="small" tone="muted">When you join, the directors and the shift&apos;s lead see your contact details.</Text>
                   <ChipFilter label="Role" allLabel="All roles" options={rolesOf(others).map((name) => ({ value: name, label: name }))} value={role} onChange={setRole} />
                   {shown.map((shift) => <OpenShiftCard key={shift.id} shift={shift} link={link} now={now} />)}
                 </Section>
