@@ -19,12 +19,12 @@ const CoverageSummary = ({ eventId, onShowRequests }: { eventId: string, onShowR
   ]
   return (
     <Card>
+      <Text variant="display">{formatCount(totals.filled)} of {formatCount(totals.slots)} filled</Text>
+      <Meter value={totals.filled} of={totals.slots} label="Slots filled" />
       <Row wrap justify="space-between">
-        <Text variant="display">{formatCount(totals.filled)} of {formatCount(totals.slots)} filled</Text>
+        <Text variant="small" tone="muted">{facts.filter(Boolean).join(" · ")}</Text>
         {totals.requested > 0 && onShowRequests && <Button label={`${countOf(totals.requested, "request")} to answer`} icon="clock" onPress={onShowRequests} />}
       </Row>
-      <Meter value={totals.filled} of={totals.slots} label="Slots filled" />
-      <Text variant="small" tone="muted">{facts.filter(Boolean).join(" · ")}</Text>
     </Card>
   )
 }

@@ -1,15 +1,14 @@
 import { links } from "@racefinder/shared/rules/links"
-import { arrivalsAreOpen, serves } from "@racefinder/shared/rules/shifts"
+import { serves } from "@racefinder/shared/rules/shifts"
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
 import Button from "@/components/ui/Button"
 import Column from "@/components/ui/Column"
 import { useUserId } from "@/hooks/useSession"
 import { useCrewAction } from "@/hooks/useShifts"
-import { arriveAtShift, leaveShift } from "@/services/volunteerService"
+import { leaveShift } from "@/services/volunteerService"
 import { askToConfirm } from "@/store/confirmation"
-import JoinButton from "./JoinButton"
-import { isOpen, manages } from "./shiftFacts"
+import { isOpen } from "./shiftFacts"
 
 const DROP_OUT = { label: "Drop out", warning: "Your slot goes to the next on the waiting list." }
 
@@ -24,10 +23,8 @@ const WAYS_OUT: Partial<Record<AssignmentStatus, { label: string, warning?: stri
 const MyShiftActions = ({ shift, now }: { shift: Shift, now: Date }) => {
   const { eventId, viewer: { status, isLead } } = shift
   const userId = useUserId() ?? ""
-  const arrive = useCrewAction(eventId, () => arriveAtShift(shift.id), { success: "You are marked as here" })
   const leave = useCrewAction(eventId, () => leaveShift(shift.id, userId), { success: "You are off this shift" })
   const wayOut = status && WAYS_OUT[status]
-  const open = isOpen(shift, now)
   const onDuty = serves(status) || isLead
 
   const confirmLeaving = async (): Promise<void> => {
@@ -35,11 +32,9 @@ const MyShiftActions = ({ shift, now }: { shift: Shift, now: Date }) => {
   }
   return (
     <Column gap="sm">
-      {open && (status === "invited" || ((status === null || status === "declined") && !manages(shift))) && <JoinButton shift={shift} />}
-      {open && status === "confirmed" && arrivalsAreOpen(shift, now) && <Button label="I'm here" icon="place" writes busy={arrive.isPending} onPress={() => arrive.run()} />}
       {onDuty && shift.canCheckIn && shift.event.status !== "cancelled" && <Button label="Race-day console" icon="qr" variant="secondary" href={links.console(eventId)} />}
       {onDuty && <Button label="Message board" icon="board" variant="secondary" href={links.board(eventId)} />}
-      {open && wayOut && <Button label={wayOut.label} variant="danger" writes busy={leave.isPending} onPress={confirmLeaving} />}
+      {isOpen(shift, now) && wayOut && <Button label={wayOut.label} variant="danger" writes busy={leave.isPending} onPress={confirmLeaving} />}
     </Column>
   )
 }

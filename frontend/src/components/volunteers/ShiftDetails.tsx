@@ -1,5 +1,5 @@
 import { formatHours, formatMinutes, formatSpan, minutesOf } from "@racefinder/shared/rules/shifts"
-import { zoneName } from "@racefinder/shared/rules/time"
+import { dateIn, zoneName } from "@racefinder/shared/rules/time"
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import Countdown from "@/components/calendar/Countdown"
 import MessageButton from "@/components/chats/MessageButton"
@@ -10,10 +10,11 @@ import DateBlock from "@/components/ui/DateBlock"
 import ListRow from "@/components/ui/ListRow"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
+import NextStepButton from "./NextStepButton"
 import ShiftBadges from "./ShiftBadges"
 import { dayOf } from "./shiftFacts"
 
-/** When, where and whom to ask. */
+/** When, where and whom to ask. The next step comes before the instructions, which can be long. */
 const ShiftDetails = ({ shift, now }: { shift: Shift, now: Date }) => {
   const { lead, event: { timezone: zone, placeLabel } } = shift
   return (
@@ -23,7 +24,7 @@ const ShiftDetails = ({ shift, now }: { shift: Shift, now: Date }) => {
           <DateBlock date={dayOf(shift)} />
           <Column gap="none" fill>
             <Text variant="display">{formatHours(shift, zone)}</Text>
-            <Text variant="small" tone="muted">{formatSpan(shift, zone)}</Text>
+            {dateIn(shift.endsAt, zone) !== dayOf(shift) && <Text variant="label">{formatSpan(shift, zone)}</Text>}
             <Text variant="small" tone="muted">{formatMinutes(minutesOf(shift))} · {zoneName(zone)}</Text>
           </Column>
         </Row>
@@ -33,6 +34,7 @@ const ShiftDetails = ({ shift, now }: { shift: Shift, now: Date }) => {
           {lead && <ListRow leading={<Avatar person={lead} size={32} />} title={lead.displayName} detail="Shift lead" trailing={!shift.viewer.isLead && <MessageButton person={lead} />} />}
         </Column>
       </Card>
+      <NextStepButton shift={shift} now={now} />
       {shift.instructions !== "" && <Card title="Instructions"><Text selectable>{shift.instructions}</Text></Card>}
     </>
   )

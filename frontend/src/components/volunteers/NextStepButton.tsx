@@ -1,0 +1,18 @@
+import { arrivalsAreOpen } from "@racefinder/shared/rules/shifts"
+import type { Shift } from "@racefinder/shared/schemas/shift"
+import Button from "@/components/ui/Button"
+import { useCrewAction } from "@/hooks/useShifts"
+import { arriveAtShift } from "@/services/volunteerService"
+import JoinButton from "./JoinButton"
+import { isMine, isOpen, manages } from "./shiftFacts"
+
+/** Join, Accept or "I'm here", when one of them is due. */
+const NextStepButton = ({ shift, now }: { shift: Shift, now: Date }) => {
+  const { status } = shift.viewer
+  const arrive = useCrewAction(shift.eventId, () => arriveAtShift(shift.id), { success: "You are marked as here" })
+  if (!isOpen(shift, now)) return null
+  if (status === "invited" || !(isMine(shift) || manages(shift))) return <JoinButton shift={shift} />
+  return status === "confirmed" && arrivalsAreOpen(shift, now) && <Button label="I'm here" icon="place" writes busy={arrive.isPending} onPress={() => arrive.run()} />
+}
+
+export default NextStepButton
