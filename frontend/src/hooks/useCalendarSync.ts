@@ -3,6 +3,7 @@ import { HAS_LOCAL_REMINDERS } from "@/device/localReminders"
 import { clearReminders, rebuildReminders } from "@/store/reminderSync"
 import { useAppSelector } from "@/store/store"
 import { useCalendar } from "./useCalendar"
+import { usePrefetchShifts } from "./useMyShifts"
 import { useNotificationSettings } from "./useNotificationSettings"
 import { usePushPermission } from "./usePush"
 import { useAccount, useUserId } from "./useSession"
@@ -16,6 +17,7 @@ export const useCalendarSync = (): void => {
   // Not the whole settings: their list of devices changes with every rebuild.
   const { mutedEvents, quietHours = null, timezone } = useNotificationSettings().data ?? {}
   const permission = usePushPermission()
+  usePrefetchShifts()
 
   useEffect(() => {
     if (!HAS_LOCAL_REMINDERS || !restored) return

@@ -1,4 +1,5 @@
 import type { CalendarItem, CalendarPeriod } from "@racefinder/shared/schemas/calendar"
+import type { Page } from "@racefinder/shared/schemas/common"
 import { fetchCalendar } from "@/services/calendarService"
 import { KEPT_OFFLINE, queryClient } from "./queryClient"
 
@@ -10,7 +11,7 @@ export const refetchUpcoming = async (): Promise<CalendarItem[]> => {
     queryKey: calendarKey("upcoming"),
     queryFn: ({ pageParam }) => fetchCalendar("upcoming", pageParam),
     initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor ?? undefined,
+    getNextPageParam: (page: Page<CalendarItem>) => page.nextCursor ?? undefined,
     staleTime: 0,
     networkMode: "always",
     ...KEPT_OFFLINE,

@@ -30,7 +30,7 @@ export const calendarLines = sql`(
   select s.user_id, 'saved', e.id, e.id, e.id,
       e.first_start_at, (select max(${expectedFinish(sql`d.start_time`, sql`d.meters`)}) from distances d where d.event_id = e.id), null
     from saves s join events e on e.id = s.event_id
-    where not exists (select 1 from registrations r where r.user_id = s.user_id and r.event_id = e.id and ${entryStands})
+    where (select bool_or(r.event_id = e.id and ${entryStands}) from registrations r where r.user_id = s.user_id) is not true
   union all
   select a.user_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, a.status
     from assignments a join shifts s on s.id = a.shift_id

@@ -77,7 +77,10 @@ export const announceCancellation = async (deps: Deps, { eventId, actorId, reaso
         select r.user_id, bool_or(r.amount_cents > 0) as paid from registrations r join events e on e.id = r.event_id
         where e.id = ${eventId} and r.user_id is not null and ${entryStands} group by r.user_id) entrant
       group by paid`)
+    const guests = await selectRows<{ id: string }>(tx, sql`
+      select r.id from registrations r join events e on e.id = r.event_id where e.id = ${eventId} and r.user_id is null and ${entryStands}`)
     await notifyMany(deps, tx, [
+      { audience: { kind: "guests", entryIds: guests.map(({ id }) => id) }, notice: { ...notice, email: true } },
       ...entrants.map(({ paid, userIds }) => ({
         audience: { kind: "users" as const, userIds },
         notice: paid ? { ...notice, email: true, body: `${notice.body}\nMy calendar shows your refund.`, link: links.calendar } : { ...notice, email: true },

@@ -9,7 +9,7 @@ import { type NoticeRequest, notifyMany } from "../../core/notify"
 import { isAnyOf, selectRows } from "../../db/queries"
 import type { SearchAlertRow } from "../../db/schema/schedule"
 
-/** One runner's matches: how many, the soonest of them, and an alert that it matched. */
+/** One runner's matches: how many, the soonest of them, and one of the alerts that matched. */
 interface Matches {
   userId: string
   count: number
@@ -24,7 +24,10 @@ interface Matches {
 const ON_SPHERE = sql`cosd(lat) * cosd(lon) as x, cosd(lat) * sind(lon) as y, sind(lat) as z`
 const REACH = sql`radius_km / ${sql.raw(String(EARTH_RADIUS_KM))}`
 
-/** Races and alerts meet in bands of one degree of latitude, which needs no care at the poles or the date line. */
+/**
+ * Races and alerts meet in bands of one degree of latitude, which needs no care at the poles or the date line.
+ * The planner has no statistics on races that were imported a moment ago, so CASE and the lateral look-ups fix the order of work.
+ */
 const matchesFor = (eventIds: string[], now: Date): SQL => sql`
   with race as materialized (
     select id, type, start_date, distance_meters, floor(lat)::int as band, ${ON_SPHERE},
@@ -38,17 +41,18 @@ const matchesFor = (eventIds: string[], now: Date): SQL => sql`
   ), found as (
     select alert.user_id, count(distinct race.rank)::int as count, min(race.rank) as soonest, min(alert.id::text)::uuid as alert_id
     from alert join race on race.band = alert.band
-    where alert.x * race.x + alert.y * race.y + alert.z * race.z >= alert.nearness
-      and (alert.type is null or alert.type = race.type)
+    where case when alert.x * race.x + alert.y * race.y + alert.z * race.z >= alert.nearness then
+      (alert.type is null or alert.type = race.type)
       and race.start_date between coalesce(alert.from_date, '-infinity') and coalesce(alert.to_date, 'infinity')
       and alert.user_id <> all(race.directors)
-      and int4range(alert.min_meters, alert.max_meters, '[]') @> any(race.distance_meters)
+      and int4range(alert.min_meters, alert.max_meters, '[]') @> any(race.distance_meters) end
     group by alert.user_id
   )
   select found.user_id as "userId", found.count, e.id as "eventId", e.title, e.start_date::text as "startDate", e.place_label as "placeLabel",
     json_build_object('placeLabel', a.place_label, 'lat', a.lat, 'lon', a.lon, 'radiusKm', a.radius_km, 'type', a.type,
       'minMeters', a.min_meters, 'maxMeters', a.max_meters, 'from', a.from_date, 'to', a.to_date) as search
-  from found join race on race.rank = found.soonest join events e on e.id = race.id join search_alerts a on a.id = found.alert_id`
+  from found, lateral (select * from events where id = (array(select id from race order by rank))[found.soonest] limit 1) e,
+    lateral (select * from search_alerts where id = found.alert_id limit 1) a`
 
 const DIGEST_TITLE = "{count} new races match your alerts"
 
@@ -60,6 +64,7 @@ const toRequest = ({ userId, count, eventId, title, startDate, placeLabel, searc
     : { title: DIGEST_TITLE.replace("{count}", formatCount(count)), ...digest }
   return {
     audience: { kind: "users", userIds: [userId] },
+    // A group's wording is looked up by the key, and this one holds the runner's own place.
     notice: { ...words, category: "newRace", key: `newRace:${eventId}:${userId}`, group: { key: "newRaces", title: DIGEST_TITLE, count, ...digest } },
   }
 }

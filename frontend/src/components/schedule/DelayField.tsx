@@ -1,0 +1,33 @@
+import { MINUTE, shifted, timeIn } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import { MAX_DELAY_MINUTES } from "@racefinder/shared/schemas/raceAlert"
+import { type Control, useController } from "react-hook-form"
+import NumberField from "@/components/forms/NumberField"
+import Chip from "@/components/ui/Chip"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import type { RaceAlertDraft } from "@/hooks/useRaceAlerts"
+
+const USUAL_DELAYS = [15, 30, 45, 60]
+
+/** How much later the starts are, with the times that result. */
+const DelayField = ({ control, event }: { control: Control<RaceAlertDraft>, event: EventDetail }) => {
+  const { field } = useController({ control, name: "minutes" })
+  const minutes = Math.min(Math.max(field.value || 0, 0), MAX_DELAY_MINUTES)
+  return (
+    <Column gap="xs">
+      <NumberField control={control} name="minutes" label="Minutes later" />
+      <Row wrap>
+        {USUAL_DELAYS.map((delay) => <Chip key={delay} label={`+${delay} min`} selected={delay === field.value} onPress={() => field.onChange(delay)} />)}
+      </Row>
+      {event.distances.map(({ id, name, startTime }) => (
+        <Fact key={id} icon="clock">
+          {`${name}: ${timeIn(shifted(startTime, minutes * MINUTE), event.timezone)}${minutes > 0 ? `, was ${timeIn(startTime, event.timezone)}` : ""}`}
+        </Fact>
+      ))}
+    </Column>
+  )
+}
+
+export default DelayField

@@ -1,0 +1,26 @@
+import { RACE_ALERT_HEADINGS } from "@racefinder/shared/rules/raceAlerts"
+import { countOf } from "@racefinder/shared/rules/text"
+import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import type { SentRaceAlert } from "@racefinder/shared/schemas/raceAlert"
+import ListRow from "@/components/ui/ListRow"
+import Section from "@/components/ui/Section"
+import Text from "@/components/ui/Text"
+import { RACE_ALERT_LOOKS } from "./RaceAlertBanner"
+
+const RaceAlertHistory = ({ history, zone }: { history: SentRaceAlert[], zone: string }) => (
+  <Section title="Sent">
+    {history.length === 0 && <Text tone="muted">No alert has been sent for this race.</Text>}
+    {history.map(({ id, kind, message, at, senderName, recipientCount }) => (
+      <ListRow
+        key={id}
+        icon={RACE_ALERT_LOOKS[kind].icon}
+        title={RACE_ALERT_HEADINGS[kind]}
+        detail={[formatDayAndTime(at, zone), senderName, `to ${countOf(recipientCount, "person", "people")}`].filter(Boolean).join(" · ")}
+      >
+        <Text variant="small">{message}</Text>
+      </ListRow>
+    ))}
+  </Section>
+)
+
+export default RaceAlertHistory

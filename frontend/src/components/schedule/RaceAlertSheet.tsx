@@ -1,0 +1,48 @@
+import { HOLD_WORDS } from "@racefinder/shared/rules/raceAlerts"
+import { countOf } from "@racefinder/shared/rules/text"
+import type { EventDetail, RaceAlert } from "@racefinder/shared/schemas/event"
+import { raceAlertInput } from "@racefinder/shared/schemas/raceAlert"
+import { randomUUID } from "expo-crypto"
+import { useState } from "react"
+import FormSheet from "@/components/forms/FormSheet"
+import TextField from "@/components/forms/TextField"
+import Fact from "@/components/ui/Fact"
+import Text from "@/components/ui/Text"
+import { useSendRaceAlert } from "@/hooks/useRaceAlerts"
+import { useZodForm } from "@/hooks/useZodForm"
+import DelayField from "./DelayField"
+
+const WORDS = {
+  hold: { title: "Put the race on hold", submit: "Hold the race", intro: `Everyone reads “${HOLD_WORDS}” Countdowns and reminders pause.`, example: "Lightning nearby. Wait in your car." },
+  resumed: { title: "Resume the race", submit: "Resume the race", intro: "Everyone is told the new start times.", example: "Be in the start pen ten minutes before." },
+  safety: { title: "Safety message", submit: "Send now", intro: "Only for what people must know at once.", example: "Ice on the bridge at 4 km. Walk across." },
+} as const
+
+interface Props {
+  event: EventDetail
+  kind: RaceAlert["kind"]
+  recipientCount: number
+  /** With the minutes by which the starts moved. */
+  onSent: (minutes: number) => void
+  onClose: () => void
+}
+
+const RaceAlertSheet = ({ event, kind, recipientCount, onSent, onClose }: Props) => {
+  const [id] = useState(randomUUID)
+  const form = useZodForm(raceAlertInput, { kind, message: "", minutes: 0 })
+  const send = useSendRaceAlert(event.id)
+  const words = WORDS[kind]
+  return (
+    <FormSheet title={words.title} form={form} submitLabel={words.submit} onClose={onClose} onSubmit={async (draft) => {
+      await send.submit({ ...draft, id })
+      onSent(draft.minutes ?? 0)
+    }}>
+      <Text>{words.intro}</Text>
+      {kind === "resumed" && <DelayField control={form.control} event={event} />}
+      <TextField control={form.control} name="message" label={kind === "safety" ? "Message" : "Message (optional)"} placeholder={words.example} multiline maxLength={500} />
+      <Fact icon="megaphone" small>{`Goes to ${countOf(recipientCount, "person", "people")} by push and email, even in quiet hours.`}</Fact>
+    </FormSheet>
+  )
+}
+
+export default RaceAlertSheet
