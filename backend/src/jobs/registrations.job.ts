@@ -1,12 +1,16 @@
 import { chargeUnanswered, checkUnansweredCharges, reconcileCharge } from "../controllers/registrations/charges"
 import { forgetOldCheckouts } from "../controllers/registrations/discard"
+import { ticketIssued } from "../controllers/registrations/places"
+import { sendReceipt } from "../controllers/registrations/receipt"
 import { payRefunds, refundsOwed, retryRefunds } from "../controllers/registrations/refunds"
 import { advanceWaitingLists, offerPlaces } from "../controllers/registrations/waitingList.controller"
 import { refundCancelledEvent } from "../controllers/registrations/withdraw.controller"
-import { eventCancelled, placesFreed } from "../core/topics"
+import { entryPaid, eventCancelled, placesFreed } from "../core/topics"
 import { every, type Job, onTopic } from "./job"
 
 export const registrationJobs: Job[] = [
+  onTopic(entryPaid, "sendReceipt", (deps, { registrationId }) => sendReceipt(deps, registrationId), { lane: "mail" }),
+  onTopic(ticketIssued, "sendNewTicket", (deps, { registrationId }) => sendReceipt(deps, registrationId), { lane: "mail" }),
   onTopic(chargeUnanswered, "reconcileCharge", (deps, { paymentId }) => reconcileCharge(deps, paymentId), { lane: "payments" }),
   onTopic(refundsOwed, "payRefunds", (deps, { registrationId }) => payRefunds(deps, registrationId), { lane: "payments" }),
   onTopic(eventCancelled, "refundCancelledEvent", (deps, { eventId }) => refundCancelledEvent(deps, eventId)),

@@ -1,3 +1,18 @@
-import type { Route } from "./route"
+import { entrantsApi } from "@racefinder/shared/api/entrants"
+import { createDiscountCode, endDiscountCode, listDiscountCodes } from "../controllers/registrations/discounts.controller"
+import { exportEntrants, listEntrants } from "../controllers/registrations/entrants.controller"
+import { addEntryByHand } from "../controllers/registrations/handEntry.controller"
+import { readEntryTotals } from "../controllers/registrations/totals.controller"
+import { readEntry } from "../controllers/registrations/views"
+import { route } from "./route"
 
-export const entrantRoutes: Route[] = []
+export const entrantRoutes = [
+  route(entrantsApi.list, ({ deps, user, params, query }) => listEntrants(deps, user, params.id, query)),
+  route(entrantsApi.add, async ({ deps, user, params, body }) => readEntry(deps, await addEntryByHand(deps, user, params.id, body))),
+  route(entrantsApi.exportCsv, async ({ deps, user, params, query }) =>
+    ({ content: await exportEntrants(deps, user, params.id, query), contentType: "text/csv; charset=utf-8", fileName: "entrants.csv" })),
+  route(entrantsApi.totals, ({ deps, user, params }) => readEntryTotals(deps, user, params.id)),
+  route(entrantsApi.listCodes, ({ deps, user, params, query }) => listDiscountCodes(deps, user, params.id, query)),
+  route(entrantsApi.createCode, ({ deps, user, params, body }) => createDiscountCode(deps, user, params.id, body)),
+  route(entrantsApi.endCode, ({ deps, user, params }) => endDiscountCode(deps, user, params.id, params.codeId)),
+]

@@ -13,6 +13,20 @@ export const orderTotal = (feeCents: number, discountCents: number, merch: { pri
 /** "2 × Shirt (M)". */
 export const describeMerch = ({ name, size, qty }: { name: string, size: string, qty: number }): string => `${qty} × ${name}${size && ` (${size})`}`
 
+export interface Order {
+  feeCents: number
+  discountCents: number
+  discountCode: string | null
+  merchOrder: { name: string, size: string, qty: number, priceCents: number }[]
+}
+
+/** The lines of a bill, for the checkout, the ticket and the receipt. */
+export const orderLines = (distanceName: string, { feeCents, discountCents, discountCode, merchOrder }: Order): { label: string, cents: number }[] => [
+  { label: `${distanceName} entry`, cents: feeCents },
+  ...discountCents > 0 ? [{ label: `Discount ${discountCode}`, cents: -discountCents }] : [],
+  ...merchOrder.map((line) => ({ label: describeMerch(line), cents: line.priceCents * line.qty })),
+]
+
 /** Whole years between two dates. Someone born on 29 February turns older on 1 March. */
 export const ageOn = (birthDate: string, date: string): number =>
   Number(date.slice(0, 4)) - Number(birthDate.slice(0, 4)) - (date.slice(5, 10) < birthDate.slice(5) ? 1 : 0)

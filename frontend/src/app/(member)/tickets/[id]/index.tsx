@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router"
+import TicketScreen from "@/components/entries/TicketScreen"
+
+const TicketPage = () => {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return <TicketScreen id={id} />
+}
+
+export default TicketPage

@@ -1,0 +1,26 @@
+import { type Control, useWatch } from "react-hook-form"
+import { GENDERS, SHIRT_SIZES } from "@/components/entries/athleteOptions"
+import { SHARING_LABEL } from "@/components/entries/SharingSwitch"
+import ChoiceField from "@/components/forms/ChoiceField"
+import DateField from "@/components/forms/DateField"
+import TextField from "@/components/forms/TextField"
+import ToggleField from "@/components/forms/ToggleField"
+import Card from "@/components/ui/Card"
+import { type CheckoutValues, isUnderAge } from "./checkoutForm"
+
+const AthleteFields = ({ control, minAge }: { control: Control<CheckoutValues>, minAge: number | null }) => {
+  const [birthDate, gender] = useWatch({ control, name: ["birthDate", "gender"] })
+  const genders = gender === "" || GENDERS.some(({ value }) => value === gender) ? GENDERS : [...GENDERS, { value: gender, label: gender }]
+  return (
+    <Card title="About you">
+      <DateField control={control} name="birthDate" label="Birth date" hint={minAge ? `Runners must be at least ${minAge} on race day.` : undefined} />
+      {isUnderAge(birthDate) && <TextField control={control} name="guardianName" label="Parent or guardian" hint="The adult who agrees to this entry." nullable />}
+      <ChoiceField control={control} name="gender" label="Gender" options={genders} />
+      <TextField control={control} name="emergencyContact" label="Emergency contact" hint="A name and a phone number. Only the race's directors see it." />
+      <ChoiceField control={control} name="shirtSize" label="Shirt size" options={SHIRT_SIZES} />
+      {!isUnderAge(birthDate) && <ToggleField control={control} name="showToFollowers" label={SHARING_LABEL} />}
+    </Card>
+  )
+}
+
+export default AthleteFields

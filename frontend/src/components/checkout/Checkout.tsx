@@ -1,0 +1,64 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
+import type { CheckoutState } from "@racefinder/shared/schemas/registration"
+import { router } from "expo-router"
+import { useState } from "react"
+import { standingIn } from "@/components/entries/standing"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
+import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
+import { useToast } from "@/hooks/useToast"
+import { useZodForm } from "@/hooks/useZodForm"
+import { cancelRegistration, fetchRegistration, holdPlace, payForEntry } from "@/services/registrationService"
+import { type CheckoutValues, checkoutSchema, startingValues } from "./checkoutForm"
+import DetailsStep from "./DetailsStep"
+import PaymentStep from "./PaymentStep"
+
+interface Props {
+  event: EventDetail
+  state: CheckoutState
+  wantedId?: string
+}
+
+const firstChoice = ({ event, state, wantedId }: Props): Distance | undefined => {
+  const preferredId = wantedId ?? state.checkouts[0]?.distanceId
+  return event.distances.find(({ id }) => id === preferredId) ?? event.distances.find(({ placesLeft }) => placesLeft !== 0) ?? event.distances[0]
+}
+
+/** Details first, which hold the place; then the card. A live hold resumes at the card. */
+const Checkout = (props: Props) => {
+  const { event, state } = props
+  const toast = useToast()
+  const first = firstChoice(props)
+  const [hold, setHold] = useState(() => first && standingIn(event, first, state, new Date()).hold)
+  const [paying, setPaying] = useState(hold !== undefined)
+  const form = useZodForm(checkoutSchema(event), startingValues(first?.id ?? "", state.athlete, state.checkouts.find(({ distanceId }) => distanceId === first?.id)))
+  const allowLeaving = useLeaveGuard(form.formState.isDirty)
+
+  const showTicket = (registrationId: string): void => {
+    allowLeaving()
+    toast(`You're in! See you at ${event.title}.`)
+    router.replace(links.ticket(registrationId))
+  }
+
+  const takeHold = useEntryAction(async (values: CheckoutValues) => {
+    const held = rememberRegistration(await holdPlace(values))
+    setHold(held)
+    if (hold && hold.id !== held.id) await cancelRegistration(hold.id)
+    if (held.amountCents > 0) return held
+    await payForEntry(held.id, { expectedCents: 0 })
+    return rememberRegistration(await fetchRegistration(held.id))
+  })
+
+  const submit = form.submitWith(async (values) => {
+    const entry = await takeHold.submit(values)
+    form.reset(values)
+    if (entry.status === "paid") showTicket(entry.id)
+    else setPaying(true)
+  })
+
+  return paying && hold
+    ? <PaymentStep event={event} hold={hold} onChangeOrder={() => setPaying(false)} onPaid={showTicket} />
+    : <DetailsStep event={event} state={state} form={form} onSubmit={submit} />
+}
+
+export default Checkout

@@ -1,0 +1,76 @@
+import { links } from "@racefinder/shared/rules/links"
+import { formatFee } from "@racefinder/shared/rules/money"
+import { orderTotal } from "@racefinder/shared/rules/order"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import type { CheckoutState } from "@racefinder/shared/schemas/registration"
+import { useWatch } from "react-hook-form"
+import DistanceOption from "@/components/entries/DistanceOption"
+import { entriesAreOpen, standingIn } from "@/components/entries/standing"
+import WaitingListControl from "@/components/entries/WaitingListControl"
+import SubmitButton from "@/components/forms/SubmitButton"
+import TextField from "@/components/forms/TextField"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import { useNow } from "@/hooks/useNow"
+import type { ZodForm } from "@/hooks/useZodForm"
+import AthleteFields from "./AthleteFields"
+import { type CheckoutValues, estimateOrder } from "./checkoutForm"
+import CheckoutFrame from "./CheckoutFrame"
+import MerchFields from "./MerchFields"
+import WaiverField from "./WaiverField"
+
+interface Props {
+  event: EventDetail
+  state: CheckoutState
+  form: ZodForm<CheckoutValues>
+  onSubmit: () => void
+}
+
+const DetailsStep = ({ event, state, form: { control, setValue }, onSubmit }: Props) => {
+  const now = useNow()
+  const [distanceId, merchOrder] = useWatch({ control, name: ["distanceId", "merchOrder"] })
+  const distance = event.distances.find(({ id }) => id === distanceId) ?? event.distances[0]
+  if (!distance) return null
+
+  const { entryId, hold, waiting, soldOut } = standingIn(event, distance, state, now)
+  const order = estimateOrder(event, hold?.feeCents ?? distance.currentFeeCents, merchOrder)
+  const isFree = orderTotal(order.feeCents, 0, order.merchOrder) === 0
+  const obstacle = !entriesAreOpen(event, now) ? "Entries closed" : soldOut && "Sold out"
+  const button = entryId
+    ? <Button label="View ticket" icon="ticket" href={links.ticket(entryId)} />
+    : <SubmitButton control={control} label={obstacle || (isFree ? "Enter for free" : "Continue to payment")} disabled={Boolean(obstacle)} onPress={onSubmit} />
+
+  return (
+    <CheckoutFrame
+      event={event}
+      distanceName={distance.name}
+      order={order}
+      hold={hold}
+      button={button}
+      orderActions={<TextField control={control} name="discountCode" label="Discount code" hint="Optional. It comes off in the next step." autoCapitalize="characters" autoCorrect={false} />}
+    >
+      <Card title="Distance">
+        <Column gap="sm" role="radiogroup" aria-label="Distance">
+          {event.distances.map((option) => (
+            <DistanceOption
+              key={option.id}
+              event={event}
+              distance={option}
+              standing={standingIn(event, option, state, now)}
+              price={formatFee(option.currentFeeCents, event.currency)}
+              selected={option === distance}
+              onPress={() => setValue("distanceId", option.id)}
+            />
+          ))}
+        </Column>
+        {!entryId && entriesAreOpen(event, now) && (soldOut || waiting) && <WaitingListControl distance={distance} zone={event.timezone} waiting={waiting} />}
+      </Card>
+      <AthleteFields control={control} minAge={event.minAge} />
+      <MerchFields control={control} event={event} held={hold?.merchOrder ?? []} />
+      <WaiverField control={control} event={event} />
+    </CheckoutFrame>
+  )
+}
+
+export default DetailsStep

@@ -1,0 +1,63 @@
+import { links } from "@racefinder/shared/rules/links"
+import { formatMoney } from "@racefinder/shared/rules/money"
+import { refundPolicy } from "@racefinder/shared/rules/refundPolicy"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import type { Registration } from "@racefinder/shared/schemas/registration"
+import { router } from "expo-router"
+import { useEffect, useEffectEvent } from "react"
+import CardFields from "@/components/entries/CardFields"
+import SubmitButton from "@/components/forms/SubmitButton"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Fact from "@/components/ui/Fact"
+import Row from "@/components/ui/Row"
+import { usePayment } from "@/hooks/usePayment"
+import { rememberRegistration, useEntryAction, useRegistration } from "@/hooks/useRegistrations"
+import { cancelRegistration, payForEntry } from "@/services/registrationService"
+import CheckoutFrame from "./CheckoutFrame"
+
+interface Props {
+  event: EventDetail
+  hold: Registration
+  onChangeOrder: () => void
+  onPaid: (registrationId: string) => void
+}
+
+const PaymentStep = ({ event, hold: firstCopy, onChangeOrder, onPaid }: Props) => {
+  const hold = useRegistration(firstCopy.id).data ?? firstCopy
+  const { id, status, amountCents, charging } = hold
+  const payment = usePayment({ registrationId: id, expectedCents: amountCents, send: (input) => payForEntry(id, input) })
+  const release = useEntryAction(async () => rememberRegistration(await cancelRegistration(id)), "Your place has been released.")
+
+  // The entry's state decides, not the button: a late answer from the bank arrives here too.
+  const finish = useEffectEvent(() => {
+    if (status === "paid") onPaid(id)
+    else if (hold.refund) router.replace(links.ticket(id))
+    else if (status !== "pending") router.dismissTo(links.event(event.id))
+  })
+  useEffect(() => finish(), [status])
+
+  const label = charging ? "Waiting for your bank" : amountCents === 0 ? "Enter for free" : `Pay ${formatMoney(amountCents, event.currency)}`
+  return (
+    <CheckoutFrame
+      event={event}
+      distanceName={hold.distance.name}
+      order={hold}
+      hold={hold}
+      button={<SubmitButton control={payment.form.control} label={label} icon="lock" disabled={charging} onPress={payment.form.submitWith(payment.pay)} />}
+      orderActions={(
+        <Row wrap justify="space-between">
+          <Button label="Change order" icon="edit" variant="plain" disabled={charging} onPress={onChangeOrder} />
+          <Button label="Release my place" variant="plain" writes disabled={charging} busy={release.isPending} onPress={() => release.run()} />
+        </Row>
+      )}
+    >
+      <Card title="Payment">
+        <CardFields payment={payment} />
+        <Fact small icon="refund">{refundPolicy(event)}</Fact>
+      </Card>
+    </CheckoutFrame>
+  )
+}
+
+export default PaymentStep

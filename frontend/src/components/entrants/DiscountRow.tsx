@@ -1,0 +1,38 @@
+import { formatMoney } from "@racefinder/shared/rules/money"
+import { countOf, formatCount } from "@racefinder/shared/rules/text"
+import { formatDayAndTime, SECOND } from "@racefinder/shared/rules/time"
+import type { DiscountCode } from "@racefinder/shared/schemas/entrant"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Badge from "@/components/ui/Badge"
+import Button from "@/components/ui/Button"
+import ListRow from "@/components/ui/ListRow"
+import { useEntrantAction } from "@/hooks/useEntrants"
+import { useNow } from "@/hooks/useNow"
+import { endDiscountCode } from "@/services/entrantService"
+import { askToConfirm } from "@/store/confirmation"
+
+const DiscountRow = ({ event, discount: { id, code, percent, amountCents, uses, maxUses, expiresAt } }: { event: EventDetail, discount: DiscountCode }) => {
+  const end = useEntrantAction(event.id, () => endDiscountCode(event.id, id), `${code} has been ended.`)
+  const now = useNow(SECOND)
+  const hasEnded = expiresAt !== null && new Date(expiresAt) <= now
+
+  const confirmEnd = async (): Promise<void> => {
+    if (await askToConfirm({ title: `End ${code}?`, message: "Nobody new can use it. Entries that used it keep their price.", confirmLabel: "End the code", destructive: true })) end.run()
+  }
+
+  const detail = [
+    `${percent ? `${percent}%` : formatMoney(amountCents ?? 0, event.currency)} off`,
+    maxUses ? `${formatCount(uses)} of ${formatCount(maxUses)} used` : countOf(uses, "use"),
+    expiresAt && !hasEnded && `until ${formatDayAndTime(expiresAt, event.timezone)}`,
+  ]
+  return (
+    <ListRow
+      icon="discount"
+      title={code}
+      detail={detail.filter(Boolean).join(" · ")}
+      trailing={hasEnded ? <Badge label="Ended" /> : <Button label="End" aria-label={`End ${code}`} variant="plain" writes busy={end.isPending} onPress={confirmEnd} />}
+    />
+  )
+}
+
+export default DiscountRow

@@ -1,0 +1,42 @@
+import { formatFee } from "@racefinder/shared/rules/money"
+import type { Entrant } from "@racefinder/shared/schemas/entrant"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useIsWide } from "@/hooks/useIsWide"
+import { space } from "@/theme"
+import EntrantBadge from "./EntrantBadge"
+import { STATUS_WIDTH, TABLE_COLUMNS } from "./tableColumns"
+
+interface Props extends Pick<EventDetail, "currency" | "timezone"> {
+  entrant: Entrant
+  onOpen: (entrant: Entrant) => void
+}
+
+/** A table's row on a wide screen, and two lines on a phone. */
+const EntrantRow = ({ entrant, onOpen, ...event }: Props) => (
+  <Card onPress={() => onOpen(entrant)} style={{ paddingVertical: space.md }}>
+    {useIsWide() ? (
+      <Row gap="md">
+        {TABLE_COLUMNS.map(({ title, flex, text }, index) => (
+          <Text key={title} variant={index === 0 ? "strong" : "small"} numberOfLines={1} style={{ flex }}>{text(entrant, event)}</Text>
+        ))}
+        <Row style={{ width: STATUS_WIDTH }}><EntrantBadge entrant={entrant} /></Row>
+      </Row>
+    ) : (
+      <Row>
+        <Column gap="none" fill>
+          <Text variant="strong" numberOfLines={1}>{entrant.athleteName}</Text>
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {[entrant.distance.name, entrant.bib && `#${entrant.bib}`, formatFee(entrant.amountCents, event.currency)].filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
+        <EntrantBadge entrant={entrant} />
+      </Row>
+    )}
+  </Card>
+)
+
+export default EntrantRow

@@ -1,0 +1,42 @@
+import { formatMoney } from "@racefinder/shared/rules/money"
+import { formatCount } from "@racefinder/shared/rules/text"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import { moneyLabel } from "@/components/entries/EntryFigures"
+import RefundsOwedNotice from "@/components/entries/RefundsOwedNotice"
+import Card from "@/components/ui/Card"
+import Loaded from "@/components/ui/Loaded"
+import Panes from "@/components/ui/Panes"
+import { useEntryTotals } from "@/hooks/useEntrants"
+import EntriesChart from "./EntriesChart"
+import Tally from "./Tally"
+
+const TotalsView = ({ event: { id, currency } }: { event: EventDetail }) => (
+  <Loaded query={useEntryTotals(id)}>
+    {(totals) => (
+      <Panes
+        main={<>
+          <RefundsOwedNotice totals={totals} />
+          <Card><EntryFigures totals={totals} currency={currency} /></Card>
+          <Card title="Entries over time"><EntriesChart days={totals.days} /></Card>
+          {totals.money.map(({ gateway, takenCents, refundedCents }) => (
+            <Tally
+              key={gateway}
+              title={moneyLabel(gateway)}
+              rows={[
+                ["Taken", formatMoney(takenCents, currency)],
+                ["Refunded", formatMoney(refundedCents, currency)],
+                ["Kept", formatMoney(takenCents - refundedCents, currency)],
+              ]}
+            />
+          ))}
+        </>}
+        side={<>
+          <Tally title="Shirt sizes" rows={totals.shirtSizes.map(({ size, count }) => [size, formatCount(count)])} />
+          <Tally title="Merchandise sold" rows={totals.merch.map(({ name, size, qty }) => [size ? `${name} (${size})` : name, formatCount(qty)])} />
+        </>}
+      />
+    )}
+  </Loaded>
+)
+
+export default TotalsView

@@ -1,0 +1,27 @@
+import { TEST_CARDS } from "@racefinder/shared/rules/testCards"
+import TextField from "@/components/forms/TextField"
+import Chip from "@/components/ui/Chip"
+import Fact from "@/components/ui/Fact"
+import Notice from "@/components/ui/Notice"
+import Row from "@/components/ui/Row"
+import Spinner from "@/components/ui/Spinner"
+import type { Payment } from "@/hooks/usePayment"
+
+const CardFields = ({ payment: { form, method } }: { payment: Payment }) => {
+  if (method === "none") return null
+  if (method === "loading") return <Spinner />
+  if (method === "gatewayPage") return <Fact icon="lock">You enter your card on the payment provider&apos;s own page, which opens next. We never see it.</Fact>
+  return (
+    <>
+      <Notice tone="warning" icon="card" title="Test payments" message="No money moves on this site. Pick a test card, and never type a real one." />
+      <TextField control={form.control} name="cardNumber" label="Card number" inputMode="numeric" autoComplete="off" maxLength={23} />
+      <Row wrap style={{ rowGap: 0 }}>
+        {TEST_CARDS.map(({ number, label }) => (
+          <Chip key={number} label={label} aria-label={`Test card: ${label}`} onPress={() => form.setValue("cardNumber", number, { shouldValidate: true })} />
+        ))}
+      </Row>
+    </>
+  )
+}
+
+export default CardFields

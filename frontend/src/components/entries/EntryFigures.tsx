@@ -1,0 +1,22 @@
+import { formatMoney } from "@racefinder/shared/rules/money"
+import { formatCount } from "@racefinder/shared/rules/text"
+import type { EntryTotals } from "@racefinder/shared/schemas/entrant"
+import Row from "@/components/ui/Row"
+import Stat from "@/components/ui/Stat"
+
+const MONEY_LABELS: Record<string, string> = { test: "Test payments", cash: "Cash" }
+
+export const moneyLabel = (gateway: string): string => MONEY_LABELS[gateway] ?? `Cards (${gateway})`
+
+/** Entries, and what is left after refunds for each way of paying. */
+const EntryFigures = ({ totals: { entries, waiting, money }, currency }: { totals: EntryTotals, currency: string }) => (
+  <Row wrap gap="lg">
+    <Stat value={formatCount(entries)} label="Entries" />
+    {money.map(({ gateway, takenCents, refundedCents }) => (
+      <Stat key={gateway} value={formatMoney(takenCents - refundedCents, currency)} label={moneyLabel(gateway)} />
+    ))}
+    {waiting > 0 && <Stat value={formatCount(waiting)} label="Waiting" />}
+  </Row>
+)
+
+export default EntryFigures

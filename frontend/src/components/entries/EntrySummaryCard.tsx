@@ -1,0 +1,39 @@
+import { links } from "@racefinder/shared/rules/links"
+import { formatCount } from "@racefinder/shared/rules/text"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Loaded from "@/components/ui/Loaded"
+import Meter from "@/components/ui/Meter"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
+import { useEntryTotals } from "@/hooks/useEntrants"
+import EntryFigures from "./EntryFigures"
+import RefundsOwedNotice from "./RefundsOwedNotice"
+
+/** For the director's overview. */
+const EntrySummaryCard = ({ event }: { event: EventDetail }) => (
+  <Card title="Entries">
+    <Loaded query={useEntryTotals(event.id)}>
+      {(totals) => (
+        <>
+          <RefundsOwedNotice totals={totals} />
+          <EntryFigures totals={totals} currency={event.currency} />
+        </>
+      )}
+    </Loaded>
+    {event.distances.map(({ id, name, registeredCount, cap }) => (
+      <Column key={id} gap="xs">
+        <Row justify="space-between">
+          <Text variant="label">{name}</Text>
+          <Text variant="small" tone="muted" style={{ flexShrink: 0 }}>{formatCount(registeredCount)}{cap !== null && ` of ${formatCount(cap)}`}</Text>
+        </Row>
+        {cap !== null && <Meter value={registeredCount} of={cap} label={`${name} places sold`} />}
+      </Column>
+    ))}
+    <Button label="See entrants" icon="people" variant="secondary" href={links.entrants(event.id)} />
+  </Card>
+)
+
+export default EntrySummaryCard

@@ -1,0 +1,25 @@
+import { formatFee } from "@racefinder/shared/rules/money"
+import type { Order } from "@racefinder/shared/rules/order"
+import { orderLines, orderTotal } from "@racefinder/shared/rules/order"
+import Column from "@/components/ui/Column"
+import Row from "@/components/ui/Row"
+import { useSurface } from "@/components/ui/surface"
+import Text from "@/components/ui/Text"
+import { space } from "@/theme"
+
+const OrderLines = ({ distanceName, order, currency }: { distanceName: string, order: Order, currency: string }) => (
+  <Column gap="sm">
+    {orderLines(distanceName, order).map(({ label, cents }, index) => (
+      <Row key={index} justify="space-between" align="flex-start">
+        <Text>{label}</Text>
+        <Text tone={cents < 0 ? "success" : "body"} style={{ flexShrink: 0 }}>{formatFee(cents, currency)}</Text>
+      </Row>
+    ))}
+    <Row justify="space-between" style={{ paddingTop: space.sm, borderTopWidth: 1, borderTopColor: useSurface().rule }}>
+      <Text variant="strong">Total</Text>
+      <Text variant="heading">{formatFee(orderTotal(order.feeCents, order.discountCents, order.merchOrder), currency)}</Text>
+    </Row>
+  </Column>
+)
+
+export default OrderLines

@@ -1,0 +1,56 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { Registration } from "@racefinder/shared/schemas/registration"
+import Screen from "@/components/layout/Screen"
+import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import EmptyState from "@/components/ui/EmptyState"
+import Fact from "@/components/ui/Fact"
+import ListRow from "@/components/ui/ListRow"
+import Notice from "@/components/ui/Notice"
+import Panes from "@/components/ui/Panes"
+import { useEvent } from "@/hooks/useEvent"
+import { useUserId } from "@/hooks/useSession"
+import OrderLines from "./OrderLines"
+import RefundNotice from "./RefundNotice"
+import TicketActions from "./TicketActions"
+import TicketCard from "./TicketCard"
+
+const PAYMENT_NOTES: Record<string, string> = { test: "Test payment: no money moved", cash: "Paid in cash" }
+
+const Ticket = ({ entry }: { entry: Registration }) => {
+  const event = useEvent(entry.eventId).data
+  const isOwn = useUserId() === entry.userId
+  const { title, currency, status } = entry.event
+  const isActive = entry.status === "paid" && status !== "cancelled" && !entry.refundRequestedAt
+  const paymentNote = PAYMENT_NOTES[entry.paidWith ?? ""] ?? (entry.paymentRef && `Payment reference ${entry.paymentRef}`)
+  return (
+    <Screen title="Ticket" subtitle={title} back={links.calendar} width="wide" offlineMessage="You are offline. Your ticket still works.">
+      {event && <RaceAlertBanner event={event} />}
+      {entry.charging && <Notice tone="warning" icon="clock" message="We are waiting for your bank's answer. This page updates by itself." />}
+      {entry.status === "pending" ? (
+        <EmptyState icon="ticket" title="This entry is not paid yet" message="Your ticket appears here once it is.">
+          <Button label="Resume checkout" writes href={links.checkout(entry.eventId, entry.distanceId)} />
+        </EmptyState>
+      ) : (
+        <Panes
+          main={<>
+            <RefundNotice entry={entry} currency={currency} />
+            <TicketCard entry={entry} onHold={Boolean(event?.onHoldSince)} />
+          </>}
+          side={<>
+            {isActive && isOwn && <TicketActions entry={entry} event={event} />}
+            <Card title="Your order">
+              <OrderLines distanceName={entry.distance.name} order={entry} currency={currency} />
+              {entry.merchCollectedAt && <Fact small icon="shirt">Merchandise collected</Fact>}
+              {paymentNote && <Fact small icon="card">{paymentNote}</Fact>}
+            </Card>
+            <ListRow icon="flag" title="Race page" detail={title} href={links.event(entry.eventId)} />
+          </>}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export default Ticket

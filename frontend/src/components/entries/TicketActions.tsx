@@ -1,0 +1,39 @@
+import { links } from "@racefinder/shared/rules/links"
+import { formatMoney } from "@racefinder/shared/rules/money"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import type { Registration } from "@racefinder/shared/schemas/registration"
+import { useState } from "react"
+import AddToCalendarButton from "@/components/schedule/AddToCalendarButton"
+import Button from "@/components/ui/Button"
+import Card from "@/components/ui/Card"
+import ListRow from "@/components/ui/ListRow"
+import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
+import { cancelRegistration } from "@/services/registrationService"
+import { askToConfirm } from "@/store/confirmation"
+import SharingSwitch from "./SharingSwitch"
+import SwitchSheet from "./SwitchSheet"
+
+const TicketActions = ({ entry, event }: { entry: Registration, event?: EventDetail }) => {
+  const [switching, setSwitching] = useState(false)
+  const cancel = useEntryAction(async () => rememberRegistration(await cancelRegistration(entry.id)), "Your entry has been cancelled.")
+  const { cancelRefundCents, amountCents, event: { currency, title } } = entry
+
+  const confirmCancel = async (refundCents: number): Promise<void> => {
+    const money = refundCents > 0 ? `You get ${formatMoney(refundCents, currency)} of ${formatMoney(amountCents, currency)} back.` : amountCents > 0 ? "You get no money back." : ""
+    const message = `${money} Your place goes to someone else.`.trim()
+    if (await askToConfirm({ title: "Cancel your entry?", message, confirmLabel: "Yes, cancel it", cancelLabel: "Keep my place", destructive: true })) cancel.run()
+  }
+
+  return (
+    <Card>
+      <SharingSwitch entry={entry} />
+      <ListRow icon="goal" title={entry.goalSeconds || entry.goalNote ? "Edit your goal" : "Set a goal"} href={links.goal(entry.id)} />
+      <AddToCalendarButton event={{ id: entry.eventId, title }} distanceId={entry.distanceId} />
+      {entry.canSwitch && event && event.distances.length > 1 && <Button label="Switch distance" icon="swap" variant="secondary" writes onPress={() => setSwitching(true)} />}
+      {cancelRefundCents !== null && <Button label="Cancel entry" variant="danger" writes busy={cancel.isPending} onPress={() => confirmCancel(cancelRefundCents)} />}
+      {switching && event && <SwitchSheet entry={entry} event={event} onClose={() => setSwitching(false)} />}
+    </Card>
+  )
+}
+
+export default TicketActions
