@@ -7,6 +7,7 @@ import { standingIn } from "@/components/entries/standing"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
 import { useToast } from "@/hooks/useToast"
+import { useOfferPush } from "@/hooks/usePush"
 import { useZodForm } from "@/hooks/useZodForm"
 import { cancelRegistration, fetchRegistration, holdPlace, payForEntry } from "@/services/registrationService"
 import { type CheckoutValues, checkoutSchema, startingValues } from "./checkoutForm"
@@ -28,6 +29,7 @@ const firstChoice = ({ event, state, wantedId }: Props): Distance | undefined =>
 const Checkout = (props: Props) => {
   const { event, state } = props
   const toast = useToast()
+  const offerPush = useOfferPush()
   const first = firstChoice(props)
   const [hold, setHold] = useState(() => first && standingIn(event, first, state, new Date()).hold)
   const [paying, setPaying] = useState(hold !== undefined)
@@ -38,6 +40,7 @@ const Checkout = (props: Props) => {
     allowLeaving()
     toast(`You're in! See you at ${event.title}.`)
     router.replace(links.ticket(registrationId))
+    offerPush()
   }
 
   const takeHold = useEntryAction(async (values: CheckoutValues) => {

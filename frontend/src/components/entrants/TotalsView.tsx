@@ -1,7 +1,7 @@
 import { formatMoney } from "@racefinder/shared/rules/money"
 import { formatCount } from "@racefinder/shared/rules/text"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
-import { moneyLabel } from "@/components/entries/EntryFigures"
+import EntryFigures, { moneyLabel } from "@/components/entries/EntryFigures"
 import RefundsOwedNotice from "@/components/entries/RefundsOwedNotice"
 import Card from "@/components/ui/Card"
 import Loaded from "@/components/ui/Loaded"
