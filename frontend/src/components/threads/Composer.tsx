@@ -62,7 +62,7 @@ const Composer = ({ thread, onSent }: { thread: ThreadSummary, onSent: () => voi
       <Row align="flex-end" gap="xs">
         <IconButton icon="image" label="Attach photos" color={colors.yellow} disabled={upload.isPending || photos.length >= MAX_MESSAGE_PHOTOS} onPress={attach} />
         <ComposerInput ref={input} value={text} onChangeText={setText} readOnly={upload.isPending} onSend={send} />
-        <IconButton icon="send" label="Send" color={colors.navy} disabled={!canSend} onPress={send} style={styles.send} />
+        <IconButton icon="send" label="Send" color={canSend ? colors.navy : colors.white} disabled={!canSend} onPress={send} style={[styles.send, canSend && styles.ready]} />
       </Row>
     </Column>
   )
@@ -71,7 +71,8 @@ const Composer = ({ thread, onSent }: { thread: ThreadSummary, onSent: () => voi
 const styles = StyleSheet.create({
   bar: { padding: space.sm, borderTopWidth: 1, borderTopColor: surfaces.page.rule },
   locked: { minHeight: 60 },
-  send: { marginLeft: space.xs, backgroundColor: colors.yellow },
+  send: { marginLeft: space.xs, backgroundColor: colors.navyRaised },
+  ready: { backgroundColor: colors.yellow },
 })
 
 export default Composer
