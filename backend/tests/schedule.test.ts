@@ -76,11 +76,11 @@ describe("My calendar", () => {
     expect(await calendarOf(saver)).toMatchObject([{ kind: "saved" }])
 
     await ok(director.post(`/registrations/${entry.id}/refund`))
-    const { shiftId } = await volunteerAt(director, race)
+    const { shiftId } = await volunteerAt(director, race, { instructions: "The gate code is 4711." })
     await ok(runner.post(`/shifts/${shiftId}/join`))
     await app.settle()
     expect(await calendarOf(runner)).toEqual([])
-    expect(await calendarOf(runner, { tentative: true })).toMatchObject([{ shift: { status: "waitlisted" } }])
+    expect(await calendarOf(runner, { tentative: true })).toMatchObject([{ shift: { status: "waitlisted", instructions: "" } }])
   })
 
   test("keeps a past race, with its goal and, once published, its result", async () => {

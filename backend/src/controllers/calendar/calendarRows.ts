@@ -55,9 +55,10 @@ const entryOfLine = sql`json_build_object(
   'result', case when result.registration_id is not null then json_build_object(
     'status', result.status, 'disqualified', result.disqualified, 'finishSeconds', result.finish_seconds, 'place', result.place) end)`
 
+// Instructions can hold a gate code, and anyone can join a waiting list.
 const shiftOfLine = sql`json_build_object(
-  'role', s.role, 'status', line.shift_status, 'meetingPoint', s.meeting_point, 'instructions', s.instructions,
-  'leadName', (select display_name from users where users.id = s.lead_id and users.deletion_requested_at is null))`
+  'role', s.role, 'status', line.shift_status, 'meetingPoint', s.meeting_point, 'instructions', case when ${isCertain} then s.instructions else '' end,
+  'leadName', (select display_name from users where ${isCertain} and users.id = s.lead_id and users.deletion_requested_at is null))`
 
 export interface CalendarRow extends CalendarItem {
   userId: string
