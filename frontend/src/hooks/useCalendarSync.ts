@@ -6,6 +6,7 @@ import { useCalendar } from "./useCalendar"
 import { usePrefetchShifts } from "./useMyShifts"
 import { useNotificationSettings } from "./useNotificationSettings"
 import { usePushPermission } from "./usePush"
+import { useRegistrations } from "./useRegistrations"
 import { useAccount, useUserId } from "./useSession"
 
 /** Wherever the app is opened, keeps the calendar, tickets and shifts ready for a start line with no signal, and the phone's reminders in step. */
@@ -17,6 +18,7 @@ export const useCalendarSync = (): void => {
   // Not the whole settings: their list of devices changes with every rebuild.
   const { mutedEvents, quietHours = null, timezone } = useNotificationSettings().data ?? {}
   const permission = usePushPermission()
+  useRegistrations()
   usePrefetchShifts()
 
   useEffect(() => {

@@ -35,11 +35,11 @@ const CalendarCard = ({ item, past }: { item: CalendarItem, past: boolean }) => 
           <Fact icon={shift ? "clock" : item.type} small>{whenInWords(item)}</Fact>
           <Fact icon="place" small>{shift?.meetingPoint || item.placeLabel}</Fact>
           {shift?.leadName && shift.status !== "leading" && !past ? <Fact icon="person" small>{`Lead: ${shift.leadName}`}</Fact> : null}
+          {!past && !cancelled && entry?.goalSeconds ? <Fact icon="goal" small>{`Goal ${formatDuration(entry.goalSeconds)}`}</Fact> : null}
           <Row wrap gap="xs">
             {(!past || !entry || cancelled) && <KindBadge item={item} />}
             {underWay && <Badge icon="clock" tone="accent" label={shift ? "On now" : "Under way"} />}
             {!past && !underWay && isLive(item) && <Countdown start={item.startTime} zone={item.timezone} paused={isPaused(item)} />}
-            {!past && !cancelled && entry?.goalSeconds ? <Badge icon="goal" label={formatDuration(entry.goalSeconds)} /> : null}
           </Row>
         </Column>
       </Touchable>

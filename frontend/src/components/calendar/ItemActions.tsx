@@ -1,8 +1,10 @@
 import { links } from "@racefinder/shared/rules/links"
 import type { CalendarItem } from "@racefinder/shared/schemas/calendar"
+import { StyleSheet } from "react-native"
 import Button from "@/components/ui/Button"
 import Row from "@/components/ui/Row"
 import { useNow } from "@/hooks/useNow"
+import { space, surfaces } from "@/theme"
 import { isLive } from "./calendarWords"
 
 /** What comes next for an upcoming race: its ticket and goal, or entering it. */
@@ -11,17 +13,22 @@ const ItemActions = ({ item, prominent }: { item: CalendarItem, prominent?: bool
   const { id, eventId, title, entry, kind } = item
   const [main, other] = prominent ? ["primary", "secondary"] as const : ["plain", "plain"] as const
   const style = prominent && { flexGrow: 1 }
+  const foot = !prominent && styles.cardFoot
   if (!isLive(item)) return null
   if (kind === "saved" && now < new Date(item.registrationClosesAt)) {
-    return <Row justify="flex-end"><Button label="Register" aria-label={`Register for ${title}`} icon="ticket" variant={main} style={style} href={links.checkout(eventId)} writes /></Row>
+    return <Row justify="flex-end" style={foot}><Button label="Register" aria-label={`Register for ${title}`} icon="ticket" variant={main} style={style} href={links.checkout(eventId)} writes /></Row>
   }
   const goal = entry?.goalSeconds || entry?.goalNote ? "Edit goal" : "Set a goal"
   return entry && (
-    <Row wrap justify="flex-end">
+    <Row wrap justify="flex-end" style={foot}>
       <Button label="Ticket" aria-label={`Ticket for ${title}`} icon="qr" variant={main} style={style} href={links.ticket(id)} />
       <Button label={goal} aria-label={`${goal} for ${title}`} icon="goal" variant={other} style={style} href={links.goal(id)} />
     </Row>
   )
 }
+
+const styles = StyleSheet.create({
+  cardFoot: { marginTop: space.xs, marginBottom: -space.md, borderTopWidth: 1, borderTopColor: surfaces.card.rule },
+})
 
 export default ItemActions

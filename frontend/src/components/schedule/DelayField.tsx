@@ -6,7 +6,9 @@ import NumberField from "@/components/forms/NumberField"
 import Chip from "@/components/ui/Chip"
 import Column from "@/components/ui/Column"
 import Fact from "@/components/ui/Fact"
+import Notice from "@/components/ui/Notice"
 import Row from "@/components/ui/Row"
+import { useNow } from "@/hooks/useNow"
 import type { RaceAlertDraft } from "@/hooks/useRaceAlerts"
 
 const USUAL_DELAYS = [15, 30, 45, 60]
@@ -15,6 +17,7 @@ const USUAL_DELAYS = [15, 30, 45, 60]
 const DelayField = ({ control, event }: { control: Control<RaceAlertDraft>, event: EventDetail }) => {
   const { field } = useController({ control, name: "minutes" })
   const minutes = Math.min(Math.max(field.value || 0, 0), MAX_DELAY_MINUTES)
+  const now = useNow()
   return (
     <Column gap="xs">
       <NumberField control={control} name="minutes" label="Minutes later" />
@@ -26,6 +29,7 @@ const DelayField = ({ control, event }: { control: Control<RaceAlertDraft>, even
           {`${name}: ${timeIn(shifted(startTime, minutes * MINUTE), event.timezone)}${minutes > 0 ? `, was ${timeIn(startTime, event.timezone)}` : ""}`}
         </Fact>
       ))}
+      {event.distances.some(({ startTime }) => shifted(startTime, minutes * MINUTE) < now) && <Notice tone="warning" message="With this delay, a start is in the past." />}
     </Column>
   )
 }

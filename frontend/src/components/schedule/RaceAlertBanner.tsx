@@ -3,6 +3,7 @@ import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import type { EventDetail, RaceAlert } from "@racefinder/shared/schemas/event"
 import Column from "@/components/ui/Column"
 import Notice from "@/components/ui/Notice"
+import Text from "@/components/ui/Text"
 
 export const RACE_ALERT_LOOKS = {
   hold: { tone: "warning", icon: "pause" },
@@ -21,7 +22,9 @@ const RaceAlertBanner = ({ event: { status, timezone, onHoldSince, alert } }: Pr
   return status === "published" && shown.length > 0 && (
     <Column gap="sm" aria-live="polite">
       {shown.map(({ kind, message, at }) => (
-        <Notice key={kind} {...RACE_ALERT_LOOKS[kind]} title={`${RACE_ALERT_HEADINGS[kind]} · ${formatDayAndTime(at, timezone)}`} message={message} />
+        <Notice key={kind} {...RACE_ALERT_LOOKS[kind]} title={RACE_ALERT_HEADINGS[kind]} message={message}>
+          <Text variant="caption" tone="muted">{`Sent ${formatDayAndTime(at, timezone)}`}</Text>
+        </Notice>
       ))}
     </Column>
   )
