@@ -1,14 +1,15 @@
 import { shifted } from "@racefinder/shared/rules/time"
 import { lte, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { notifyMany } from "../../core/notify"
-import { readersOf } from "../../core/permissions/threads"
+import { type NoticeRequest, notifyMany } from "../../core/notify"
+import { readsThread } from "../../core/permissions/threads"
+import type { Db } from "../../db/database"
 import { isAnyOf, selectRows } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import { messages, threadMarks, threads } from "../../db/schema/threads"
 import { READING_TIME } from "./appendMessage"
 import { excerptOf } from "./messageView"
-import { noticeIn, noticeKeyOf, settingColumns } from "./notices"
+import { noticeIn, noticeKeyOf, type NoticeSetting, settingColumns } from "./notices"
 import { markOf, unreadMessages } from "./threadFacts"
 
 const THREADS_PER_TURN = 1000
@@ -22,37 +23,50 @@ interface FirstUnread {
   userIds: string[]
 }
 
-/**
- * Tells a chat's members, and those who have written in a board thread, of their first unread message.
- * That stays the same message until they read, so any number of messages makes one notification.
- */
-export const notifyOfUnread = (deps: Deps): Promise<void> => deps.db.transaction(async (tx) => {
-  const now = deps.clock.now()
-  const due = await tx.select(settingColumns(now)).from(threads).where(lte(threads.noticeDueAt, now))
-    .orderBy(threads.noticeDueAt).limit(THREADS_PER_TURN).for("no key update", { skipLocked: true })
-  if (due.length === 0) return
-  const isDue = isAnyOf(threads.id, due.map(({ id }) => id))
-  const unseenBy = sql`${shifted(now, -READING_TIME).toISOString()}::timestamptz`
-  // A message that is too new to count keeps its thread due.
-  await tx.update(threads).set({ noticeDueAt: sql`case when ${threads.lastMessageAt} > ${unseenBy} then ${now.toISOString()}::timestamptz end` }).where(isDue)
-
-  const reader = sql`listener.user_id`
-  const firstUnread = await selectRows<FirstUnread>(tx, sql`
-    select ${threads.id} as "threadId", waiting."messageId", waiting."senderId", waiting."senderName", waiting.text, json_agg(distinct ${reader}) as "userIds"
-    from ${threads} cross join lateral ${readersOf(threads.id)} listener left join ${threadMarks} on ${markOf(reader)}
+const findFirstUnread = (db: Db, threadIds: string[], postedBy: Date): Promise<FirstUnread[]> => {
+  const listener = sql`listener.user_id`
+  return selectRows<FirstUnread>(db, sql`
+    select ${threads.id} as "threadId", waiting."messageId", waiting."senderId", waiting."senderName", waiting.text, json_agg(${listener}) as "userIds"
+    from ${threads} cross join lateral (
+      select user_id from thread_members where thread_id = ${threads.id}
+      union select user_id from thread_marks where thread_id = ${threads.id} and has_written) listener
+    left join ${threadMarks} on ${markOf(listener)}
     cross join lateral (
       select ${messages.id} as "messageId", ${users.id} as "senderId", ${users.displayName} as "senderName", ${messages.text}, ${messages.createdAt}
-      ${unreadMessages(reader)} order by ${messages.seq} limit 1) waiting
-    where ${isDue} and ${threadMarks.muted} is not true and (${threads.eventId} is null or ${threadMarks.hasWritten}) and waiting.created_at <= ${unseenBy}
+      ${unreadMessages(listener)} order by ${messages.seq} limit 1) waiting
+    where ${isAnyOf(threads.id, threadIds)} and ${threadMarks.muted} is not true and waiting.created_at <= ${postedBy.toISOString()}::timestamptz
+      and ${readsThread(listener, threads.id)}
     group by 1, 2, 3, 4, 5`)
+}
 
-  await notifyMany(deps, tx, due.flatMap((thread) => firstUnread.filter(({ threadId }) => threadId === thread.id).map(({ messageId, senderId, senderName, text, userIds }) => ({
-    audience: { kind: "users" as const, userIds },
-    notice: {
-      ...noticeIn(thread),
-      key: noticeKeyOf(messageId),
-      actorId: senderId,
-      ...thread.title ? { title: thread.title, body: `${senderName}: ${excerptOf(text)}` } : { title: senderName, body: excerptOf(text) },
-    },
-  }))))
+const toRequest = (thread: NoticeSetting, { messageId, senderId, senderName, text, userIds }: FirstUnread): NoticeRequest => ({
+  audience: { kind: "users", userIds },
+  notice: {
+    ...noticeIn(thread),
+    key: noticeKeyOf(messageId),
+    actorId: senderId,
+    ...thread.title ? { title: thread.title, body: `${senderName}: ${excerptOf(text)}` } : { title: senderName, body: excerptOf(text) },
+  },
 })
+
+/**
+ * Tells a chat's members, and those who have written in a board thread, of their first unread message.
+ * That stays the same message until they read, so any number of messages makes one notification, and a repeat none.
+ * There is no transaction, because posts would wait on its locks.
+ */
+export const notifyOfUnread = async (deps: Deps): Promise<void> => {
+  const { db } = deps
+  const now = deps.clock.now()
+  const postedBy = shifted(now, -READING_TIME)
+  const due = await db.select({ ...settingColumns(now), lastSeq: threads.lastSeq }).from(threads)
+    .where(lte(threads.noticeDueAt, now)).orderBy(threads.noticeDueAt).limit(THREADS_PER_TURN)
+  if (due.length === 0) return
+
+  const threadIds = due.map(({ id }) => id)
+  const unread = await findFirstUnread(db, threadIds, postedBy)
+  await notifyMany(deps, db, due.flatMap((thread) => unread.filter(({ threadId }) => threadId === thread.id).map((first) => toRequest(thread, first))))
+  // A thread stays due while its last message is too new to count.
+  await db.execute(sql`
+    update threads set notice_due_at = case when last_seq > seen.seq or last_message_at > ${postedBy.toISOString()}::timestamptz then ${now.toISOString()}::timestamptz end
+    from unnest(${sql.param(threadIds)}::uuid[], ${sql.param(due.map(({ lastSeq }) => lastSeq))}::int[]) seen(id, seq) where threads.id = seen.id`)
+}
