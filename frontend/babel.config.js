@@ -2,7 +2,11 @@ module.exports = (api) => {
   api.cache(true)
   return {
     presets: ["babel-preset-expo"],
-    // Bundles only the Paper components that are used.
-    env: { production: { plugins: ["react-native-paper/babel"] } },
+    env: {
+      // Bundles only the Paper components that are used.
+      production: { plugins: ["react-native-paper/babel"] },
+      // Metro handles import() in the app; jest cannot.
+      test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+    },
   }
 }
