@@ -58,7 +58,7 @@ test.each([
   ["tabs, American dates and another order of columns", async () => [
     "Lat\tLng\tRace\tType\tDate\tStart\tDistance\tPrice\tVenue",
     "52.5145\t13.3501\tSüd Lauf\troad\tSat, March 25th, 2028\t9 AM\t21,100 m\t€25.5\tTiergarten, Berlin",
-    "52.5145\t13.3501\tSüd Lauf\troad\t3/25/2028\t1:30 p.m.\t5km\tEUR 10.00\tTiergarten, Berlin", "−33.7969\t151.2878\tBay Run\tmeetup\t02-Apr-28\t0700\t4 mi\t\tManly",
+    "52.5145\t13.3501\tSüd Lauf\troad\t3/25/2028\t1:30 p.m.\t5km\tEUR 10.00\tTiergarten, Berlin", "−33.7969\t151.2878\tBay Run\tmeetup\t02-Apr-28\t0700\t4 mi\t-\tManly",
   ].join("\n")],
   ["a workbook", () => workbook([
     ["Our season"], [], HEADER.split(","),
@@ -97,7 +97,8 @@ test("each faulty row is named with its cell, and the sound ones are imported", 
   const faults = [
     [{ type: "swim" }, "Type “swim”"], [{ date: "2028-02-30" }, "Date “2028-02-30”"], [{ date: "2020-01-04" }, "has passed"], [{ time: "25:00" }, "Start time “25:00”"],
     [{ date: "2028-03-26", time: "02:30" }, "clocks change"], [{ distance: "10" }, "needs a number and a unit"], [{ distance: "10M" }, "metres or miles"],
-    [{ fee: "1,500" }, "is unclear"], [{ fee: "$20" }, "not an amount in EUR"], [{ fee: "-5" }, "not an amount"], [{ lat: "91" }, "Latitude “91”"], [{ lon: "" }, "Longitude is missing"],
+    [{ fee: "1,500" }, "is unclear"], [{ fee: "$20" }, "not an amount in EUR"], [{ fee: "-5" }, "not an amount"], [{ fee: "" }, "Fee is missing"],
+    [{ lat: "91" }, "Latitude “91”"], [{ lon: "" }, "Longitude is missing"],
     [{ place: "x".repeat(201) }, "at most 200"], [{ lat: "52", lon: "5", more: "13", cells: "4" }, "more cells than the header"],
   ] as const
   const outcome = await ok(upload(sheetOf(row(), "", ...faults.map(([cells], index) => row({ title: `Race ${index}`, ...cells }))), { currency: "EUR" }))

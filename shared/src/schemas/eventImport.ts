@@ -38,6 +38,8 @@ export const importPreview = importOutcome.extend({
     startDate: z.string(),
     timezone: z.string(),
     placeLabel: z.string(),
+    lat: z.number(),
+    lon: z.number(),
     currency: z.string(),
     distances: z.array(z.object({ name: z.string(), time: z.string(), feeCents: z.int() })),
   })),

@@ -51,7 +51,7 @@ export const applyEventChanges = async (
   if (after.coverId && after.coverId !== before.coverId) await requireOwnPhotos(tx, user, [after.coverId], "coverId")
 
   await tx.update(events).set(after).where(eq(events.id, eventId))
-  await deleteRemovedParts(tx, eventId, oldParts, parts)
+  await deleteRemovedParts(tx, oldParts, parts, now)
   await upsertParts(tx, parts)
   if (after.waiverText && after.waiverVersion > before.waiverVersion) await tx.insert(waivers).values({ eventId, version: after.waiverVersion, text: after.waiverText })
   if (changes.coDirectorIds) await setCoDirectors(deps, tx, user, { ...access, event: after }, changes.coDirectorIds)

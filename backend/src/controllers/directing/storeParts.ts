@@ -1,9 +1,10 @@
-import { and, eq, inArray, isNull, or, sql } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
+import { conflict } from "../../core/errors"
 import type { Db } from "../../db/database"
 import { isAnyOf } from "../../db/queries"
 import { distances, merchItems } from "../../db/schema/events"
-import { payments } from "../../db/schema/payments"
-import { merchLines, registrations } from "../../db/schema/registrations"
+import { registrations } from "../../db/schema/registrations"
+import { discardCheckouts } from "../registrations/discard"
 import type { EventParts } from "./eventParts"
 import { removedFrom } from "./planParts"
 
@@ -22,15 +23,11 @@ export const upsertParts = async (tx: Db, parts: EventParts): Promise<void> => {
 }
 
 /** Removes what the plan leaves out, along with the abandoned checkouts that name it. */
-export const deleteRemovedParts = async (tx: Db, eventId: string, before: EventParts, after: EventParts): Promise<void> => {
+export const deleteRemovedParts = async (tx: Db, before: EventParts, after: EventParts, now: Date): Promise<void> => {
   const distanceIds = removedFrom(before.distances, after.distances).map(({ id }) => id)
   const itemIds = removedFrom(before.merchItems, after.merchItems).map(({ id }) => id)
   if (distanceIds.length + itemIds.length === 0) return
-  const ordersItem = sql`${registrations.id} in (select ${merchLines.registrationId} from ${merchLines} where ${isAnyOf(merchLines.itemId, itemIds)})`
-  const isAbandoned = and(eq(registrations.eventId, eventId), isNull(registrations.paidAt), or(isAnyOf(registrations.distanceId, distanceIds), ordersItem))
-  const tookNoMoney = inArray(payments.status, ["declined", "abandoned"])
-  await tx.delete(payments).where(and(tookNoMoney, inArray(payments.registrationId, tx.select({ id: registrations.id }).from(registrations).where(isAbandoned))))
-  await tx.delete(registrations).where(isAbandoned)
+  if (!await discardCheckouts(tx, now, { distanceIds, itemIds })) throw conflict("in_a_checkout", "A payment for what you removed is still being settled. Try again later.")
   await tx.delete(distances).where(isAnyOf(distances.id, distanceIds))
   await tx.delete(merchItems).where(isAnyOf(merchItems.id, itemIds))
 }

@@ -21,9 +21,9 @@ export const closeAfterMove = (before: Starts & Pick<EventRow, "registrationClos
   const lead = before[anchor].getTime() - close.getTime()
   const shift = after[anchor].getTime() - before[anchor].getTime()
   const follows = shift !== 0 && close > now && (lead < DAY || Math.abs(shift) >= DAY / 2)
-  if (!follows) return lead >= 0 && close > after[anchor] ? after[anchor] : shift < 0 && lead < 0 ? shifted(close, shift) : close
-  const moved = shifted(close, shift)
-  return moved <= now && lead > 0 ? after[anchor] : moved
+  const next = follows ? shifted(close, shift) : close
+  const closesAtOnce = follows && next <= now
+  return lead >= 0 && (closesAtOnce || next > after[anchor]) ? after[anchor] : next
 }
 
 export const requireSoundTimetable = (event: Pick<EventRow, "lastStartAt" | "endsAt" | "registrationClosesAt">): void => {

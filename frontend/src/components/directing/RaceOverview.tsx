@@ -6,6 +6,7 @@ import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
 import Button from "@/components/ui/Button"
 import EmptyState from "@/components/ui/EmptyState"
 import Panes from "@/components/ui/Panes"
+import CoverageCard from "@/components/volunteers/CoverageCard"
 import { useEvent } from "@/hooks/useEvent"
 import DirectorTools from "./DirectorTools"
 import NextStep from "./NextStep"
@@ -24,7 +25,7 @@ const RaceOverview = ({ eventId }: { eventId: string }) => (
                   <RaceAlertBanner event={event} />
                   <NextStep event={event} />
                   <RaceSummary event={event} />
-                  {event.status !== "cancelled" && <BoardAttentionCard event={event} />}
+                  {event.status !== "cancelled" && <><BoardAttentionCard event={event} /><CoverageCard event={event} /></>}
                 </>
               )}
               side={<><DirectorTools event={event} /><RaceAdmin event={event} /></>}

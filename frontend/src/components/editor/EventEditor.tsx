@@ -8,6 +8,7 @@ import CallOffButton from "@/components/directing/CallOffButton"
 import Screen from "@/components/layout/Screen"
 import { goBack } from "@/components/layout/ScreenHeader"
 import Panes from "@/components/ui/Panes"
+import MoveShiftsOffer from "@/components/volunteers/MoveShiftsOffer"
 import { deviceZone } from "@/device/zone"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
@@ -22,7 +23,7 @@ import MerchSection from "./MerchSection"
 import PlaceCard from "./PlaceCard"
 import TeamCard from "./TeamCard"
 import TimetableCard from "./TimetableCard"
-import { useSaveEvent } from "./useSaveEvent"
+import { type SavedEvent, useSaveEvent } from "./useSaveEvent"
 
 /** Edits an event, or without one creates a draft. */
 const EventEditor = ({ event }: { event?: EventSetup }) => {
@@ -32,20 +33,23 @@ const EventEditor = ({ event }: { event?: EventSetup }) => {
   const form = useZodForm(editorSchema, startingValues)
   const releaseGuard = useLeaveGuard(useFormState({ control: form.control }).isDirty)
   const save = useSaveEvent(form, event)
+  const [rescheduled, setRescheduled] = useState<SavedEvent | null>(null)
 
   const leave = (eventId: string): void => {
+    setRescheduled(null)
     releaseGuard()
     if (event) goBack(links.manage(eventId))
     else router.replace(links.manage(eventId))
   }
   const submit = (publish: boolean): Promise<void> => form.submitWith(async (values) => {
     const saved = await save(values, publish)
-    if (saved) leave(saved.id)
+    if (saved?.firstStartMovedMinutes) setRescheduled(saved)
+    else if (saved) leave(saved.id)
   })()
 
   const limits: EditorLimits = event ?? { whyNoFees: account?.whyNoFees ?? null, currencyLocked: false, boughtIds: [] }
   const basics = <BasicsCard form={form} />
-  const place = <PlaceCard form={form} suggestsCurrency={!event} />
+  const place = <PlaceCard form={form} isNew={!event} />
   const timetable = <TimetableCard form={form} />
   const offer = <><DistancesSection form={form} limits={limits} /><MerchSection form={form} limits={limits} /></>
   const terms = (
@@ -66,6 +70,7 @@ const EventEditor = ({ event }: { event?: EventSetup }) => {
     >
       <ConfirmEmailNotice />
       {isWide ? <Panes main={<>{basics}{timetable}{offer}</>} side={<>{place}{terms}</>} /> : <>{basics}{place}{timetable}{offer}{terms}</>}
+      {rescheduled && <MoveShiftsOffer eventId={rescheduled.id} minutes={rescheduled.firstStartMovedMinutes} onClose={() => leave(rescheduled.id)} />}
     </Screen>
   )
 }

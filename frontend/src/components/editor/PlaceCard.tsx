@@ -13,14 +13,14 @@ import { fetchPlaceAt } from "@/services/placeService"
 import type { EditorForm } from "./editorValues"
 import { changeCurrency, changeZone, setField } from "./formEdits"
 
-const PlaceCard = ({ form, suggestsCurrency }: { form: EditorForm, suggestsCurrency: boolean }) => {
+const PlaceCard = ({ form, isNew }: { form: EditorForm, isNew: boolean }) => {
   const { control } = form
   const { field: { value: lat }, fieldState: { error } } = useController({ control, name: "lat" })
   const [lon, timezone] = useWatch({ control, name: ["lon", "timezone"] })
   const [town, setTown] = useState<{ label: string } | null>(null)
 
   const moveTo = (point: Point, zone: string): void => {
-    if (suggestsCurrency && form.getValues("currency") === likelyCurrency(timezone)) changeCurrency(form, likelyCurrency(zone))
+    if (isNew && form.getValues("currency") === likelyCurrency(timezone)) changeCurrency(form, likelyCurrency(zone))
     changeZone(form, zone)
     setField(form, "lat", point.lat)
     setField(form, "lon", point.lon)
@@ -29,7 +29,7 @@ const PlaceCard = ({ form, suggestsCurrency }: { form: EditorForm, suggestsCurre
 
   return (
     <Card title="Where">
-      <PlaceSearch label="Location" value={town} error={error?.message} onChange={(place) => {
+      <PlaceSearch label={isNew ? "Location" : "Move to another town"} value={town} error={error?.message} onChange={(place) => {
         setTown(place)
         moveTo(place, place.timezone)
         setField(form, "placeLabel", place.label)

@@ -20,7 +20,7 @@ const TeamCard = ({ form: { control }, owner }: { form: EditorForm, owner?: Pers
     )
     : (
       <Card title="Co-directors">
-        <Text variant="small" tone="muted">They can edit, publish and cancel the race, see entrants and send refunds.</Text>
+        <Text variant="small" tone="muted">{team.value.length === 0 && "None yet. "}They can edit, publish and cancel the race, see entrants and send refunds.</Text>
         <PersonPicker label="Add a co-director" chosen={team.value} onChange={team.onChange} />
         {error && <Text variant="small" tone="danger" role="alert">{error.message}</Text>}
       </Card>

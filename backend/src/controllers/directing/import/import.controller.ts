@@ -42,7 +42,7 @@ const planImport = async (deps: Deps, user: UserRow, file: Upload, { currency, d
   const shownOrder = orderShownBy(dates)
   const [ambiguousDate = null] = shownOrder ? [] : dates.flatMap((date) => isAmbiguous(date) ? [date] : [])
 
-  const context = { table, now: deps.clock.now(), dateOrder: statedOrder ?? shownOrder, readFee }
+  const context = { table, now: deps.clock.now(), dateOrder: statedOrder ?? shownOrder, hasFees, readFee }
   const { races, errors } = groupRaces(table.rows.map((row) => readRow(row, context)))
   return { errors, hasFees, ambiguousDate, races: races.map((race) => ({ ...race, currency: currency || likelyCurrency(race.timezone) })) }
 }

@@ -33,7 +33,7 @@ export const readLength = (cell: string, headerUnit = ""): number => {
   return Math.round(amount * factor)
 }
 
-export const isFree = (cell: string): boolean => /^(|-|free|\D{0,4}0+([.,]0+)?\D{0,4})$/i.test(cell)
+export const isFree = (cell: string): boolean => /^(-|free|\D{0,4}0+([.,]0+)?\D{0,4})$/i.test(cell)
 
 const signsOf = (currency: string): string[] => (["code", "symbol", "narrowSymbol"] as const).map((currencyDisplay) =>
   (0).toLocaleString("en", { style: "currency", currency, currencyDisplay }).replace(/[\d.\s]/g, "").toLowerCase())

@@ -35,6 +35,7 @@ export interface RowContext {
   table: Table<Column>
   now: Date
   dateOrder: DateOrder | undefined
+  hasFees: boolean
   readFee(cell: string): number
 }
 
@@ -57,7 +58,7 @@ const readType = (cell: string): EventType => {
   return EVENT_TYPES.find((type) => type === word) ?? badCell(`is not one of ${EVENT_TYPES.join(", ")}`)
 }
 
-export const readRow = (sheetRow: SheetRow, { table, now, dateOrder, readFee }: RowContext): RaceRow | FaultyRow => {
+export const readRow = (sheetRow: SheetRow, { table, now, dateOrder, hasFees, readFee }: RowContext): RaceRow | FaultyRow => {
   const problems: string[] = []
   const read = <Value>(column: Column, parse: (cell: string) => Value): Value | undefined => {
     const cell = cellOf(table, sheetRow, column)
@@ -91,7 +92,11 @@ export const readRow = (sheetRow: SheetRow, { table, now, dateOrder, readFee }: 
     meters: checked(distanceInput.shape.meters, readLength(cell, headerUnit)),
     name: checked(distanceInput.shape.name, /\d$/.test(cell) ? `${cell} ${headerUnit}` : cell),
   }))
-  const feeCents = read("fee", (cell) => isFree(cell) ? 0 : checked(distanceInput.shape.feeCents, readFee(cell)))
+  const feeCents = read("fee", (cell) => {
+    // Among priced rows, an empty cell is more likely a slip than a free race.
+    if (cell === "") return hasFees ? badCell("is missing") : 0
+    return isFree(cell) ? 0 : checked(distanceInput.shape.feeCents, readFee(cell))
+  })
   const cap = read("cap", (cell) => cell ? checked(distanceInput.shape.cap, Number(cell.replace(/[., ](?=\d{3}\b)/g, ""))) : null)
   const placeLabel = read("place", (cell) => checked(eventInput.shape.placeLabel, cell))
   const description = read("description", (cell) => checked(eventInput.shape.description, cell))
