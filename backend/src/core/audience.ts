@@ -54,8 +54,14 @@ export const isInAudience = (audience: Audience): SQL => sql`users.id in (${cand
 export const countAudience = async (db: Db, audience: Audience, actorId?: string): Promise<number> => onlyRow(await selectRows<{ count: number }>(db, sql`
   select count(*)::int as count from users where ${isInAudience(audience)} and users.id is distinct from ${actorId ?? null}::uuid`)).count
 
-export const listAudience = async (db: Db, audience: Audience): Promise<string[]> => onlyRow(await selectRows<{ ids: string[] | null }>(db, sql`
-  select json_agg(users.id order by users.id) as ids from users where ${isInAudience(audience)}`)).ids ?? []
+// In order, so that a batch touches few pages of each index.
+const listIds = async (db: Db, ids: SQL): Promise<string[]> =>
+  onlyRow(await selectRows<{ ids: string[] | null }>(db, sql`select json_agg(id) as ids from (select id from (${ids}) listed(id) where id is not null order by id) sorted`)).ids ?? []
+
+export const listAudience = (db: Db, audience: Audience): Promise<string[]> => listIds(db, sql`select users.id from users where ${isInAudience(audience)}`)
+
+/** Quicker, for a caller that leaves out repeats and deleted accounts itself. */
+export const listCandidates = async (db: Db, audience: Audience): Promise<string[]> => audience.kind === "users" ? audience.userIds : listIds(db, candidatesOf(audience))
 
 /** The audience's entries that have an address and no account. */
 export const listGuestEntries = async (db: Db, audience: Audience): Promise<string[]> => {

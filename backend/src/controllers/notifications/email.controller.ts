@@ -5,8 +5,8 @@ import type { Deps } from "../../core/deps"
 import { isShown } from "../../core/permissions/notifications"
 import { selectRows } from "../../db/queries"
 import type { Letter } from "../../services/letter"
+import { notificationsWithIds } from "./byId"
 import { takeTurn, type Verdict } from "./outbox"
-import { idList } from "./series"
 import { unsubscribeUrl } from "./unsubscribe.controller"
 import { hasUnsubscribedFrom, isStillTrue } from "./wanted"
 
@@ -30,9 +30,10 @@ const loadPending = ({ db, clock }: Deps, ids: number[]): Promise<Pending[]> => 
   select notifications.id, users.id as "userId", coalesce(users.email, guest.email) as to, notifications.title, notifications.body, link,
     notifications.event_id as "eventId",
     case when broadcasts.id is not null then events.title end as "raceTitle", case when not operational then owner_id end as "newsFrom"
-  from notifications left join users on users.id = notifications.user_id left join registrations guest on guest.id = notifications.guest_entry_id
+  from ${notificationsWithIds(ids)}
+  left join users on users.id = notifications.user_id left join registrations guest on guest.id = notifications.guest_entry_id
   left join broadcasts on broadcasts.id = notifications.broadcast_id left join events on events.id = broadcasts.event_id
-  where notifications.id = any(${idList(ids)}) and coalesce(users.email, guest.email) is not null and users.deletion_requested_at is null
+  where coalesce(users.email, guest.email) is not null and users.deletion_requested_at is null
     and ${isShown} and ${isStillTrue(clock.now())} and (operational is not false or not ${hasUnsubscribedFrom(sql`events.owner_id`)})`)
 
 const toLetter = (deps: Deps, { userId, to, title, body, link, eventId, raceTitle, newsFrom }: Pending): Letter => ({

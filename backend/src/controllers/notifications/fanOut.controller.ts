@@ -1,4 +1,4 @@
-import { listAudience, listGuestEntries } from "../../core/audience"
+import { listCandidates, listGuestEntries } from "../../core/audience"
 import { inChunks } from "../../services/chunks"
 import type { Deps } from "../../core/deps"
 import type { Notice, NoticeRequest } from "../../core/notify"
@@ -35,7 +35,7 @@ export const fanOut = async (deps: Deps, requests: NoticeRequest[]): Promise<voi
   const addressed: Addressed[] = []
   const taken = new Map<string, Set<string>>()
   for (const { audience, notice } of requests) {
-    const userIds = audience.kind === "users" ? audience.userIds : await listAudience(deps.db, audience)
+    const userIds = await listCandidates(deps.db, audience)
     // The first request under a key wins, though batches are written side by side.
     const earlier = taken.get(notice.key) ?? new Set<string>()
     taken.set(notice.key, earlier)

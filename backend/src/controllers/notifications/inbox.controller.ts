@@ -12,7 +12,7 @@ import { markNoticesRead } from "../../core/sentNotices"
 import { onlyRow, selectRows, subquery } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { notifications, pushDevices } from "../../db/schema/notifications"
-import { idList } from "./series"
+import { idList } from "./byId"
 import { quietHoursOf } from "./settings.controller"
 import { isAudible, isStillTrue } from "./wanted"
 

@@ -4,7 +4,7 @@ import type { Deps } from "../../core/deps"
 import type { Db } from "../../db/database"
 import { selectRows } from "../../db/queries"
 import { deliveries } from "../../db/schema/notifications"
-import { idList } from "./series"
+import { idList, isOnChannel } from "./byId"
 import { emailsDue, pushesDue } from "./topics"
 
 /** `leaseSeconds` outlasts the slowest turn. What a killed server had claimed falls due again after it. */
@@ -29,7 +29,7 @@ const backoff = (attempts: number): number => Math.min(5 * SECOND * 3 ** attempt
 
 const claimDue = (db: Db, channel: Channel, now: Date): Promise<Claim[]> => selectRows<Claim>(db, sql`
   update deliveries set due_at = ${shifted(now, CHANNELS[channel].leaseSeconds * SECOND).toISOString()}
-  where channel = ${channel} and notification_id = any(array(
+  where ${isOnChannel(channel)} and notification_id = any(array(
     select notification_id from deliveries where channel = ${channel} and due_at <= ${now.toISOString()}
     order by rank, due_at limit ${CHANNELS[channel].turnSize} for update skip locked))
   returning notification_id as id, attempts, device_ids as "deviceIds", reached`)
@@ -38,7 +38,7 @@ const claimDue = (db: Db, channel: Channel, now: Date): Promise<Claim[]> => sele
 const finish = async ({ db, live }: Deps, channel: Channel, outcome: Ending, ids: number[]): Promise<void> => {
   if (ids.length === 0) return
   const reported = await selectRows<{ eventId: string }>(db, sql`
-    with ended as (delete from deliveries where channel = ${channel} and notification_id = any(${idList(ids)}) returning broadcast_id),
+    with ended as (delete from deliveries where ${isOnChannel(channel)} and notification_id = any(${idList(ids)}) returning broadcast_id),
     tallied as (
       insert into broadcast_tallies (broadcast_id, channel, outcome, count)
       select broadcasts.id, ${channel}, ${outcome}, count(*) from ended join broadcasts on broadcasts.id = ended.broadcast_id group by 1 order by 1
@@ -52,7 +52,7 @@ const postpone = async (db: Db, channel: Channel, waiting: (Claim & { dueAt: Dat
   await db.execute(sql`
     update deliveries set due_at = later."dueAt", attempts = later.attempts, device_ids = later."deviceIds", reached = later.reached
     from json_to_recordset(${JSON.stringify(waiting)}::text::json) as later(id bigint, "dueAt" timestamptz, attempts smallint, "deviceIds" uuid[], reached boolean)
-    where channel = ${channel} and notification_id = later.id`)
+    where ${isOnChannel(channel)} and notification_id = later.id`)
 }
 
 /** Claims the most pressing deliveries, has `send` judge each, and records the verdicts. One that gets no verdict is skipped. */

@@ -8,9 +8,9 @@ import { isShown } from "../../core/permissions/notifications"
 import { isAnyOf, selectRows } from "../../db/queries"
 import { pushDevices } from "../../db/schema/notifications"
 import type { Push, PushOutcome, PushTarget } from "../../services/push/types"
+import { notificationsWithIds } from "./byId"
 import { unreadCountOf } from "./inbox.controller"
 import { type Claim, takeTurn, type Verdict } from "./outbox"
-import { idList } from "./series"
 import { isAudible, isStillTrue } from "./wanted"
 
 // Web Push carries 4 KB, and a character can take six bytes in JSON.
@@ -33,12 +33,12 @@ const loadPending = ({ db, clock, pushRelay }: Deps, ids: number[]): Promise<Pen
     extract(epoch from expires_at - ${clock.now().toISOString()}::timestamptz)::int as "secondsLeft",
     case when quiet_from is not null and priority is null then json_build_object('from', quiet_from, 'until', quiet_until, 'zone', timezone) end as quiet,
     reach.devices, case when reach.has_badge then ${unreadCountOf(sql`users.id`)} else 0 end as unread
-  from notifications, lateral (select * from users where users.id = notifications.user_id offset 0) users, lateral (
+  from ${notificationsWithIds(ids)}, lateral (select * from users where users.id = notifications.user_id offset 0) users, lateral (
     select json_agg(json_build_object('id', device.id, 'platform', platform, 'token', token, 'keys', keys)) as devices, bool_or(platform <> 'android') as has_badge
     from push_devices device
     where device.user_id = users.id and notifications.key <> all(device.local_keys) and (platform = 'web' or ${pushRelay !== null})
   ) reach
-  where notifications.id = any(${idList(ids)}) and read_at is null and users.deletion_requested_at is null
+  where read_at is null and users.deletion_requested_at is null
     and ${isShown} and ${isAudible} and ${isStillTrue(clock.now())}`)
 
 // Reading a zone's clock is slow, and most people share their hours with many others.

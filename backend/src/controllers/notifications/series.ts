@@ -1,9 +1,10 @@
 import { HOUR, shifted } from "@racefinder/shared/rules/time"
-import { type SQL, sql } from "drizzle-orm"
+import { sql } from "drizzle-orm"
 import type { Notice } from "../../core/notify"
 import { isShown } from "../../core/permissions/notifications"
 import { isUnsent } from "../../core/sentNotices"
 import type { Db } from "../../db/database"
+import { idList, isOnChannel, notificationsWithIds } from "./byId"
 
 const GROUP_WINDOW = 6 * HOUR
 const DEFAULT_PUSH_GAP_MINUTES = 60
@@ -11,8 +12,6 @@ const DEFAULT_PUSH_GAP_MINUTES = 60
 const GROUP_LOCKS = { space: 21_097, count: 32 }
 
 export const seriesOf = ({ correction, group }: Notice): string | undefined => correction ? `correction:${correction.series}` : group && `group:${group.key}`
-
-export const idList = (ids: number[]): SQL => sql`${`{${ids.join()}}`}::text::bigint[]`
 
 /** Holds for a row of `notifications` whose user has a later version of it. */
 export const isCorrected = sql<boolean>`(notifications.version is not null and notifications.version < (
@@ -22,11 +21,12 @@ export const isCorrected = sql<boolean>`(notifications.version is not null and n
 export const applyCorrections = async (tx: Db, notices: Notice[], ids: number[]): Promise<void> => {
   if (!notices.some(({ correction }) => correction)) return
   await tx.execute(sql`
-    update notifications set replaced = true where ${isUnsent} and id = any(array(
-      select unnest((
-        select (array_agg(kin.id order by kin.version desc, kin.id desc))[2:] from notifications kin
-        where kin.series = fresh.series and kin.user_id = fresh.user_id and not kin.replaced))
-      from notifications fresh where fresh.id = any(${idList(ids)}) and fresh.version is not null)) and ${isCorrected}`)
+    update notifications set replaced = true where id = any(array(
+      select notifications.id from ${notificationsWithIds(ids, "fresh")}, lateral (
+        select id, read_at, replaced, version, max(version) over () as latest from notifications
+        where series = fresh.series and user_id = fresh.user_id and not replaced
+      ) notifications
+      where notifications.version < latest and ${isUnsent} is true))`)
 }
 
 /** Without it, two notices written at once would each miss the other. */
@@ -44,19 +44,20 @@ export const foldGroups = async (tx: Db, notices: Notice[], ids: number[], now: 
   await tx.execute(sql`
     with folded as materialized (
       select fresh.id, kin.ids, kin.total, kin.due_at, ${JSON.stringify(wordings)}::text::jsonb -> fresh.key as wording
-      from notifications fresh, lateral (
+      from ${notificationsWithIds(ids, "fresh")}, lateral (
         select array_agg(notifications.id) as ids, max(notifications.id) as latest, sum(notifications.count) as total,
-          case when bool_and(notifications.id = any(${idList(ids)})) then ${now.toISOString()}::timestamptz else min(waiting.due_at) filter (where notifications.id <> fresh.id) end as due_at
-        from notifications left join deliveries waiting on waiting.notification_id = notifications.id and waiting.channel = 'push'
+          case when bool_and(notifications.id = any(${idList(ids)})) then ${now.toISOString()}::timestamptz
+            else min((select due_at from deliveries where notification_id = notifications.id and ${isOnChannel("push")})) filter (where notifications.id <> fresh.id) end as due_at
+        from notifications
         where notifications.series = fresh.series and notifications.user_id = fresh.user_id and ${isShown}
           and notifications.read_at is null and notifications.created_at > ${shifted(now, -GROUP_WINDOW).toISOString()}::timestamptz
       ) kin
-      where fresh.id = any(${idList(ids)}) and fresh.series like 'group:%' and kin.latest = fresh.id and cardinality(kin.ids) > 1
+      where fresh.series like 'group:%' and kin.latest = fresh.id and cardinality(kin.ids) > 1
     ), hidden as (
       update notifications set replaced = true where id = any(array(select unnest(array_remove(ids, id)) from folded))
     ), gathered as (
       update deliveries set due_at = least(folded.due_at, ${now.toISOString()}::timestamptz + (wording ->> 'pushGapMinutes')::float * interval '1 minute')
-      from folded where notification_id = folded.id and channel = 'push'
+      from folded where notification_id = folded.id and ${isOnChannel("push")}
     )
     update notifications set
       count = total,

@@ -12,6 +12,7 @@ import { events } from "../../db/schema/events"
 import { emailOptOuts, mutedEvents, pushDevices } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { randomToken } from "../../services/secrets"
+import { isOnChannel } from "./byId"
 
 const TESTS: RateLimit = { name: "test notifications", points: 20, seconds: 3600 }
 const MAX_LISTED = 500
@@ -42,7 +43,7 @@ export const setQuietHours = ({ db, clock, live }: Deps, user: UserRow, { quietH
   // What the old hours held back is judged again by the new ones.
   await tx.execute(sql`
     update deliveries set due_at = ${clock.now().toISOString()}
-    where channel = 'push' and notification_id in (select id from notifications where user_id = ${user.id} and read_at is null and not replaced)`)
+    where ${isOnChannel("push")} and notification_id = any(array(select id from notifications where user_id = ${user.id} and read_at is null and not replaced))`)
   live.touchUsers(tx, [user.id], "me")
 })
 
