@@ -36,7 +36,7 @@ test("a 10 km road race 20 km away is found at 50 km, not at 10, and the empty s
   await publishedRace(director, { title: "Mitte Half", start: inDays(14), distance: { name: "Half", meters: 21_082 } })
 
   const page = await open(site, null, "/", { permissions: ["geolocation"], geolocation: { latitude: BERLIN.lat, longitude: BERLIN.lon } })
-  await expect(page.getByText(/what's on around Berlin/)).toBeVisible()
+  await expect(page.getByText(/these are around Berlin/)).toBeVisible()
   await button(page, "Use my location").click()
   await expect(page).toHaveURL(/lat=52.52/)
 

@@ -1,24 +1,37 @@
 import { aroundCentre, shortPlace } from "@racefinder/shared/rules/discoverFilters"
 import { useState } from "react"
+import { StyleSheet } from "react-native"
 import Button from "@/components/ui/Button"
-import Notice from "@/components/ui/Notice"
+import Column from "@/components/ui/Column"
+import Row from "@/components/ui/Row"
+import Text from "@/components/ui/Text"
 import type { Discover } from "@/hooks/useDiscover"
 import { useLocate } from "@/hooks/usePlaces"
+import { colors, radius, space } from "@/theme"
 import PlaceSheet from "./PlaceSheet"
 
 const LocationPrompt = ({ discover }: { discover: Discover }) => {
   const [typing, setTyping] = useState(false)
   const locate = useLocate((place) => discover.change(aroundCentre(place)))
-  const meanwhile = discover.centre ? `Until you say, here is what's on around ${shortPlace(discover.centre.label)}.` : "Share your location or type a place to see races near you."
+  const meanwhile = discover.centre ? `For now, these are around ${shortPlace(discover.centre.label)}.` : "Choose a place to see the races near you."
   return (
-    <>
-      <Notice tone="warning" icon="locate" title="Where do you run?" message={locate.error?.message ?? meanwhile}>
-        {!locate.error && <Button label="Use my location" writes busy={locate.isPending} onPress={() => locate.mutate()} />}
-        <Button label="Type a place" variant={locate.error ? "primary" : "plain"} onPress={() => setTyping(true)} />
-      </Notice>
+    <Column gap="sm" style={styles.prompt}>
+      <Column gap="none">
+        <Text variant="heading" role="heading" aria-level={2}>Where do you run?</Text>
+        <Text variant="small" aria-live="polite">{locate.error?.message ?? meanwhile}</Text>
+      </Column>
+      <Row wrap>
+        {!locate.error && <Button label="Use my location" writes busy={locate.isPending} onPress={() => locate.mutate()} style={styles.choice} />}
+        <Button label="Type a place" variant={locate.error ? "primary" : "secondary"} onPress={() => setTyping(true)} style={styles.choice} />
+      </Row>
       {typing && <PlaceSheet discover={discover} onClose={() => setTyping(false)} />}
-    </>
+    </Column>
   )
 }
+
+const styles = StyleSheet.create({
+  prompt: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.navyRaised },
+  choice: { flexGrow: 1, paddingHorizontal: space.md },
+})
 
 export default LocationPrompt

@@ -30,6 +30,7 @@ const DrawnGround = (props: GroundProps) => {
   return (
     <DragSurface {...props} ground={(
       <>
+        {tiles.length > 0 && <View style={[styles.tile, { width, height }]} />}
         {tiles.map(({ key, left, top, size, tile }) => (
           // Whole pixels, or hairlines show between the tiles.
           <View key={key} style={[styles.tile, { left: Math.floor(left), top: Math.floor(top) }]}>
