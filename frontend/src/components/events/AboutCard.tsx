@@ -1,16 +1,10 @@
 import { formatFee } from "@racefinder/shared/rules/money"
-import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import { refundPolicy } from "@racefinder/shared/rules/refundPolicy"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
 import Fact from "@/components/ui/Fact"
 import Text from "@/components/ui/Text"
-
-const refundPolicy = ({ refundPercent, refundUntil, timezone }: EventDetail): string => {
-  if (refundPercent === null) return "No refunds, unless the race is cancelled."
-  const refund = refundPercent === 100 ? "a full refund" : `${refundPercent}% back`
-  return `Cancel for ${refund} until ${refundUntil ? formatDayAndTime(refundUntil, timezone) : "the start"}.`
-}
 
 const AboutCard = ({ event }: { event: EventDetail }) => {
   const extras = event.merchItems.map((item) => `${item.name} (${item.available > 0 ? formatFee(item.priceCents, event.currency) : "none left"})`)

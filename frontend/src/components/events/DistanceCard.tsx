@@ -2,6 +2,7 @@ import { formatFee } from "@racefinder/shared/rules/money"
 import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import { formatLength } from "@racefinder/shared/rules/units"
 import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
+import EntryButton from "@/components/entries/EntryButton"
 import Badge from "@/components/ui/Badge"
 import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
@@ -33,6 +34,7 @@ const DistanceCard = ({ event, distance, selling }: { event: EventDetail, distan
           {nextPrice.feeCents > currentFeeCents ? "Rises" : "Changes"} to {formatFee(nextPrice.feeCents, event.currency)} on {formatDayAndTime(nextPrice.from, event.timezone)}
         </Fact>
       )}
+      <EntryButton event={event} distance={distance} />
     </Card>
   )
 }

@@ -7,8 +7,12 @@ import { fetchRaces } from "@/services/searchService"
 import { openApp, signInAs } from "../../../../tests/support/openApp"
 
 jest.mock("expo-location", () => ({ Accuracy: {}, requestForegroundPermissionsAsync: jest.fn(), getCurrentPositionAsync: jest.fn() }))
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual("expo-constants")
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { scheme: "racefinder", extra: {} } } }
+})
 jest.mock("react-native-maps", () => {
-  const { Component, createElement } = require("react")
+  const { Component, createElement } = jest.requireActual("react")
   class GoogleMap extends Component {
     animateCamera() {}
     getCamera = async () => ({ center: { latitude: 48.85, longitude: 2.35 }, zoom: 10 })
@@ -60,7 +64,7 @@ test("a build without a key draws its own map", async () => {
 })
 
 test("a build with a key hands the ring and the markers to Google's map, and follows its camera", async () => {
-  jest.replaceProperty(Constants, "expoConfig", { ...Constants.expoConfig, extra: { googleMaps: { ios: true, android: true } } })
+  Constants.expoConfig.extra.googleMaps = { ios: true, android: true }
   await signInAs("runner")
   openApp("/?view=map")
   await layOutMap()
