@@ -72,6 +72,13 @@ describe("audiences", () => {
     expect((await ok(director.get(`/threads/${id}`))).memberIds).not.toContain(volunteer.id)
   })
 
+  test("a role's thread follows the role when it is renamed", async () => {
+    const { director, race, shift, volunteer } = await crewCast(app)
+    await startThread(director, race.id, { audience: { kind: "role", role: shift.role } })
+    await ok(director.patch(`/shifts/${shift.id}`, { role: "Drinks" }))
+    expect(await boardOf(volunteer, race.id)).toMatchObject([{ audience: { label: "Drinks, all shifts" } }])
+  })
+
   test("a draft's board is its directors' alone", async () => {
     const [director, lead] = [await app.signUp(), await app.signUp()]
     const draft = await draftRace(director)

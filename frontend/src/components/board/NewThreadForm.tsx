@@ -25,19 +25,27 @@ interface Props {
   onClose: () => void
 }
 
+// Holds a photo's place, so that the form knows that it is neither empty nor untouched.
+const NOT_UPLOADED_YET = "00000000-0000-0000-0000-000000000000"
+
 const URGENCY_OPTIONS = URGENCIES.map((value) => ({ value, label: URGENCY_LABELS[value] }))
 
 const NewThreadForm = ({ eventId, purpose, audiences, onStarted, onClose }: Props) => {
   const choices = audiences.filter(({ canAnnounce }) => canAnnounce || purpose !== "announcement")
   const [clientId] = useState(() => nanoid())
   const [photos, setPhotos] = useState<DraftPhoto[]>([])
-  const form = useZodForm(boardThreadInput, { purpose, title: "", text: "", urgency: "normal", audience: choices[0]?.audience })
+  const form = useZodForm(boardThreadInput, { purpose, title: "", text: "", photoIds: [], urgency: "normal", audience: choices[0]?.audience })
   const { control } = form
   const audience = useController({ control, name: "audience" })
   const start = useAction(
     async (values: z.input<typeof boardThreadInput>) => startBoardThread(eventId, { ...values, clientId, photoIds: await uploadPhotos(photos) }),
     { onSuccess: ({ id }) => onStarted(id), refreshes: [["board", eventId]] },
   )
+  const choosePhotos = (chosen: DraftPhoto[]): void => {
+    setPhotos(chosen)
+    form.setValue("photoIds", chosen.map(() => NOT_UPLOADED_YET), { shouldDirty: true })
+    form.clearErrors("text")
+  }
   const { action, example, submitLabel } = PURPOSES[purpose]
   const isProblem = purpose === "problem"
   return (
@@ -45,7 +53,7 @@ const NewThreadForm = ({ eventId, purpose, audiences, onStarted, onClose }: Prop
       <TextField control={control} name="title" label="Title" placeholder={example} />
       {isProblem && <ChoiceField control={control} name="urgency" label="Urgency" hint="Urgent alerts every lead and director at once." options={URGENCY_OPTIONS} />}
       <TextField control={control} name="text" label={isProblem ? "Details (optional)" : "Text"} multiline />
-      <PhotoPicker photos={photos} onChange={setPhotos} max={MAX_MESSAGE_PHOTOS} />
+      <PhotoPicker photos={photos} onChange={choosePhotos} max={MAX_MESSAGE_PHOTOS} />
       {!isProblem && choices.length > 0 && (
         <AudiencePicker choices={choices} value={audience.field.value} onChange={audience.field.onChange} error={audience.fieldState.error?.message} />
       )}
