@@ -16,16 +16,17 @@ const describeGap = (minutes: number): string =>
 /** Shown after the start has moved by `minutes`. It closes itself when there is nothing to move. */
 const MoveShiftsOffer = ({ eventId, minutes, onClose }: { eventId: string, minutes: number, onClose: () => void }) => {
   const now = useNow()
-  const { data, isError } = useShifts(eventId)
+  const { data, isError, isFetching } = useShifts(eventId)
   const move = useMoveShifts(eventId, onClose)
   const count = data?.items.filter((shift) => isOpen(shift, now)).length
-  const nothingToMove = count === 0 || minutes === 0
+  // A copy kept on the device may be from before the shifts were planned.
+  const nothingToMove = (count === 0 && !isFetching) || minutes === 0
 
   useEffect(() => {
     if (nothingToMove) onClose()
   }, [nothingToMove, onClose])
 
-  return !nothingToMove && (count !== undefined || isError) && (
+  return !nothingToMove && (Boolean(count) || isError) && (
     <Sheet title="Move the shifts too?" onClose={onClose} footer={(
       <>
         <Button label="Move the shifts" writes busy={move.isPending} onPress={() => move.run(minutes)} />
