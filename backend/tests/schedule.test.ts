@@ -3,8 +3,10 @@ import { greatCircleKm } from "@racefinder/shared/rules/geo"
 import fc from "fast-check"
 import ICAL from "ical.js"
 import { randomUUID } from "node:crypto"
+import { sendRaceAlert } from "../src/controllers/schedule/raceAlerts.controller"
 import { announceScheduleChange } from "../src/controllers/schedule/scheduleNotices.controller"
 import { announceNewRaces } from "../src/controllers/searchAlerts/newRaces.controller"
+import { createRateLimiter } from "../src/services/rateLimiter"
 import { ok } from "./support/client"
 import { BERLIN, draftRace, enter, publishedRace } from "./support/fixtures"
 import { testServer } from "./support/testServer"
@@ -315,6 +317,16 @@ describe("race alerts", () => {
     expect(await bodiesOf(runner)).toEqual(["Ice on the bridge."])
     await app.setClock(new Date(Date.parse(START) + 2 * DAY))
     expect((await alert({ kind: "hold" })).body.error.code).toBe("alerts_closed")
+  })
+
+  test("are limited to twelve an hour, which never stops a race from resuming", async () => {
+    const { director, race } = await stage({ start: "2027-03-02T07:00:00.000Z" })
+    const inMemory = createRateLimiter(null)
+    const deps = { ...app.deps, rateLimiter: { spend: (limit, key, points) => inMemory.spend({ ...limit, perInstance: true }, key, points) } }
+    const send = (kind) => sendRaceAlert(deps, director, race.id, { kind, message: "Storm.", minutes: 0 })
+    for (const kind of ["hold", ...Array(11).fill("safety")]) await send(kind)
+    await expect(send("safety")).rejects.toMatchObject({ status: 429 })
+    expect(await send("resumed")).toMatchObject({ message: "Start times are unchanged. Storm." })
   })
 })
 
