@@ -297,7 +297,8 @@ describe("who may do what", () => {
     const threadId = await target()
     const sockets = await Promise.all(CREW_ROLES.map((role) => app.connect(cast[role])))
     for (const [index, socket] of sockets.entries()) socket.send({ type, threadId, text: CREW_ROLES[index] })
-    for (const _pass of ["all have sent", "all have heard"]) await Promise.all(sockets.map((socket) => socket.roundTrip()))
+    // After the first round all have sent, and after the second all have heard.
+    for (let round = 0; round < 2; round++) await Promise.all(sockets.map((socket) => socket.roundTrip()))
     const rolesThatGot = (frameType) => CREW_ROLES.filter((_, index) => sockets[index].frames.some((frame) => frame.type === frameType))
     expect(rolesThatGot("message").join(" ")).toBe(allowed)
     expect(rolesThatGot("error")).toEqual(CREW_ROLES.filter((role) => !allowed.split(" ").includes(role)))

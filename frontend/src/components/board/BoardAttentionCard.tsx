@@ -30,7 +30,9 @@ const BoardAttentionCard = ({ event }: { event: Pick<EventDetail, "id"> }) => {
             </Row>
             <Column gap="none">
               {threads.map((thread) => (
-                <ListRow key={thread.id} title={thread.title} leading={<RoundIcon {...emblemOf(thread)} />} href={links.thread(thread.id)}><ThreadBadges thread={thread} /></ListRow>
+                <ListRow key={thread.id} title={thread.title} leading={<RoundIcon {...emblemOf(thread)} />} href={links.thread(thread.id)}>
+                  <ThreadBadges thread={thread} />
+                </ListRow>
               ))}
             </Column>
           </>

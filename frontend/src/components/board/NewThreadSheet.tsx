@@ -21,7 +21,10 @@ const NewThreadSheet = (props: Props) => {
   return (
     <Sheet title="New thread" onClose={props.onClose}>
       <Column gap="none">
-        {offered.map((option) => <ListRow key={option} title={PURPOSES[option].action} detail={PURPOSES[option].detail} icon={PURPOSES[option].icon} onPress={() => setPurpose(option)} />)}
+        {offered.map((option) => {
+          const { action, detail, icon } = PURPOSES[option]
+          return <ListRow key={option} title={action} detail={detail} icon={icon} onPress={() => setPurpose(option)} />
+        })}
       </Column>
     </Sheet>
   )

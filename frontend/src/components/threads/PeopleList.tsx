@@ -23,7 +23,14 @@ const PeopleList = <Item extends Person>({ query, empty, detailOf, onLeave }: Pr
       <Column gap="none">
         {items.length === 0 && <Text tone="muted">{empty}</Text>}
         {items.map((person) => (
-          <ListRow key={person.id} leading={<Avatar person={person} size={32} />} title={person.displayName} detail={detailOf?.(person)} href={links.person(person.id)} onPress={onLeave} />
+          <ListRow
+            key={person.id}
+            leading={<Avatar person={person} size={32} />}
+            title={person.displayName}
+            detail={detailOf?.(person)}
+            href={links.person(person.id)}
+            onPress={onLeave}
+          />
         ))}
         {query.hasNextPage && <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />}
       </Column>
