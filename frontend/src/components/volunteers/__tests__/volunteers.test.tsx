@@ -7,6 +7,8 @@ import { request } from "@/services/api"
 import { cancelShift, fetchCoverage, fetchMyShifts, fetchShift, joinShift } from "@/services/volunteerService"
 import { queryClient } from "@/store/queryClient"
 import { openApp, signInAs } from "../../../../tests/support/openApp"
+// Compiled here, so that a cold cache does not use up a test's wait.
+import "../screens"
 
 const volunteersShift = async (role: string) => {
   await signInAs("volunteer")
