@@ -8,6 +8,7 @@ import { merchLines, type RegistrationRow, registrations } from "../../db/schema
 import { topic } from "../../services/queue"
 import { announceEntry, type EntryKeys } from "./announce"
 import { lockDistances, lockMerch, soldOut } from "./claim"
+import { followUpTiming } from "./rush"
 import { slot, statement } from "./statement"
 
 /** An entry was switched or added by hand, so its ticket goes out by mail. */
@@ -51,7 +52,7 @@ const markPaid = statement<Sale, EntryKeys & { hasMerch: boolean }>("mark_paid",
 export const recordSale = async (deps: Deps, tx: Db, sale: Sale): Promise<boolean> => {
   const [entry] = await markPaid(tx, sale)
   if (!entry) return false
-  await deps.queue.enqueue(tx, entryPaid, { registrationId: entry.id })
+  await deps.queue.enqueue(tx, entryPaid, { registrationId: entry.id }, followUpTiming())
   await takePlace(tx, entry.distanceId)
   if (entry.hasMerch) await changeStock(tx, entry.id, -1)
   announceEntry(deps, tx, entry)

@@ -1,0 +1,15 @@
+import { SECOND } from "@racefinder/shared/rules/time"
+import type { EnqueueOptions } from "../../services/queue"
+
+const SALES_A_SECOND_IN_A_RUSH = 40
+const DEFERRED_FOR_SECONDS = 60
+
+// Real time, not the injected clock: this is about the load on this process.
+const recentSales: number[] = []
+
+/** Notes a sale, and says when its receipt and notices should run. They cost more than the checkout, so in a rush the buyers go first. */
+export const followUpTiming = (): EnqueueOptions => {
+  const now = performance.now()
+  const earlier = recentSales.push(now) > SALES_A_SECOND_IN_A_RUSH ? recentSales.shift() : undefined
+  return earlier !== undefined && now - earlier < SECOND ? { delaySeconds: DEFERRED_FOR_SECONDS } : {}
+}

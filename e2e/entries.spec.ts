@@ -1,0 +1,175 @@
+import { once } from "node:events"
+import { createServer } from "node:http"
+import type { AddressInfo } from "node:net"
+import path from "node:path"
+import type { Page } from "@playwright/test"
+import { ok } from "../backend/tests/support/client"
+import { BERLIN, enter, publishedRace } from "../backend/tests/support/fixtures"
+import { expect, test, testSite } from "./support/site"
+
+const START = "2031-05-04T07:00:00.000Z"
+const TWO_DISTANCES = [{ name: "10K", meters: 10000, startTime: START, feeCents: 2500 }, { name: "Half", meters: 21098, startTime: START, feeCents: 4000 }]
+
+const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true })
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first()
+const ticketCode = (page: Page) => page.getByRole("img", { name: "Ticket QR code" })
+
+const fillAthlete = async (page: Page) => {
+  await page.getByRole("textbox", { name: "Birth date" }).fill("19900412")
+  await page.getByRole("radio", { name: "Female" }).click()
+  await page.getByRole("textbox", { name: "Emergency contact" }).fill("Kim, 030 1234567")
+}
+
+const payWith = async (page: Page, number: string) => {
+  await page.getByRole("textbox", { name: "Card number" }).fill(number)
+  await button(page, /^Pay €/).click()
+}
+
+test.describe("with test cards", () => {
+  const site = testSite()
+  const stage = async (fields = {}) => {
+    const [director, runner] = await Promise.all([site.member("Dana"), site.member("Noor", { homeLat: BERLIN.lat, homeLon: BERLIN.lon, homeLabel: "Berlin" })])
+    const race = await publishedRace(director, fields)
+    return { director, runner, race, distanceId: race.distances[0].id }
+  }
+
+  test("a decline keeps the checkout, which resumes, pays with a discount and shows in the calendar", async ({ open }) => {
+    const { director, runner, race } = await stage({ title: "Canal 10K", merchItems: [{ name: "Shirt", priceCents: 1500, sizes: ["S", "M"], stock: 5 }] })
+    const desk = await open(site, director, `/manage/${race.id}/discounts`)
+    await button(desk, "New discount code").click()
+    await desk.getByRole("textbox", { name: "Code", exact: true }).fill("club20")
+    await desk.getByRole("textbox", { name: /Percent/ }).fill("20")
+    await button(desk, "Create code").click()
+    await expect(desk.getByText("20% off · 0 uses")).toBeVisible()
+
+    const page = await open(site, runner, `/checkout/${race.id}`)
+    const sent: string[] = []
+    page.on("request", (request) => sent.push(request.postData() ?? ""))
+    await fillAthlete(page)
+    await page.getByRole("radiogroup", { name: "Shirt size" }).last().getByRole("radio", { name: "M" }).click()
+    await page.getByRole("textbox", { name: "Discount code" }).fill("wrong")
+    await button(page, "Continue to payment").click()
+    await expect(page.getByText("This race has no such code")).toBeVisible()
+    await page.getByRole("textbox", { name: "Discount code" }).fill("club20")
+    await button(page, "Continue to payment").click()
+    await expect(page.getByText(/Your place is held for (9|10):/)).toBeInViewport()
+
+    await payWith(page, "4000 0000 0000 0002")
+    await expect(page.getByRole("alert")).toContainText("Your card was declined.")
+    expect((await ok(runner.get(`/events/${race.id}/checkout`))).checkouts).toMatchObject([{ status: "pending", amountCents: 3500 }])
+    expect((await ok(runner.get("/users/me/calendar"))).items).toEqual([])
+
+    await page.goto(`/events/${race.id}`)
+    await page.getByRole("link", { name: "Resume checkout" }).first().click()
+    await expect(button(page, "Pay €35")).toBeVisible()
+    await payWith(page, "4242424242424242")
+    await expect(ticketCode(page)).toBeVisible()
+    expect(sent.join()).toContain("test-approve")
+    expect(sent.join()).not.toMatch(/4242 ?4242|4000 ?0000/)
+    expect((await ok(runner.get(`/events/${race.id}`))).distances[0].registeredCount).toBe(1)
+    await expect(desk.getByText("20% off · 1 use")).toBeVisible()
+    await page.goto("/calendar")
+    await expect(shown(page, "Canal 10K")).toBeVisible()
+    await expect(shown(page, /Registered/)).toBeVisible()
+  })
+
+  test("a returning runner gets from Discover to a ticket within five taps, and keeps it offline", async ({ open }) => {
+    const { director, runner, distanceId } = await stage()
+    await enter(runner, distanceId)
+    await publishedRace(director, { title: "Tiergarten Dash" })
+    const page = await open(site, runner, "/")
+    await page.getByRole("link", { name: /Tiergarten Dash/ }).first().click()
+    await page.getByRole("link", { name: "Register", exact: true }).first().click()
+    await button(page, "Continue to payment").click()
+    await payWith(page, "4242 4242 4242 4242")
+    await expect(ticketCode(page)).toBeVisible()
+
+    await page.route("**/api/**", (route) => route.abort())
+    await page.reload()
+    await expect(ticketCode(page)).toBeVisible()
+  })
+
+  test("a full distance says Sold out, and its waiting list leads to the freed place", async ({ open }) => {
+    const { director, runner, race, distanceId } = await stage({ distance: { cap: 1 } })
+    const holder = await enter(await site.member(), distanceId)
+    const page = await open(site, runner, `/checkout/${race.id}`)
+    await expect(button(page, "Sold out")).toBeDisabled()
+    await page.goto(`/events/${race.id}`)
+    await expect(button(page, "Sold out").first()).toBeDisabled()
+    await button(page, "Join the waiting list").first().click()
+    await expect(shown(page, "You are number 1 on the waiting list.")).toBeVisible()
+
+    const desk = await open(site, director, `/manage/${race.id}/entrants`)
+    await button(desk, new RegExp(holder.athleteName)).click()
+    await button(desk, "Refund €25").click()
+    await button(desk, "Yes, withdraw").click()
+    await expect(desk.getByText("No entrants yet")).toBeVisible()
+
+    await expect(shown(page, /A place is held for you until/)).toBeVisible()
+    await page.getByRole("link", { name: "Register", exact: true }).first().click()
+    await fillAthlete(page)
+    await button(page, "Continue to payment").click()
+    await payWith(page, "4242 4242 4242 4242")
+    await expect(ticketCode(page)).toBeVisible()
+  })
+
+  test("a runner switches distance, hides the entry and cancels it", async ({ open }) => {
+    const { runner, distanceId } = await stage({ distances: TWO_DISTANCES, refundPercent: 50 })
+    const page = await open(site, runner, `/tickets/${(await enter(runner, distanceId)).id}`)
+    await button(page, "Switch distance").click()
+    await page.getByRole("radio", { name: /Half.*€15 more/ }).click()
+    await payWith(page, "4242 4242 4242 4242")
+    await expect(page.getByText("Half entry")).toBeVisible()
+
+    const sharing = page.getByRole("switch", { name: "Show my followers that I'm going" })
+    await sharing.click()
+    await expect(sharing).not.toBeChecked()
+    await button(page, "Cancel entry").click()
+    await button(page, "Yes, cancel it").click()
+    await expect(page.getByText("€20 refunded")).toBeVisible()
+    await expect(ticketCode(page)).toBeHidden()
+  })
+
+  test("a director adds an entry by hand, finds it and exports it", async ({ open }) => {
+    const { director, runner, race, distanceId } = await stage()
+    await enter(runner, distanceId)
+    const page = await open(site, director, `/manage/${race.id}/entrants`)
+    await button(page, "Add an entry").click()
+    await page.getByRole("textbox", { name: "Name", exact: true }).fill("Zoë Müller")
+    await button(page, "Add entry").click()
+    await expect(page.getByText("2 entrants")).toBeVisible()
+    await page.getByRole("searchbox").fill("muller")
+    await expect(page.getByText("1 entrant", { exact: true })).toBeVisible()
+    const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export CSV").click()])
+    expect(Buffer.concat(await (await download.createReadStream()).toArray()).toString()).toMatch(/\nZoë Müller,,10K,paid[^\n]*\n$/)
+  })
+})
+
+test.describe("with an operator's gateway", () => {
+  const cardForm = createServer((request, response) => {
+    const { searchParams } = new URL(request.url, "http://localhost")
+    response.setHeader("Content-Type", "text/html")
+    response.end(`<a href="${searchParams.get("returnUrl")}&paymentToken=sandbox-approve">Confirm ${searchParams.get("amountCents")}</a>`)
+  })
+  const site = testSite({
+    async env() {
+      await once(cardForm.listen(0, "127.0.0.1"), "listening")
+      return {
+        PAYMENT_GATEWAY: path.join(__dirname, "../backend/tests/support/memoryGateway.cjs"),
+        CARD_FORM_URL: `http://127.0.0.1:${(cardForm.address() as AddressInfo).port}/`,
+      }
+    },
+  })
+  test.afterAll(() => void cardForm.close())
+
+  test("the card is entered on the gateway's own page", async ({ open }) => {
+    const runner = await site.member()
+    const page = await open(site, runner, `/checkout/${(await publishedRace(await site.member())).id}`)
+    await fillAthlete(page)
+    await button(page, "Continue to payment").click()
+    const [popup] = await Promise.all([page.waitForEvent("popup"), button(page, "Pay €25").click()])
+    await popup.getByRole("link", { name: "Confirm 2500" }).click()
+    await expect(ticketCode(page)).toBeVisible()
+    expect((await ok(runner.get("/users/me/registrations"))).items).toMatchObject([{ status: "paid", paidWith: "memory" }])
+  })
+})
