@@ -106,6 +106,12 @@ describe("checkout", () => {
     expect(await ok(pay(first, lapsed))).toEqual({ status: "paid" })
   })
 
+  test("releasing a hold frees its place, but never cancels an entry that was paid meanwhile", async () => {
+    const { runners: [first, second], distanceId } = await stage({ distance: { cap: 1 }, refundPercent: 0 })
+    expect((await ok(first.delete(`/registrations/${(await hold(first, distanceId)).id}/hold`))).status).toBe("cancelled")
+    expect((await ok(second.delete(`/registrations/${(await enter(second, distanceId)).id}/hold`))).status).toBe("paid")
+  })
+
   test("a hold does not lapse during its charge", async () => {
     const { runners: [runner, rival], distanceId } = await stage({ distance: { cap: 1 } })
     const charge = stallCharge()

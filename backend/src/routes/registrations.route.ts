@@ -17,6 +17,7 @@ export const registrationRoutes = [
   route(registrationsApi.update, ({ deps, user, params, body }) => updateEntry(deps, user, params.id, body).then(() => showEntry(deps, user, params.id))),
   route(registrationsApi.refund, ({ deps, user, params }) => refundEntry(deps, user, params.id).then(() => showEntry(deps, user, params.id))),
   route(registrationsApi.retryRefund, ({ deps, user, params }) => retryRefund(deps, user, params.id).then(() => showEntry(deps, user, params.id))),
+  route(registrationsApi.release, ({ deps, user, params }) => cancelEntry(deps, user, params.id, { holdOnly: true }).then(() => showEntry(deps, user, params.id))),
   route(registrationsApi.cancel, ({ deps, user, params }) => cancelEntry(deps, user, params.id).then(() => showEntry(deps, user, params.id))),
   route(registrationsApi.switchOptions, ({ deps, user, params }) => listSwitchOptions(deps, user, params.id)),
   route(registrationsApi.switchDistance, ({ deps, user, params, body }) => switchDistance(deps, user, params.id, body)),

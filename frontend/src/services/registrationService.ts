@@ -11,6 +11,7 @@ export const fetchOwnRegistrations = () => request(api.listOwn, { query: { limit
 export const updateRegistration = (id: string, body: BodyOf<typeof api.update>) => request(api.update, { params: { id }, body })
 export const refundRegistration = (id: string) => request(api.refund, { params: { id } })
 export const retryRefund = (id: string) => request(api.retryRefund, { params: { id } })
+export const releaseHold = (id: string) => request(api.release, { params: { id } })
 export const cancelRegistration = (id: string) => request(api.cancel, { params: { id } })
 export const fetchSwitchOptions = (id: string) => request(api.switchOptions, { params: { id } })
 export const switchDistance = (id: string, body: BodyOf<typeof api.switchDistance>) => request(api.switchDistance, { params: { id }, body })

@@ -12,6 +12,7 @@ export const registrationsApi = {
   update: endpoint({ method: "patch", path: "/registrations/:id", summary: "Set a goal, sharing or the bib", access: "member", body: registrationChanges, reply: registration }),
   refund: endpoint({ method: "post", path: "/registrations/:id/refund", summary: "Refund an entry in full", access: "member", reply: registration }),
   retryRefund: endpoint({ method: "post", path: "/registrations/:id/refund/retry", summary: "Try a failed refund again now", access: "member", reply: registration }),
+  release: endpoint({ method: "delete", path: "/registrations/:id/hold", summary: "Give up your hold, unless it has been paid", access: "member", reply: registration }),
   cancel: endpoint({ method: "post", path: "/registrations/:id/cancel", summary: "Give up your hold or your entry", access: "member", reply: registration }),
   switchOptions: endpoint({ method: "get", path: "/registrations/:id/switch", summary: "Price a switch to each other distance", access: "member", reply: switchOptions }),
   switchDistance: endpoint({ method: "post", path: "/registrations/:id/switch", summary: "Switch distance", access: "member", body: switchInput, reply: paymentOutcome }),

@@ -40,12 +40,12 @@ export const retryRefund = async (deps: Deps, user: UserRow, id: string): Promis
 }
 
 /** The place is freed at once. The entry turns from `cancelled` to `refunded` when its share has been paid back. */
-export const cancelEntry = async (deps: Deps, user: UserRow, id: string): Promise<void> => {
+export const cancelEntry = async (deps: Deps, user: UserRow, id: string, { holdOnly = false } = {}): Promise<void> => {
   await requireAthlete(deps.db, user, await readEntry(deps, id))
   await deps.db.transaction(async (tx) => {
     const now = deps.clock.now()
     const entry = await lockEntry(tx, id)
-    if (entry.status === "cancelled" || entry.status === "refunded") return
+    if (entry.status === "cancelled" || entry.status === "refunded" || (holdOnly && entry.status === "paid")) return
     if (entry.charging) throw stillCharging()
     if (entry.status === "paid") {
       const standing = await readEntry(deps, id, tx)

@@ -13,7 +13,7 @@ import Fact from "@/components/ui/Fact"
 import Row from "@/components/ui/Row"
 import { usePayment } from "@/hooks/usePayment"
 import { rememberRegistration, useEntryAction, useRegistration } from "@/hooks/useRegistrations"
-import { cancelRegistration, payForEntry } from "@/services/registrationService"
+import { payForEntry, releaseHold } from "@/services/registrationService"
 import CheckoutFrame from "./CheckoutFrame"
 
 interface Props {
@@ -27,7 +27,7 @@ const PaymentStep = ({ event, hold: firstCopy, onChangeOrder, onPaid }: Props) =
   const hold = useRegistration(firstCopy.id).data ?? firstCopy
   const { id, status, amountCents, charging } = hold
   const payment = usePayment({ registrationId: id, expectedCents: amountCents, send: (input) => payForEntry(id, input) })
-  const release = useEntryAction(async () => rememberRegistration(await cancelRegistration(id)), "Your place has been released.")
+  const release = useEntryAction(async () => rememberRegistration(await releaseHold(id)))
 
   // The entry's state decides, not the button: a late answer from the bank arrives here too.
   const finish = useEffectEvent(() => {
