@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test"
+import sharp from "sharp"
 import { ok } from "../backend/tests/support/client"
 import { draftRace, enter, publishedRace } from "../backend/tests/support/fixtures"
 import { DESKTOP } from "./playwright.config"
@@ -18,6 +19,9 @@ test("a director in Berlin sets up a race in Tokyo and publishes it", async ({ o
   await expect(page.getByText("Choose a place from the list")).toBeVisible()
 
   await box(page, "Title").fill("Palace Loop")
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Add photo")])
+  const picture = await sharp({ create: { width: 80, height: 40, channels: 3, background: "teal" } }).png().toBuffer()
+  await chooser.setFiles({ name: "cover.png", mimeType: "image/png", buffer: picture })
   await box(page, "Race date").fill("2031-10-12")
   await box(page, "Start, time").fill("07:30")
   await box(page, "Fee (EUR)").fill("3000")
@@ -45,6 +49,7 @@ test("a director in Berlin sets up a race in Tokyo and publishes it", async ({ o
   await expect(page.getByText("Starts Sun 12 Oct, 07:30 Tokyo time")).toBeVisible()
   expect(await ok(site.visitor.get(`/events/${overviewOf.exec(page.url())[1]}`))).toMatchObject({
     status: "published", timezone: "Asia/Tokyo", lat: expect.closeTo(35.74, 1), currency: "JPY", refundPercent: 100, waiverVersion: 1, coDirectorIds: [partner.id],
+    coverUrl: expect.stringContaining("/api/media/"),
     distances: [
       { meters: 10000, startTime: "2031-10-11T22:30:00.000Z", feeCents: 3000, cap: 200, priceSteps: [{ from: "2031-08-31T15:00:00.000Z", feeCents: 3500 }] },
       { meters: 5000, startTime: "2031-10-11T22:30:00.000Z" },

@@ -229,7 +229,7 @@ describe("a race's life", () => {
   test("cancelling refunds, tells once, and ends editing", async () => {
     const race = await publishedRace(director)
     const entry = await enter(runner, race.distances[0].id)
-    for (const _again of [1, 2]) expect((await ok(director.post(`/events/${race.id}/cancel`, { reason: "Flooding" }))).status).toBe("cancelled")
+    for (const reason of ["Flooding", "Tapped twice"]) expect((await ok(director.post(`/events/${race.id}/cancel`, { reason }))).status).toBe("cancelled")
     expect(await scheduleNotices(runner, race)).toEqual([expect.objectContaining({ body: expect.stringContaining("Flooding") })])
     expect((await ok(runner.get(`/registrations/${entry.id}`))).status).toBe("refunded")
     for (const request of [() => edit(race, { title: "Back on" }), () => director.post(`/events/${race.id}/publish`)]) await request().expect(409)

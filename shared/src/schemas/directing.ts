@@ -31,12 +31,10 @@ export const eventSetup = eventDetail.extend({
   coDirectors: z.array(person),
   coverId: z.string().nullable(),
   customEndsAt: timestamp.nullable(),
-  publishedAt: timestamp.nullable(),
   whyNoFees: z.string().nullable(),
   /** Money has been taken, or is about to be. */
   currencyLocked: z.boolean(),
   /** Distances and items that have been bought, and so cannot be removed. */
   boughtIds: z.array(z.string()),
-  checkedInCount: z.int(),
 })
 export type EventSetup = z.output<typeof eventSetup>

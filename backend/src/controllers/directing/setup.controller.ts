@@ -1,5 +1,5 @@
 import type { eventSetup } from "@racefinder/shared/schemas/directing"
-import { and, eq, isNotNull, isNull } from "drizzle-orm"
+import { and, eq, isNull } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { whyOwnerTakesNoFees } from "../../core/permissions/directing"
@@ -7,20 +7,18 @@ import { requireDirector } from "../../core/permissions/events"
 import { personColumns, toPerson } from "../../core/photos"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { coDirectors } from "../../db/schema/events"
-import { registrations } from "../../db/schema/registrations"
 import { readEvent } from "../events/eventDetail.controller"
 import { readSales } from "./sales"
 
 export const readEventSetup = async (deps: Deps, user: UserRow, eventId: string): Promise<z.input<typeof eventSetup>> => {
   const { db } = deps
   const { event } = await requireDirector(db, user, eventId)
-  const [detail, team, whyNoFees, sales, checkedInCount] = await Promise.all([
+  const [detail, team, whyNoFees, sales] = await Promise.all([
     readEvent(deps, user, eventId),
     db.select(personColumns).from(coDirectors).innerJoin(users, eq(users.id, coDirectors.userId))
       .where(and(eq(coDirectors.eventId, eventId), isNull(users.deletionRequestedAt))).orderBy(users.searchName),
     whyOwnerTakesNoFees(deps, db, event.ownerId),
     readSales(db, eventId, deps.clock.now()),
-    db.$count(registrations, and(eq(registrations.eventId, eventId), eq(registrations.status, "paid"), isNotNull(registrations.checkedInAt))),
   ])
   return {
     ...detail,
@@ -28,11 +26,9 @@ export const readEventSetup = async (deps: Deps, user: UserRow, eventId: string)
     version: event.version,
     coverId: event.coverId,
     customEndsAt: event.customEndsAt,
-    publishedAt: event.publishedAt,
     coDirectors: team.map((member) => toPerson(deps, member)),
     whyNoFees,
     currencyLocked: sales.involvesMoney,
     boughtIds: sales.boughtIds,
-    checkedInCount,
   }
 }

@@ -1,5 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
 import BoardAttentionCard from "@/components/board/BoardAttentionCard"
+import EntrySummaryCard from "@/components/entries/EntrySummaryCard"
 import LoadedScreen from "@/components/layout/LoadedScreen"
 import Screen from "@/components/layout/Screen"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
@@ -26,6 +27,7 @@ const RaceOverview = ({ eventId }: { eventId: string }) => (
                   <NextStep event={event} />
                   <RaceSummary event={event} />
                   {event.status !== "cancelled" && <><BoardAttentionCard event={event} /><CoverageCard event={event} /></>}
+                  {event.status !== "draft" && <EntrySummaryCard event={event} />}
                 </>
               )}
               side={<><DirectorTools event={event} /><RaceAdmin event={event} /></>}

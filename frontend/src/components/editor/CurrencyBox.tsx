@@ -14,7 +14,7 @@ interface Props {
 }
 
 const CurrencyBox = ({ value, onChange, likely, locked, error }: Props) => (
-  <FieldFrame label="Currency" error={error} hint={locked ? "It cannot change, because entries have been sold in it." : "Choose one, or type any three-letter code."}>
+  <FieldFrame label="Currency" error={error} hint={locked ? "Fixed, because entries have been sold in it." : "Choose one, or type any three-letter code."}>
     <Row wrap>
       <View style={{ width: 76 }}>
         <TextBox label="Currency" value={value} onChangeText={(code) => onChange(code.toUpperCase())} maxLength={3} autoCapitalize="characters" autoCorrect={false} readOnly={locked} invalid={!!error} />

@@ -27,7 +27,11 @@ const DistancesSection = ({ form, limits }: { form: EditorForm, limits: EditorLi
     <Section title="Distances and fees">
       {limits.whyNoFees
         ? <Notice icon="card" title="No fees yet" message={limits.whyNoFees}><AskForFeesButton /></Notice>
-        : <Card><CurrencyBox value={currency} onChange={(code) => changeCurrency(form, code)} likely={likelyCurrency(zone)} locked={limits.currencyLocked} error={error?.message} /></Card>}
+        : (
+          <Card>
+            <CurrencyBox value={currency} onChange={(code) => changeCurrency(form, code)} likely={likelyCurrency(zone)} locked={limits.currencyLocked} error={error?.message} />
+          </Card>
+        )}
       {fields.map(({ key, id }, index) => (
         <DistanceCard
           key={key}
