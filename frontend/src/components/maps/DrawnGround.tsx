@@ -1,5 +1,5 @@
 import { type Circle, pointAway } from "@racefinder/shared/rules/geo"
-import { TILE_SIZE, toScreen } from "@racefinder/shared/rules/mercator"
+import { toScreen } from "@racefinder/shared/rules/mercator"
 import { Platform, StyleSheet, View } from "react-native"
 import Svg, { Path, Text as SvgText } from "react-native-svg"
 import { colors } from "@/theme"
@@ -8,6 +8,7 @@ import type { GroundProps, Viewport } from "./map.types"
 import MapFootnote from "./MapFootnote"
 import { MAP_COLORS, RING } from "./mapLook"
 import MarkerLayer from "./MarkerLayer"
+import TileView from "./TileView"
 import { placeTownLabels } from "./townLabels"
 import { useTiles } from "./useTiles"
 
@@ -30,16 +31,8 @@ const DrawnGround = (props: GroundProps) => {
   return (
     <DragSurface {...props} ground={(
       <>
-        {tiles.length > 0 && <View style={[styles.tile, { width, height }]} />}
-        {tiles.map(({ key, left, top, size, tile }) => (
-          // Whole pixels, or hairlines show between the tiles.
-          <View key={key} style={[styles.tile, { left: Math.floor(left), top: Math.floor(top) }]}>
-            <Svg width={Math.ceil(size) + 1} height={Math.ceil(size) + 1} viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}>
-              <Path d={tile.land} fill={MAP_COLORS.land} stroke={MAP_COLORS.border} strokeLinejoin="round" />
-              <Path d={tile.builtUp} fill={MAP_COLORS.builtUp} />
-            </Svg>
-          </View>
-        ))}
+        {tiles.length > 0 && <View style={{ width, height, backgroundColor: MAP_COLORS.water }} />}
+        {tiles.map(({ key, ...tile }) => <TileView key={key} {...tile} />)}
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {ring && <Path d={ringPath(ring, props)} {...RING} />}
           {placeTownLabels(tiles.flatMap(({ tile }) => tile.towns), props).map(({ key, name, fontSize, x, y }) => (
@@ -54,9 +47,5 @@ const DrawnGround = (props: GroundProps) => {
     </DragSurface>
   )
 }
-
-const styles = StyleSheet.create({
-  tile: { position: "absolute", backgroundColor: MAP_COLORS.water },
-})
 
 export default DrawnGround
