@@ -12,7 +12,8 @@ import { onPostgres } from "../support/testServer"
 import { fieldOf } from "./field"
 import { startRelay } from "./outsideWorld"
 
-const ENTRANTS = 15_000
+const ENTRANTS = 20_000
+const SPACING = 2500
 
 test("a server killed in mid fan-out finishes after a restart, with nobody missed and no row doubled", async () => {
   const reached = new Set<string>()
@@ -32,14 +33,16 @@ test("a server killed in mid fan-out finishes after a restart, with nobody misse
     const director = await server.signUp()
     const race = await publishedRace(director)
     await server.stop()
-    // Listening as the entrant whose row is written first shows when the fan-out has begun.
+    // Batches run in any order, so an entrant of each listens, and the first to hear sets off the kill.
     await whileStopped(fieldOf(ENTRANTS, race.id, race.distances[0].id), `
       insert into sessions (user_id, token_hash, created_at, expires_at)
-      select user_id, encode(sha256('first'), 'hex'), now(), now() + interval '1 day' from registrations order by user_id limit 1`, "analyze")
+      select user_id, encode(sha256(('listener' || place / ${SPACING})::bytea), 'hex'), now(), now() + interval '1 day'
+      from (select user_id, row_number() over (order by user_id) - 1 as place from registrations) entrant where place % ${SPACING} = 0`, "analyze")
 
     server = await spawnServer(env)
-    const { socket } = await openSocket(server.origin, "first")
-    const killed = new Promise((resolve) => socket.on("error", () => undefined).once("message", () => resolve(server.stop("SIGKILL"))))
+    const listeners = await Promise.all(Array.from({ length: ENTRANTS / SPACING }, (_, index) => openSocket(server.origin, `listener${index}`)))
+    const killed = Promise.race(listeners.map(({ socket }) => new Promise((heard) => socket.on("error", () => undefined).once("message", heard))))
+      .then(() => server.stop("SIGKILL"))
     const sending = clientFor(server.origin, director.token).post(`/events/${race.id}/broadcasts`, { channels: ["push"], subject: "Storm", body: "Bring a coat." })
     await Promise.allSettled([sending, killed])
 
