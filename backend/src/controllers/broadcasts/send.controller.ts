@@ -88,7 +88,8 @@ export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string
 
     const sendAt = input.sendAt && input.sendAt > now ? input.sendAt : null
     const recipientCount = sendAt ? await countAudience(tx, audienceOf(eventId, input.filter)) + (await guestsOf(tx, eventId, input)).length : 0
-    const created = onlyRow(await tx.insert(broadcasts).values({ ...input, eventId, authorId: user.id, fingerprint, recipientCount, createdAt: now, sendAt: sendAt ?? now }).returning())
+    const created = onlyRow(await tx.insert(broadcasts)
+      .values({ ...input, eventId, authorId: user.id, fingerprint, recipientCount, createdAt: now, sendAt: sendAt ?? now }).returning())
     deps.live.touchEvent(tx, eventId, "broadcasts")
     return sendAt ? created : dispatch(deps, tx, created)
   })
