@@ -10,11 +10,12 @@ import { useAction } from "@/hooks/useAction"
 import { showingEvent } from "@/hooks/useDirecting"
 import { useZodForm } from "@/hooks/useZodForm"
 import { cancelEvent } from "@/services/directingService"
+import { entryCountOf } from "./raceFacts"
 
 const CancelEventSheet = ({ event, onCancelled, onClose }: { event: EventDetail, onCancelled: () => void, onClose: () => void }) => {
   const { control, submitWith } = useZodForm(cancellation, { reason: "" })
   const cancel = useAction((body: { reason?: string }) => cancelEvent(event.id, body), { refreshes: showingEvent(event.id), success: "The race is cancelled", onSuccess: onCancelled })
-  const entries = event.distances.reduce((total, distance) => total + distance.registeredCount, 0)
+  const entries = entryCountOf(event)
   const refunds = entries > 0 ? `${countOf(entries, "entry", "entries")} will be refunded in full. ` : ""
 
   return (

@@ -1,5 +1,4 @@
 import { links } from "@racefinder/shared/rules/links"
-import { DAY } from "@racefinder/shared/rules/time"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import ConfirmEmailNotice from "@/components/accounts/ConfirmEmailNotice"
 import Button from "@/components/ui/Button"
@@ -8,10 +7,11 @@ import { useAction } from "@/hooks/useAction"
 import { showingEvent } from "@/hooks/useDirecting"
 import { useNow } from "@/hooks/useNow"
 import { publishEvent } from "@/services/directingService"
+import { isRaceDay } from "./raceFacts"
 
 /** What the race's stage asks of its director now. */
 const NextStep = ({ event }: { event: EventDetail }) => {
-  const now = useNow().getTime()
+  const now = useNow()
   const publish = useAction(() => publishEvent(event.id), { refreshes: showingEvent(event.id), success: "Published. Runners can find it now." })
 
   if (event.status === "draft") {
@@ -31,8 +31,7 @@ const NextStep = ({ event }: { event: EventDetail }) => {
       </Notice>
     )
   }
-  const isRaceDay = event.status === "published" && event.distances.some(({ startTime }) => Math.abs(Date.parse(startTime) - now) < DAY)
-  return isRaceDay && (
+  return isRaceDay(event, now) && (
     <Notice tone="warning" icon="stopwatch" title="Race day" message="Open the console while you have signal. It then checks runners in without any.">
       <Button label="Open the console" icon="qr" href={links.console(event.id)} />
       <Button label="Delay or warn" variant="secondary" href={links.raceAlert(event.id)} />

@@ -9,6 +9,7 @@ import EmptyState from "@/components/ui/EmptyState"
 import Panes from "@/components/ui/Panes"
 import CoverageCard from "@/components/volunteers/CoverageCard"
 import { useEvent } from "@/hooks/useEvent"
+import CheckInCard from "./CheckInCard"
 import DirectorTools from "./DirectorTools"
 import NextStep from "./NextStep"
 import RaceAdmin from "./RaceAdmin"
@@ -26,7 +27,7 @@ const RaceOverview = ({ eventId }: { eventId: string }) => (
                   <RaceAlertBanner event={event} />
                   <NextStep event={event} />
                   <RaceSummary event={event} />
-                  {event.status !== "cancelled" && <><BoardAttentionCard event={event} /><CoverageCard event={event} /></>}
+                  {event.status !== "cancelled" && <><CheckInCard event={event} /><BoardAttentionCard event={event} /><CoverageCard event={event} /></>}
                   {event.status !== "draft" && <EntrySummaryCard event={event} />}
                 </>
               )}

@@ -1,0 +1,23 @@
+import { formatCount } from "@racefinder/shared/rules/text"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import Card from "@/components/ui/Card"
+import Meter from "@/components/ui/Meter"
+import Stat from "@/components/ui/Stat"
+import { useCheckedInCount } from "@/hooks/useDirecting"
+import { useNow } from "@/hooks/useNow"
+import { entryCountOf, isRaceDay } from "./raceFacts"
+
+/** Appears on race day, or with the first check-in. */
+const CheckInCard = ({ event }: { event: EventDetail }) => {
+  const checkedIn = useCheckedInCount(event.id)
+  const now = useNow()
+  const entries = entryCountOf(event)
+  return checkedIn !== undefined && entries > 0 && (checkedIn > 0 || isRaceDay(event, now)) && (
+    <Card title="Check-in">
+      <Stat value={`${formatCount(checkedIn)} of ${formatCount(entries)}`} label="runners checked in" />
+      <Meter value={checkedIn} of={entries} label="Runners checked in" />
+    </Card>
+  )
+}
+
+export default CheckInCard
