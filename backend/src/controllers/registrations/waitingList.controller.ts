@@ -75,7 +75,8 @@ export const offerPlaces = (deps: Deps, distanceId: string): Promise<void> => de
   const inLine = and(eq(waitingList.distanceId, distanceId), isInLine)
   if (await tx.$count(waitingList, inLine) === 0) return
   await lockDistances(tx, [distanceId])
-  const race = onlyRow(await tx.select({ event: events, distance: distances }).from(distances).innerJoin(events, eq(events.id, distances.eventId)).where(eq(distances.id, distanceId)))
+  const race = onlyRow(await tx.select({ event: events, distance: distances }).from(distances)
+    .innerJoin(events, eq(events.id, distances.eventId)).where(eq(distances.id, distanceId)))
   const { event, distance } = race
   const isOver = !isOpen(race, now) || now >= distance.startTime
   const isDeleted = sql`exists (select 1 from users where users.id = waiting_list.user_id and deletion_requested_at is not null)`
