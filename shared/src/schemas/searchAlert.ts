@@ -1,25 +1,25 @@
 import * as z from "zod"
+import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from "../rules/searchPresets"
 import { latitude, line, localDate, longitude } from "./common"
 import { eventType } from "./event"
+import { checkRanges, searchMeters } from "./search"
 
 export const MAX_SEARCH_ALERTS = 20
 
-const meters = z.int().min(0).max(5_000_000)
+const meters = searchMeters.int()
 
 /** The fields mean what they do in a search of the events. */
 export const searchAlertInput = z.object({
   placeLabel: line(200),
   lat: latitude,
   lon: longitude,
-  radiusKm: z.number().positive().max(500).default(50),
+  radiusKm: z.number().positive().max(MAX_RADIUS_KM).default(DEFAULT_RADIUS_KM),
   type: eventType.nullish(),
   minMeters: meters.nullish(),
   maxMeters: meters.nullish(),
   from: localDate.nullish(),
   to: localDate.nullish(),
-})
-  .refine(({ minMeters, maxMeters }) => (minMeters ?? 0) <= (maxMeters ?? Infinity), { path: ["maxMeters"], error: "Must not be under the shortest distance" })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ["to"], error: "Must not be before the first date" })
+}).superRefine(checkRanges)
 export type SearchAlertInput = z.output<typeof searchAlertInput>
 export type SavedSearch = z.input<typeof searchAlertInput>
 
