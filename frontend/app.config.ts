@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", bundler: "metro", favicon: "./public/icons/icon-192.png" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false } }],
+    "expo-router",
     ["expo-build-properties", { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: !linkHost } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: NAVY }],
     ["expo-camera", { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],

@@ -1,3 +1,3 @@
-import "expo-router/entry"
+import "./entry"
 // The system can start the app for its background task alone, and then no route is loaded.
 import "@/store/backgroundSync"

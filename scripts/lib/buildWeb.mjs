@@ -19,7 +19,7 @@ const precompress = () => {
   }
 }
 
-const INPUTS = ["frontend/src", "frontend/public", "frontend/serviceWorker", "frontend/app.config.ts", "frontend/babel.config.js", "frontend/metro.config.js", "shared/src", "package-lock.json"]
+const INPUTS = ["frontend/src", "frontend/index.ts", "frontend/entry.web.tsx", "frontend/public", "frontend/serviceWorker", "frontend/app.config.ts", "frontend/babel.config.js", "frontend/metro.config.js", "shared/src", "package-lock.json"]
 
 export const ensureWebBuilt = () =>
   whenChanged({ label: "Building the web app (a minute or two the first time)", inputs: INPUTS, stamp: "dist/.web" }, async () => {

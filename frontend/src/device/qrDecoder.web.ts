@@ -1,3 +1,4 @@
+// Importing it also installs a BarcodeDetector where the browser has none.
 import { prepareZXingModule } from "barcode-detector"
 import decoderUrl from "zxing-wasm/reader/zxing_reader.wasm"
 

@@ -1,8 +1,9 @@
 import { CLEARED, type DiscoverFilters } from "@racefinder/shared/rules/discoverFilters"
-import { lazy, Suspense, useState } from "react"
+import { useState } from "react"
 import { View } from "react-native"
 import Column from "@/components/ui/Column"
 import IconButton from "@/components/ui/IconButton"
+import { onDemand } from "@/components/ui/onDemand"
 import Row from "@/components/ui/Row"
 import Segmented from "@/components/ui/Segmented"
 import type { Discover } from "@/hooks/useDiscover"
@@ -13,7 +14,7 @@ import NameSearch from "./NameSearch"
 import PlaceButton from "./PlaceButton"
 import QuickChips from "./QuickChips"
 
-const FilterSheet = lazy(() => import("./FilterSheet"))
+const FilterSheet = onDemand(() => import("./FilterSheet"), null)
 
 const VIEWS = [{ value: "list", label: "List" }, { value: "map", label: "Map" }] as const
 
@@ -39,7 +40,7 @@ const DiscoverToolbar = ({ discover }: { discover: Discover }) => {
         </Row>
       )}
       <QuickChips discover={discover} />
-      {filtering && <Suspense><FilterSheet discover={discover} onClose={() => setFiltering(false)} /></Suspense>}
+      {filtering && <FilterSheet discover={discover} onClose={() => setFiltering(false)} />}
     </Column>
   )
 }

@@ -1,14 +1,14 @@
-import { lazy, type ReactNode, Suspense, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import Column from "@/components/ui/Column"
 import IconButton from "@/components/ui/IconButton"
+import { onDemand } from "@/components/ui/onDemand"
 import Row from "@/components/ui/Row"
-import Spinner from "@/components/ui/Spinner"
 import { layout } from "@/styles/layout"
 import { colors, TOUCH_TARGET } from "@/theme"
 import TextBox, { type TextBoxProps } from "./TextBox"
 
-const MonthPicker = lazy(() => import("./MonthPicker"))
+const MonthPicker = onDemand(() => import("./MonthPicker"))
 
 interface Props extends Pick<TextBoxProps, "label" | "invalid" | "ref" | "autoComplete"> {
   value: string
@@ -33,12 +33,10 @@ const DateBox = ({ value, onChange, beside, ...props }: Props) => {
         {beside}
       </Row>
       {picking && (
-        <Suspense fallback={<Spinner />}>
-          <MonthPicker date={value} onPick={(date) => {
-            onChange(date)
-            setPicking(false)
-          }} />
-        </Suspense>
+        <MonthPicker date={value} onPick={(date) => {
+          onChange(date)
+          setPicking(false)
+        }} />
       )}
     </Column>
   )

@@ -1,10 +1,10 @@
 import Constants from "expo-constants"
-import { lazy } from "react"
 import { Platform } from "react-native"
+import { onDemand } from "@/components/ui/onDemand"
 import DrawnGround from "./DrawnGround"
 import type { GroundProps } from "./map.types"
 
-const GooglePhoneGround = lazy(() => import("./GooglePhoneGround"))
+const GooglePhoneGround = onDemand(() => import("./GooglePhoneGround"), null)
 
 // Without a key, Google's view ends the app on Android.
 const builtWithKey = (): boolean => (Constants.expoConfig?.extra?.googleMaps as Record<string, boolean> | undefined)?.[Platform.OS] === true

@@ -1,10 +1,11 @@
-import { lazy, useState } from "react"
+import { useState } from "react"
+import { onDemand } from "@/components/ui/onDemand"
 import { useSite } from "@/hooks/useSite"
 import DrawnGround from "./DrawnGround"
 import type { GroundProps } from "./map.types"
 import MarkerLayer from "./MarkerLayer"
 
-const GoogleWebGround = lazy(() => import("./GoogleWebGround"))
+const GoogleWebGround = onDemand(() => import("./GoogleWebGround"), null)
 
 const Ground = (props: GroundProps) => {
   const site = useSite()
