@@ -7,7 +7,7 @@ export const FOR_VISITORS = [
     /health /site /auth/social /calendar.ics /media/{id} /unsubscribe/{token}
     /events /search/clusters /search/start /search/widenings /places /places/at /places/tile
     /events/{id} /events/{id}/calendar.ics /events/{id}/cover /events/{id}/results /events/{id}/shifts`),
-  ...routes("post", "/auth/signup /auth/login /auth/social /auth/forgot-password /auth/reset-password /unsubscribe/{token}"),
+  ...routes("post", "/auth/signup /auth/login /auth/social /auth/end-session /auth/forgot-password /auth/reset-password /unsubscribe/{token}"),
 ]
 
 /** What a member may do with a record that is not theirs. */
