@@ -78,7 +78,8 @@ export const openQueue = async (database: Database, subscriptions: Subscription[
       retryBackoff: true,
     })))
     await boss.insert(jobs, { db: { executeSql: async (text, values) => ({ rows: await runStatement(tx, { name: "enqueue", text, values }) }) } })
-    afterCommit(tx, () => subscribers.forEach((subscriber) => arrivals.emit("job", lane ?? subscriber.lane)))
+    // A delayed job is left to the poll: looking for it now would only scan the lane's backlog.
+    if (delaySeconds <= 0) afterCommit(tx, () => subscribers.forEach((subscriber) => arrivals.emit("job", lane ?? subscriber.lane)))
   }
 
   return { boss, arrivals, enqueueMany, enqueue: (tx, subject, payload, options) => enqueueMany(tx, subject, [payload], options) }
