@@ -198,6 +198,7 @@ CREATE TABLE "broadcasts" (
 	"operational" boolean NOT NULL,
 	"fingerprint" text NOT NULL,
 	"recipient_count" integer NOT NULL,
+	"pruned_read_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"send_at" timestamp (3) with time zone NOT NULL,
 	"sent_at" timestamp (3) with time zone,
@@ -267,6 +268,12 @@ CREATE TABLE "push_devices" (
 	CONSTRAINT "push_devices_token_unique" UNIQUE("token"),
 	CONSTRAINT "push_devices_platform" CHECK ("push_devices"."platform" in ('ios', 'android', 'web')),
 	CONSTRAINT "push_devices_web_keys" CHECK (("push_devices"."platform" = 'web') = ("push_devices"."keys" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "spent_notice_keys" (
+	"occasion" uuid NOT NULL,
+	"person" uuid NOT NULL,
+	CONSTRAINT "spent_notice_keys_occasion_person_pk" PRIMARY KEY("occasion","person")
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (

@@ -41,6 +41,12 @@ export const notifications = pgTable("notifications", {
   index("notifications_read_broadcasts").on(row.broadcastId).where(sql`${row.broadcastId} is not null and ${row.readAt} is not null`),
 ])
 
+/** What is left of a pruned notification, so that its key is not written again. Both columns are hashes, and name nobody. */
+export const spentNoticeKeys = pgTable("spent_notice_keys", {
+  occasion: uuid().notNull(),
+  person: uuid().notNull(),
+}, (spent) => [primaryKey({ columns: [spent.occasion, spent.person] })])
+
 /** The pushes and emails that have not left yet. A row goes once its outcome is known. */
 export const deliveries = pgTable("deliveries", {
   notificationId: bigint({ mode: "number" }).notNull(),
@@ -99,6 +105,8 @@ export const broadcasts = pgTable("broadcasts", {
   /** A hash of the request, by which a double tap is known. */
   fingerprint: text().notNull(),
   recipientCount: integer().notNull(),
+  /** How many had read it, of those whose notification has been pruned. */
+  prunedReadCount: integer().notNull().default(0),
   createdAt: moment().notNull(),
   sendAt: moment().notNull(),
   sentAt: moment(),
