@@ -1,7 +1,8 @@
 import { once } from "node:events"
 import { createServer, type RequestListener, type Server } from "node:http"
 import type { AddressInfo } from "node:net"
-import { createApp } from "./app"
+import express from "express"
+import { messageClassesFor, setUpApp } from "./app"
 import { buildDeps } from "./buildDeps"
 import type { Deps } from "./core/deps"
 import type { Database } from "./db/database"
@@ -56,8 +57,9 @@ const finishRequests = async (http: Server): Promise<void> => {
 
 export const startServer = async (settings: Settings, options: ServerOptions = {}): Promise<RunningServer> => {
   const { clock = systemClock, log = createLog(settings.LOG_LEVEL) } = options
+  const app = express()
   // Longer than a proxy's usual 60 s, so that the proxy never reuses a connection that is closing.
-  const http = createServer({ keepAliveTimeout: 65_000 }, stillStarting)
+  const http = createServer({ keepAliveTimeout: 65_000, ...messageClassesFor(app) }, stillStarting)
   const port = await listen(http, settings)
 
   const database = options.database ?? await openDatabase(settings, log)
@@ -66,7 +68,7 @@ export const startServer = async (settings: Settings, options: ServerOptions = {
   const workers = createWorkers(deps, allJobs)
   await options.prepare?.(deps, workers)
   const closeSockets = await attachSocketServer(http, deps, database, allSocketHandlers)
-  http.off("request", stillStarting).on("request", createApp(deps))
+  http.off("request", stillStarting).on("request", setUpApp(app, deps))
 
   return {
     port,

@@ -3,6 +3,7 @@ import type { Endpoint } from "@racefinder/shared/api/endpoint"
 import { id } from "@racefinder/shared/schemas/common"
 import express, { type Request, type RequestHandler, type Response, Router } from "express"
 import multer from "multer"
+import * as z from "zod"
 import { findSession } from "../controllers/accounts/sessions.controller"
 import type { Deps } from "../core/deps"
 import { invalid, notFound, parseOrRefuse, Refusal, signInRequired, tooLarge } from "../core/errors"
@@ -45,6 +46,8 @@ const sendFile = (response: Response, { content, contentType, fileName, cacheCon
 }
 
 const toHandler = (deps: Deps, { endpoint, handle }: Route): RequestHandler => {
+  // Compiled at the first call, so that starting stays quick and unused routes take no memory.
+  let replySchema: z.ZodType | undefined
   const readUpload = endpoint.upload && uploadReader(endpoint.upload.maxBytes)
   return async (request, response) => {
     const ip = request.ip ?? "unknown"
@@ -62,19 +65,32 @@ const toHandler = (deps: Deps, { endpoint, handle }: Route): RequestHandler => {
     const outcome = await handle({ deps, user: session?.user ?? null, sessionId: session?.id ?? null, ip, params, query, body, file })
     response.status(endpoint.status ?? 200).set("Cache-Control", "no-store")
     if (endpoint.reply === "file") sendFile(response, outcome as FileReply)
-    else response.json(endpoint.reply.parse(outcome ?? { ok: true }))
+    else response.json((replySchema ??= z.compile(endpoint.reply)).parse(outcome ?? { ok: true }))
   }
 }
 
 // "/users/me" has to be tried before "/users/:id".
 const matchingOrder = ({ path }: Endpoint): string => path.replace(/:\w+/g, "~")
 
-export const createApiRouter = (deps: Deps, routes: Route[]): Router => {
-  const router = Router()
+const refuseUnknownRoute: RequestHandler = () => {
+  throw new Refusal(404, "not_found", "The API has no such route.")
+}
+
+const API_PATH = /^\/api(\/|$)/i
+const sectionOf = (path: string): string | undefined => path.split("/", 3)[2]?.toLowerCase()
+
+/** Express tries its routes one by one, so each section, such as /api/events, gets a router of its own. */
+export const createApiRouter = (deps: Deps, routes: Route[]): RequestHandler => {
+  const sections = new Map<string | undefined, Router>()
   for (const entry of routes.toSorted((one, other) => matchingOrder(one.endpoint) < matchingOrder(other.endpoint) ? -1 : 1)) {
-    router[entry.endpoint.method](entry.endpoint.path, toHandler(deps, entry))
+    const path = `/api${entry.endpoint.path}`
+    const router = sections.get(sectionOf(path)) ?? Router()
+    sections.set(sectionOf(path), router[entry.endpoint.method](path, toHandler(deps, entry)))
   }
-  return router.use(() => {
-    throw new Refusal(404, "not_found", "The API has no such route.")
-  })
+  for (const router of sections.values()) router.use(refuseUnknownRoute)
+  return (request, response, next) => {
+    if (!API_PATH.test(request.path)) return next()
+    const router = sections.get(sectionOf(request.path)) ?? refuseUnknownRoute
+    router(request, response, next)
+  }
 }

@@ -2,6 +2,7 @@ import { type Circle, KM_PER_DEGREE, radians, wrapLongitude } from "@racefinder/
 import ngeohash from "ngeohash"
 
 const ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz"
+const BITS_PER_LETTER = 5
 const FINEST_PRECISION = 6
 // More cells hug the circle better, and each run of them costs one descent of the index.
 const MAX_CELLS = 128
@@ -13,21 +14,24 @@ const gridOver = ({ lat, lon, radiusKm }: Circle, precision: number) => {
   const reach = radiusKm / KM_PER_DEGREE + MARGIN_DEGREES
   const holdsPole = Math.abs(lat) + reach >= 90
   const sideways = holdsPole ? 180 : Math.asin(Math.sin(radians(reach)) / Math.cos(radians(lat))) * 180 / Math.PI
-  const width = 360 / 2 ** Math.ceil(precision * 5 / 2)
-  const height = 180 / 2 ** Math.floor(precision * 5 / 2)
+  const bits = precision * BITS_PER_LETTER
+  const width = 360 / 2 ** Math.ceil(bits / 2)
+  const height = 180 / 2 ** Math.floor(bits / 2)
   const firstColumn = Math.floor((lon - sideways + 180) / width)
   const firstRow = Math.max(0, Math.floor((lat - reach + 90) / height))
   const columns = Math.min(360 / width, Math.floor((lon + sideways + 180) / width) - firstColumn + 1)
   const rows = Math.min(180 / height - 1, Math.floor((lat + reach + 90) / height)) - firstRow + 1
-  const cellAt = (_: unknown, index: number): string =>
-    ngeohash.encode((firstRow + Math.floor(index / columns) + 0.5) * height - 90, wrapLongitude((firstColumn + index % columns + 0.5) * width - 180), precision)
+  const cellAt = (_: unknown, index: number): number =>
+    ngeohash.encode_int((firstRow + Math.floor(index / columns) + 0.5) * height - 90, wrapLongitude((firstColumn + index % columns + 0.5) * width - 180), bits)
   return { count: columns * rows, cellAt }
 }
 
-/** The cell of the same size that sorts next. After the last comes a text that sorts above every geohash. */
-const cellAfter = (cell: string): string => {
-  const head = cell.replace(/z+$/, "")
-  return head === "" ? "~" : (head.slice(0, -1) + ALPHABET.charAt(ALPHABET.indexOf(head.slice(-1)) + 1)).padEnd(cell.length, "0")
+/** Cells are numbered in the order of their geohashes. After the last comes a text that sorts above them all. */
+const geohashOf = (cell: number, precision: number): string => {
+  if (cell === ALPHABET.length ** precision) return "~"
+  let geohash = ""
+  for (let rest = cell; geohash.length < precision; rest >>= BITS_PER_LETTER) geohash = ALPHABET.charAt(rest % ALPHABET.length) + geohash
+  return geohash
 }
 
 /** Every point of the circle has a geohash from one of the `starts` up to, but not including, its `ends`. */
@@ -35,12 +39,12 @@ export const geohashRanges = (circle: Circle): { starts: string[], ends: string[
   let precision = FINEST_PRECISION
   while (gridOver(circle, precision).count > MAX_CELLS) precision--
   const { count, cellAt } = gridOver(circle, precision)
-  const starts: string[] = []
-  const ends: string[] = []
-  for (const cell of Array.from({ length: count }, cellAt).sort()) {
+  const starts: number[] = []
+  const ends: number[] = []
+  for (const cell of new Int32Array(count).map(cellAt).sort()) {
     if (ends.at(-1) === cell) ends.pop()
     else starts.push(cell)
-    ends.push(cellAfter(cell))
+    ends.push(cell + 1)
   }
-  return { starts, ends }
+  return { starts: starts.map((cell) => geohashOf(cell, precision)), ends: ends.map((cell) => geohashOf(cell, precision)) }
 }
