@@ -4,7 +4,7 @@ import fc from "fast-check"
 import ICAL from "ical.js"
 import { randomUUID } from "node:crypto"
 import { sendRaceAlert } from "../src/controllers/schedule/raceAlerts.controller"
-import { announceScheduleChange } from "../src/controllers/schedule/scheduleNotices.controller"
+import { announceCancellation, announceScheduleChange } from "../src/controllers/schedule/scheduleNotices.controller"
 import { announceNewRaces } from "../src/controllers/searchAlerts/newRaces.controller"
 import { createRateLimiter } from "../src/services/rateLimiter"
 import { ok } from "./support/client"
@@ -195,8 +195,39 @@ describe("schedule notices", () => {
     await moveTo("2027-03-28T19:00:00.000Z")
     await moveTo("2027-03-29T07:30:00.000Z")
     await app.settle()
-    await announceScheduleChange(app.deps, { eventId: race.id, version: 0, actorId: director.id, starts: [{ distanceId: race.distances[0].id, from: START, to: "2027-03-28T19:00:00.000Z" }] })
+    await announceScheduleChange(app.deps, { eventId: race.id, actorId: director.id, starts: [{ distanceId: race.distances[0].id, from: START, to: "2027-03-28T19:00:00.000Z" }] })
     expect(await bodiesOf(runner)).toEqual(["10K now starts Mon 29 Mar, 09:30, was Sun 28 Mar, 09:00."])
+  })
+
+  test("the later of two edits says what people last knew, even when its job runs first", async () => {
+    const { director, runner, race, moveTo } = await stage()
+    const [first, second] = ["2027-03-28T07:30:00.000Z", "2027-03-28T08:00:00.000Z"]
+    await moveTo(first)
+    await moveTo(second)
+    await announceScheduleChange(app.deps, { eventId: race.id, actorId: director.id, starts: [{ distanceId: race.distances[0].id, from: first, to: second }] })
+    expect(await bodiesOf(runner)).toEqual(["10K now starts 10:00, was 09:00."])
+  })
+
+  test("a venue in another zone names the start on its clocks", async () => {
+    const { director, runner, race } = await stage()
+    await ok(director.patch(`/events/${race.id}`, { placeLabel: "Honolulu", lat: 21.31, lon: -157.86 }))
+    expect(await bodiesOf(runner)).toEqual(["The venue is now Honolulu, was Berlin. The first start is Sat 27 Mar, 21:00 Honolulu time."])
+  })
+
+  test("an entrant without an account is mailed a moved start and a cancellation, once each", async () => {
+    const { director, race, entry, moveTo } = await stage()
+    const guest = { email: "gus@example.com" }
+    await app.rows`update registrations set user_id = null, email = ${guest.email} where id = ${entry.id}`
+    await moveTo("2027-03-28T07:30:00.000Z")
+    await app.settle()
+    await ok(director.post(`/events/${race.id}/cancel`, { reason: "Flooding." }))
+    await app.settle()
+    await announceCancellation(app.deps, { eventId: race.id, actorId: director.id, reason: "Flooding." })
+    await app.settle()
+    expect((await app.mailTo(guest.email)).filter(({ subject }) => subject.startsWith("Spree 10K"))).toMatchObject([
+      { subject: "Spree 10K: schedule change", text: expect.stringContaining("10K now starts 09:30, was 09:00.") },
+      { subject: "Spree 10K is cancelled", text: expect.stringContaining("Flooding.") },
+    ])
   })
 
   test("a notice that replaces one still in the queue says both changes", async () => {

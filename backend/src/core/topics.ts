@@ -14,15 +14,12 @@ export interface EventPlace {
 
 export interface ScheduleChange {
   eventId: string
-  /** The event's version after the change. */
-  version: number
   actorId: string
   starts: { distanceId: string, from: string, to: string }[]
-  date?: { from: string, to: string }
   venue?: { from: EventPlace, to: EventPlace }
 }
 
-/** A published event's start times, date or venue changed. */
+/** A published event's start times or venue changed. */
 export const scheduleChanged = topic<ScheduleChange>("scheduleChanged")
 
 /** A published event was cancelled. */

@@ -4,6 +4,7 @@ import { type EventPlace, placesFreed, scheduleChanged } from "../../core/topics
 import type { Db } from "../../db/database"
 import { selectRows } from "../../db/queries"
 import type { DistanceRow, EventRow } from "../../db/schema/events"
+import { rememberSchedule } from "../schedule/scheduleSeries"
 
 /** Refreshes the event's open pages and its directors' dashboards. */
 export const touchEventAndDashboards = async ({ live }: Deps, tx: Db, eventId: string): Promise<void> => {
@@ -20,17 +21,20 @@ interface Edition {
 const placeOf = ({ placeLabel, lat, lon, timezone }: EventRow): EventPlace => ({ placeLabel, lat, lon, timezone })
 
 /** Tells the other areas what an edit of a published event means for them. */
-export const announceEdit = async ({ queue }: Deps, tx: Db, actorId: string, before: Edition, after: Edition): Promise<void> => {
+export const announceEdit = async (deps: Deps, tx: Db, actorId: string, before: Edition, after: Edition): Promise<void> => {
   const pairs = before.distances.flatMap((old) => after.distances.filter(({ id }) => id === old.id).map((current) => ({ old, current })))
 
   const starts = pairs.filter(({ old, current }) => old.startTime.getTime() !== current.startTime.getTime())
     .map(({ old, current }) => ({ distanceId: old.id, from: old.startTime.toISOString(), to: current.startTime.toISOString() }))
-  const date = before.event.startDate === after.event.startDate ? undefined : { from: before.event.startDate, to: after.event.startDate }
   const places = { from: placeOf(before.event), to: placeOf(after.event) }
   const venue = JSON.stringify(places.from) === JSON.stringify(places.to) ? undefined : places
-  if (starts.length > 0 || date || venue) await queue.enqueue(tx, scheduleChanged, { eventId: after.event.id, version: after.event.version, actorId, starts, date, venue })
+  if (starts.length > 0 || venue) {
+    const change = { eventId: after.event.id, actorId, starts, venue }
+    await rememberSchedule(deps, tx, change)
+    await deps.queue.enqueue(tx, scheduleChanged, change)
+  }
 
   const closesLater = after.event.registrationClosesAt > before.event.registrationClosesAt
   const roomier = pairs.filter(({ old, current }) => old.cap !== null && (closesLater || (current.cap ?? Infinity) > old.cap))
-  await queue.enqueueMany(tx, placesFreed, roomier.map(({ old }) => ({ distanceId: old.id })))
+  await deps.queue.enqueueMany(tx, placesFreed, roomier.map(({ old }) => ({ distanceId: old.id })))
 }

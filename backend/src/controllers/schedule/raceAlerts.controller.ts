@@ -22,7 +22,7 @@ import { touchEventAndDashboards } from "../directing/announce"
 import { applyEventChanges } from "../directing/edit.controller"
 import { factsOf, scheduleAudience } from "./scheduleFacts"
 import { lockTimetable } from "./scheduleNotices.controller"
-import { announceFacts, earlierNotices } from "./scheduleSeries"
+import { announceFacts, earlierNotices, sinceLastAnnounced } from "./scheduleSeries"
 
 type SentAlert = z.input<typeof sentRaceAlert>
 
@@ -75,10 +75,9 @@ const resumeLater = async (deps: Deps, tx: Db, user: UserRow, eventId: string, m
   const { distances } = await lockTimetable(tx, eventId)
   const moved = distances.map(({ id, startTime }) => ({ id, from: startTime, startTime: shifted(startTime, minutes * MINUTE) }))
   const event = await applyEventChanges(deps, tx, user, eventId, { distances: moved.map(({ id, startTime }) => ({ id, startTime })) }, { quietly: true })
-  await announceFacts(deps, tx, { event, distances }, await earlierNotices(tx, eventId), {
-    facts: factsOf({ starts: moved.map(({ id, from, startTime }) => ({ distanceId: id, from: from.toISOString(), to: startTime.toISOString() })) }),
-    notice,
-  })
+  const earlier = await earlierNotices(tx, eventId)
+  const starts = moved.map(({ id, from, startTime }) => ({ distanceId: id, from: from.toISOString(), to: startTime.toISOString() }))
+  await announceFacts(deps, tx, { event, distances }, earlier, { facts: sinceLastAnnounced(earlier, factsOf({ starts })), notice })
 }
 
 export const sendRaceAlert = async (deps: Deps, user: UserRow, eventId: string, input: RaceAlertInput): Promise<SentAlert> => {

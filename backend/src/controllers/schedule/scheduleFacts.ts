@@ -1,4 +1,4 @@
-import { dateIn, formatDay, formatDayAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
+import { dateIn, formatDayAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
 import type { Audience } from "../../core/audience"
 import type { EventPlace, ScheduleChange } from "../../core/topics"
 import type { DistanceRow, EventRow } from "../../db/schema/events"
@@ -11,18 +11,15 @@ export interface Timetable {
 
 const venueAsText = ({ placeLabel, lat, lon, timezone }: EventPlace): string => JSON.stringify({ placeLabel, lat, lon, timezone })
 
-export const factsOf = ({ starts, date, venue }: Pick<ScheduleChange, "starts" | "date" | "venue">): ScheduleFact[] => [
+/** The date needs no fact of its own: it changes only with a start or with the venue's zone, and both name the day. */
+export const factsOf = ({ starts, venue }: Pick<ScheduleChange, "starts" | "venue">): ScheduleFact[] => [
   ...starts.map(({ distanceId, from, to }) => ({ subject: distanceId, from, to })),
-  // A start that moves to another day says so itself.
-  ...date && starts.length === 0 ? [{ subject: "date", ...date }] : [],
   ...venue ? [{ subject: "venue", from: venueAsText(venue.from), to: venueAsText(venue.to) }] : [],
 ]
 
 /** Undefined for a distance that has been removed. */
-export const currentValue = ({ event, distances }: Timetable, subject: string): string | undefined => {
-  if (subject === "venue") return venueAsText(event)
-  return subject === "date" ? event.startDate : distances.find(({ id }) => id === subject)?.startTime.toISOString()
-}
+export const currentValue = ({ event, distances }: Timetable, subject: string): string | undefined =>
+  subject === "venue" ? venueAsText(event) : distances.find(({ id }) => id === subject)?.startTime.toISOString()
 
 export const isNews = ({ from, to }: ScheduleFact): boolean => from !== to
 
@@ -41,9 +38,9 @@ export const mergeFacts = (facts: ScheduleFact[]): ScheduleFact[] => {
   return [...merged.values()]
 }
 
-const venueInWords = (fact: ScheduleFact): string => {
+const venueInWords = (fact: ScheduleFact, firstStartAt: Date): string => {
   const [from, to] = [fact.from, fact.to].map((text) => JSON.parse(text) as EventPlace) as [EventPlace, EventPlace]
-  const zone = from.timezone === to.timezone ? "" : ` Times are now in ${zoneName(to.timezone)}.`
+  const zone = from.timezone === to.timezone ? "" : ` The first start is ${formatDayAndTime(firstStartAt, to.timezone)} ${zoneName(to.timezone)}.`
   if (fact.from === fact.to) return `The venue is ${to.placeLabel} after all.`
   if (from.placeLabel !== to.placeLabel) return `The venue is now ${to.placeLabel}, was ${from.placeLabel}.${zone}`
   return from.lat === to.lat && from.lon === to.lon ? zone.trim() : `The start has moved within ${to.placeLabel}: see the map.${zone}`
@@ -57,7 +54,6 @@ const startInWords = (name: string, { from, to }: ScheduleFact, zone: string): s
 
 /** "10K now starts 09:30, was 09:00.", in the venue's time. */
 export const factsInWords = ({ event, distances }: Timetable, facts: ScheduleFact[]): string => facts.flatMap((fact) => {
-  if (fact.subject === "venue") return venueInWords(fact)
-  if (fact.subject === "date") return `The race begins on ${formatDay(fact.to)}${fact.from === fact.to ? " after all" : `, was ${formatDay(fact.from)}`}.`
+  if (fact.subject === "venue") return venueInWords(fact, event.firstStartAt)
   return distances.filter(({ id }) => id === fact.subject).map(({ name }) => startInWords(name, fact, event.timezone))
 }).join(" ")

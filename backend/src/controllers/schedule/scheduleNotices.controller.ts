@@ -10,8 +10,8 @@ import { onlyRow, selectRows } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { distances, type EventRow, events } from "../../db/schema/events"
 import { entryStands, refreshCalendars } from "../calendar/calendarRows"
-import { currentValue, factsOf, isNews, mergeFacts, movedStarts, scheduleAudience, type Timetable } from "./scheduleFacts"
-import { announceFacts, earlierNotices, placeInSeries } from "./scheduleSeries"
+import { currentValue, factsOf, isNews, movedStarts, scheduleAudience, type Timetable } from "./scheduleFacts"
+import { announceFacts, earlierNotices, placeInSeries, sinceLastAnnounced } from "./scheduleSeries"
 
 export const previewScheduleNotice = async ({ db }: Deps, user: UserRow, eventId: string, distanceIds?: string[]): Promise<{ recipientCount: number }> => {
   const { event } = await requireDirector(db, user, eventId)
@@ -43,14 +43,7 @@ export const announceScheduleChange = async (deps: Deps, change: ScheduleChange)
     const { event } = timetable
     if (event.status !== "published") return
     const earlier = await earlierNotices(tx, event.id)
-    const announced = mergeFacts(earlier.flatMap(({ facts }) => facts))
-    const lastAnnounced = (subject: string): string | undefined => announced.find((fact) => fact.subject === subject)?.to
-    const compared = factsOf(change).map(({ subject, from }) => {
-      const known = subject === "date" ? from : lastAnnounced(subject) ?? from
-      return { subject, from: known, to: currentValue(timetable, subject) ?? known }
-    })
-    // An edit that was undone is recorded all the same, or the undoing would pass for news when its own job runs.
-    const facts = compared.filter((fact) => isNews(fact) || lastAnnounced(fact.subject) === undefined)
+    const facts = sinceLastAnnounced(earlier, factsOf(change)).map((fact) => ({ ...fact, to: currentValue(timetable, fact.subject) ?? fact.from })).filter(isNews)
     if (facts.length === 0) return
 
     const starts = [event.firstStartAt, ...movedStarts(timetable, facts).map(({ from }) => from)]

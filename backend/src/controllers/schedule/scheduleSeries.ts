@@ -4,11 +4,12 @@ import { type Audience, countAudience, isInAudience } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import { type Notice, notifyMany } from "../../core/notify"
 import { isUnsent } from "../../core/sentNotices"
+import type { ScheduleChange } from "../../core/topics"
 import type { Db } from "../../db/database"
 import { selectRows } from "../../db/queries"
 import { notifications } from "../../db/schema/notifications"
 import { type ScheduleFact, scheduleNotices } from "../../db/schema/schedule"
-import { audienceOf, factsInWords, isNews, mergeFacts, type Timetable } from "./scheduleFacts"
+import { audienceOf, factsInWords, factsOf, isNews, mergeFacts, type Timetable } from "./scheduleFacts"
 
 // A race's schedule notices are one numbered series, in which a later one replaces those that have not left yet.
 const seriesOf = (eventId: string): string => `schedule:${eventId}`
@@ -21,6 +22,20 @@ export type EarlierNotice = typeof scheduleNotices.$inferSelect
 /** Oldest first. Call it with the event locked. */
 export const earlierNotices = (tx: Db, eventId: string): Promise<EarlierNotice[]> =>
   tx.select().from(scheduleNotices).where(eq(scheduleNotices.eventId, eventId)).orderBy(scheduleNotices.sequence)
+
+/** These facts, each starting from the value that was last announced for its subject. */
+export const sinceLastAnnounced = (earlier: EarlierNotice[], facts: ScheduleFact[]): ScheduleFact[] => {
+  const announced = mergeFacts(earlier.flatMap((notice) => notice.facts))
+  return facts.map((fact) => ({ ...fact, from: announced.find(({ subject }) => subject === fact.subject)?.to ?? fact.from }))
+}
+
+/** Records what people know before a first change. Call it in the edit's transaction, since the edits' jobs may run in any order. */
+export const rememberSchedule = async ({ clock }: Deps, tx: Db, change: ScheduleChange): Promise<void> => {
+  const earlier = await earlierNotices(tx, change.eventId)
+  const recorded = new Set(earlier.flatMap(({ facts }) => facts.map(({ subject }) => subject)))
+  const facts = factsOf(change).filter(({ subject }) => !recorded.has(subject)).map((fact) => ({ ...fact, to: fact.from }))
+  if (facts.length > 0) await tx.insert(scheduleNotices).values({ eventId: change.eventId, sequence: earlier.length + 1, facts, announcedAt: clock.now() })
+}
 
 // After these waits, missing rows mean that there was nobody to tell, or that people have entered since.
 const LONGEST_WAIT_FOR_FIRST_ROW = 10 * MINUTE
@@ -56,16 +71,13 @@ interface Announcement {
 }
 
 /** Sends the series' next notice. Whoever has not had the last ones is told the whole change from what they last knew. */
-export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, recorded: EarlierNotice[], announcement: Announcement): Promise<void> => {
+export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, recorded: EarlierNotice[], { facts, notice }: Announcement): Promise<void> => {
   const eventId = timetable.event.id
   const now = deps.clock.now()
   const sequence = recorded.length + 1
-  await tx.insert(scheduleNotices).values({ eventId, sequence, facts: announcement.facts, announcedAt: now })
-  const { notice } = announcement
-  const facts = announcement.facts.filter(isNews)
-  if (facts.length === 0) return
+  await tx.insert(scheduleNotices).values({ eventId, sequence, facts, announcedAt: now })
 
-  const earlier = recorded.map((old) => ({ ...old, facts: old.facts.filter(isNews) })).filter((old) => old.facts.length > 0)
+  const earlier = recorded.filter((old) => old.facts.some(isNews))
   const audience = audienceOf(timetable, facts)
   const unwritten = await firstUnwritten(tx, timetable, earlier, now)
 
