@@ -31,7 +31,7 @@ export const demoPathMaker = async (origin: string) => {
     people: await first("runner", "/users?circle=following"),
     posts: await first("runner", "/feed"),
     threads: await first("runner", "/threads"),
-    tickets: await first("runner", "/registrations"),
+    tickets: await first("runner", "/users/me/registrations"),
     shifts: await first("director", `/events/${race}/shifts`),
   }
   return (pattern: string) =>

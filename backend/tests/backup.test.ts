@@ -1,0 +1,84 @@
+import { execFile } from "node:child_process"
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs"
+import { tmpdir } from "node:os"
+import path from "node:path"
+import { promisify } from "node:util"
+import * as tar from "tar"
+import { clientFor, ok } from "./support/client"
+import { freshDatabaseUrl } from "./support/freshDatabase"
+import { BUILT_SERVER, spawnServer } from "./support/serverProcess"
+import { eventually } from "./support/socket"
+import { onPostgres } from "./support/testServer"
+
+// One backup of the demo for each release. They are never regenerated: every later release must open them whole.
+const FIXTURES = path.join(__dirname, "fixtures/backups")
+
+const scratch = mkdtempSync(path.join(tmpdir(), "racefinder-backup-"))
+afterAll(() => rmSync(scratch, { recursive: true }))
+
+let places = 0
+const emptyPlace = async () => ({ DATA_DIR: path.join(scratch, `data-${places++}`), ...onPostgres && { DATABASE_URL: await freshDatabaseUrl() } })
+
+const command = (env, ...args) => promisify(execFile)(process.execPath, [BUILT_SERVER, ...args], { env })
+
+const contentsOf = async (file) => {
+  const folder = mkdtempSync(path.join(scratch, "open-"))
+  await tar.extract({ file, cwd: folder })
+  const { tables } = JSON.parse(readFileSync(path.join(folder, "manifest.json"), "utf8"))
+  const rowsOf = (table) => readFileSync(path.join(folder, `${table}.jsonl`), "utf8").split("\n").filter(Boolean).sort()
+  return { rows: Object.fromEntries(tables.map((table) => [table, rowsOf(table)])), media: readdirSync(path.join(folder, "media"), { recursive: true }).sort() }
+}
+
+describe.each(readdirSync(FIXTURES))("the backup %s", (name) => {
+  const fixture = path.join(FIXTURES, name)
+  let place
+  beforeAll(async () => {
+    place = await emptyPlace()
+    await command(place, "restore", fixture)
+  })
+
+  test("restores with every row and photo, and backs up again for its owner alone", async () => {
+    const again = path.join(scratch, `again-${name}`)
+    await command(place, "backup", again)
+    const [before, after] = [await contentsOf(fixture), await contentsOf(again)]
+    expect(after.media).toEqual(before.media)
+    for (const [table, rows] of Object.entries(before.rows)) {
+      // Later releases may add columns.
+      const columns = Object.keys(JSON.parse(rows[0] ?? "{}"))
+      const known = (lines) => lines.map((line) => JSON.stringify(columns.map((column) => JSON.parse(line)[column]))).sort()
+      expect([table, known(after.rows[table])]).toEqual([table, known(rows)])
+    }
+    expect(statSync(again).mode & 0o077).toBe(0)
+  })
+
+  test("is not restored over data", async () => {
+    await expect(command(place, "restore", fixture)).rejects.toThrow("a restore never overwrites")
+  })
+
+  test("serves its accounts and photos, and takes new writes", async () => {
+    const server = await spawnServer(place)
+    try {
+      const { token, user } = await ok(server.visitor.post("/auth/login", { email: "runner@example.com", password: "race-day-demo" }))
+      const runner = clientFor(server.origin, token)
+      const [photoUrl] = (await ok(runner.get("/feed"))).items.flatMap((post) => post.photoUrls)
+      expect((await fetch(server.origin + photoUrl)).headers.get("content-type")).toMatch(/^image/)
+      await ok((await server.signUp("Newcomer")).put(`/users/${user.id}/follow`))
+      await eventually(async () => JSON.stringify(await ok(runner.get("/notifications"))).includes("Newcomer"))
+    } finally {
+      expect(await server.stop()).toBe(0)
+    }
+  })
+})
+
+test("a file that is no backup is refused by name", async () => {
+  const file = path.join(scratch, "notes.tar.gz")
+  writeFileSync(file, "Not an archive")
+  await expect(command(await emptyPlace(), "restore", file)).rejects.toThrow("notes.tar.gz cannot be read as a backup")
+})
+
+if (!onPostgres) {
+  test("a second process is kept out of the embedded database", async () => {
+    const first = await spawnServer()
+    await expect(spawnServer({ DATA_DIR: first.dataDir }).finally(first.stop)).rejects.toThrow("Another process is using the database")
+  })
+}
