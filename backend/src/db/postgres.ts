@@ -37,7 +37,8 @@ const keepListening = async (config: pg.ClientConfig, channel: string, onNotice:
 
 export const openPostgres = async (url: string, poolSize: number, log: Log): Promise<Database> => {
   const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, options: "-c timezone=UTC -c jit=off" }
-  const pool = new pg.Pool({ ...config, max: poolSize })
+  // With `pipeline`, a statement is sent without waiting for the answer to the one before, which sendAhead is for.
+  const pool = new pg.Pool({ ...config, max: poolSize, pipeline: true })
   const reportLoss = (err: Error): void => log.warn({ err }, "lost a database connection")
   pool.on("error", () => undefined).on("connect", (client) => client.on("error", reportLoss))
 
