@@ -16,7 +16,13 @@ const REQUESTS_BY_USER: RateLimit = { name: "requests", points: 3000, seconds: 6
 // Sized for a whole start area behind one address.
 const REQUESTS_BY_ADDRESS: RateLimit = { name: "requests from your network", points: 30_000, seconds: 60, perInstance: true }
 
-const readJson = promisify(express.json({ limit: MEGABYTE }))
+const parseJson = promisify(express.json({ limit: MEGABYTE }))
+
+// The parser reads a body to its end before refusing it, which is too long a wait for a huge one.
+const readJson = async (request: Request, response: Response): Promise<void> => {
+  if (Number(request.headers["content-length"]) > 8 * MEGABYTE) throw tooLarge("The request is larger than 1 MB.")
+  await parseJson(request, response)
+}
 
 const uploadReader = (maxBytes: number): ((request: Request, response: Response) => Promise<UploadedFile>) => {
   const parse = promisify(multer({ limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 64 * 1024 } }).single("file"))
