@@ -40,6 +40,8 @@ export default defineConfig([
       eqeqeq: "error",
       "prefer-const": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The built server does not exist in a fresh clone.
+      "import/no-unresolved": ["error", { ignore: ["/dist/server/"] }],
       "import/no-restricted-paths": ["error", { zones }],
       // TypeScript checks these, and they are slow.
       "import/namespace": "off",

@@ -4,6 +4,7 @@ import type { Acknowledged, Scene } from "./traffic"
 
 type World = Awaited<ReturnType<typeof startOutsideWorld>>
 
+const totalOf = (movements: { amountCents: number }[]) => movements.reduce((sum, { amountCents }) => sum + amountCents, 0)
 const timesIn = (list: string[], wanted: (item: string) => boolean) => list.filter(wanted).length
 
 /** What is wrong, by promise. Every list is empty once the servers have caught up. */
@@ -18,8 +19,11 @@ export const findFaults = async (sql: pg.Pool, world: World, { runners, rushed, 
   const statusOf = (id) => entries.find((entry) => entry.id === id)?.status
   const shirtsSold = paid.reduce((sum, { shirts }) => sum + shirts, 0)
   // The payment token is the runner's id.
-  const keptByGateway = (runnerId) => [...world.charges.values()].filter(({ paymentToken }) => paymentToken === runnerId).reduce((sum, charge) =>
-    sum + charge.amountCents - [...world.refunds.values()].filter(({ chargeReference }) => chargeReference === charge.idempotencyKey).reduce((back, refund) => back + refund.amountCents, 0), 0)
+  const keptByGateway = (runnerId) => {
+    const charges = [...world.charges.values()].filter(({ paymentToken }) => paymentToken === runnerId)
+    const refunds = [...world.refunds.values()].filter(({ chargeReference }) => charges.some(({ idempotencyKey }) => idempotencyKey === chargeReference))
+    return totalOf(charges) - totalOf(refunds)
+  }
   const eachNotice = (isWrong) => acknowledged.broadcasts.flatMap((subject) => runners.filter((runner) => isWrong(runner, subject)).map((runner) => `${runner.displayName}: ${subject}`))
   const about = (who, subject) => (line) => line.startsWith(who) && line.includes(subject)
 

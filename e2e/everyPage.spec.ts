@@ -15,6 +15,10 @@ const textOffScreen = () => [...document.querySelectorAll("[dir=auto]")].filter(
   return true
 }).map((text) => text.textContent)
 
+const outOfKeyboardReach = () => [...document.querySelectorAll<HTMLElement>("a, button, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch]")]
+  .filter((control) => control.tabIndex < 0 && control.checkVisibility() && !control.closest("[aria-hidden=true], [aria-disabled=true], [disabled]"))
+  .map((control) => `the keyboard skips ${control.outerHTML.slice(0, 200)}`)
+
 // As a phone's text size setting does: the text doubles and the boxes do not.
 const doubleText = () => {
   const sizes = [...document.querySelectorAll<HTMLElement>("[dir=auto]")].map((text) => [text, getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight] as const)
@@ -40,7 +44,7 @@ for (const role of new Set(PAGES.map((entry) => entry.role))) {
         await page.setViewportSize(size)
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] }).analyze()
         note(violations.filter(({ impact }) => ["serious", "critical"].includes(impact)).map(({ id, nodes }) => `${id} at ${size.width} px: ${nodes[0].html.slice(0, 300)}`))
-        note(await page.evaluate(textOffScreen))
+        note([...await page.evaluate(textOffScreen), ...await page.evaluate(outOfKeyboardReach)])
       }
       await page.evaluate(doubleText)
       note((await page.evaluate(textOffScreen)).map((text) => `at 200%, ${text}`))

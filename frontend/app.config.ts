@@ -1,10 +1,12 @@
 import type { ExpoConfig } from "expo/config"
 
 const NAVY = "#003366"
-const { APP_ID = "org.example.racefinder", EXPO_PUBLIC_SERVER_URL = "", GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env
+const APP_ID = process.env.APP_ID ?? "org.example.racefinder"
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY
 
 // Links to an HTTPS server open in the app. A plain HTTP one is for trying it on a private network.
-const linkHost = /^https:\/\/([^/:]+)/.exec(EXPO_PUBLIC_SERVER_URL)?.[1]
+const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? "")?.[1]
 const CAMERA_REASON = "The camera scans runners' tickets at check-in, and takes photos that you choose to post."
 
 const config: ExpoConfig = {

@@ -57,7 +57,11 @@ const fill = (path: string, turn: number) => path.replace(/([\w-]+)\/\{(\w+)\}/g
 const inputSchema = ({ requestBody, parameters = [] }) => {
   const inQuery = parameters.filter((parameter) => parameter.in === "query")
   return Object.values(requestBody?.content ?? {})[0]?.schema
-    ?? { type: "object", properties: Object.fromEntries(inQuery.map(({ name, schema }) => [name, schema])), required: inQuery.filter(({ required }) => required).map(({ name }) => name) }
+    ?? {
+      type: "object",
+      properties: Object.fromEntries(inQuery.map(({ name, schema }) => [name, schema])),
+      required: inQuery.filter(({ required }) => required).map(({ name }) => name),
+    }
 }
 
 const samples = (operation, count, generate = inputsFor) => fc.sample(generate(inputSchema(operation), [UNKNOWN_ID, ...Object.values(known).flat()]), { seed: SEED, numRuns: count })

@@ -1,4 +1,5 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control"
+import { View } from "react-native"
 import { radius, TOUCH_TARGET } from "@/theme"
 import { useSurface } from "./surface"
 
@@ -18,22 +19,25 @@ const Segmented = <Value,>({ options, value, onChange }: Props<Value>) => {
   const labels = options.map((option) => option.label)
   const selectedIndex = options.findIndex((option) => option.value === value)
   return (
-    <SegmentedControl
-      values={labels}
-      // Android's screen reader takes each segment's name from its test id.
-      {...{ testIDS: labels }}
-      selectedIndex={selectedIndex}
-      onChange={({ nativeEvent }) => {
-        const chosen = options[nativeEvent.selectedSegmentIndex]
-        if (chosen) onChange(chosen.value)
-      }}
-      backgroundColor={surface.inset}
-      tintColor={surface.button}
-      fontStyle={{ color: surface.body, fontSize: 14, fontWeight: "600" }}
-      activeFontStyle={{ color: surface.onButton, fontSize: 14, fontWeight: "700" }}
-      sliderStyle={{ borderRadius: radius.md - 2 }}
-      style={{ height: TOUCH_TARGET, borderRadius: radius.md }}
-    />
+    // The control does not tell a browser's screen reader which segment is on.
+    <View role="group" aria-label={`Selected: ${labels[selectedIndex]}`}>
+      <SegmentedControl
+        values={labels}
+        // Android's screen reader takes each segment's name from its test id.
+        {...{ testIDS: labels }}
+        selectedIndex={selectedIndex}
+        onChange={({ nativeEvent }) => {
+          const chosen = options[nativeEvent.selectedSegmentIndex]
+          if (chosen) onChange(chosen.value)
+        }}
+        backgroundColor={surface.inset}
+        tintColor={surface.button}
+        fontStyle={{ color: surface.body, fontSize: 14, fontWeight: "600" }}
+        activeFontStyle={{ color: surface.onButton, fontSize: 14, fontWeight: "700" }}
+        sliderStyle={{ borderRadius: radius.md - 2 }}
+        style={{ height: TOUCH_TARGET, borderRadius: radius.md }}
+      />
+    </View>
   )
 }
 

@@ -11,7 +11,8 @@ const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <View style={[styles.stage, isWide && styles.centered]}>
-        <View style={styles.backdrop} onPointerUp={onClose} />
+        {/* A click, not a Pressable, which would take the focus from the sheet. */}
+        <View style={styles.backdrop} {...{ onClick: onClose }} />
         <SurfaceContext value="sheet">
           <View style={[styles.sheet, isWide && styles.dialog]}>
             <View style={styles.header}><SheetHeader title={title} onClose={onClose} /></View>

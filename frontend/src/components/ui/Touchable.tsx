@@ -24,10 +24,16 @@ const Touchable = ({ href, onPress, style, disabled, ...props }: TouchableProps)
     onPress?.()
     if (href) router.navigate(href)
   }
+  // In a browser Pressable answers the space bar only for buttons.
+  const toggleOnSpace = (event: KeyboardEvent): void => {
+    if (event.key !== " " || props["aria-checked"] === undefined) return
+    event.preventDefault()
+    onPress?.()
+  }
   return (
     <Pressable
       role={href ? "link" : "button"}
-      {...Platform.OS === "web" && !disabled && { href }}
+      {...Platform.OS === "web" && !disabled && { href, onKeyDown: toggleOnSpace }}
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [style, pressed && layout.pressed, disabled && layout.disabled]}
