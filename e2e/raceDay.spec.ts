@@ -92,7 +92,8 @@ test("a director checks in by search, hands out bibs, and publishes results that
     await expect(page.getByText(`Bib ${index + 1}`, { exact: true })).toBeVisible()
   }
   expect(await checkedIn()).toEqual(["Ana", "Zoë"])
-  await typeTicket(page, (await raceWith("Cleo")).entries[0].ticket)
+  // As a USB scanner does: with no click first, and after whatever was left in the field.
+  await page.keyboard.type(`cle${(await raceWith("Cleo")).entries[0].ticket}\n`)
   await expect(page.getByText("This ticket is for another race.")).toBeVisible()
 
   const spectator = await open(site, await site.member(), `/events/${race.id}/results`)

@@ -101,6 +101,7 @@ describe("results", () => {
     expect((await fan.post(`/events/${race.id}/results/publish`)).status).toBe(403)
 
     await ok(director.post(`/events/${race.id}/results/publish`))
+    expect((await ok(app.visitor.get(`/events/${race.id}`))).resultsPublishedAt).toBe(app.now().toISOString())
     expect(await table(app.visitor, race)).toEqual([[1, 1, 1510, "finished"], [2, 2, 1560, "finished"], [3, 2, 1560, "finished"], [4, 4, 1650, "finished"], [5, null, null, "dnf"]])
     await app.settle()
     expect((await ok(fan.get("/notifications"))).items.map(({ title }) => title)).toContain("Runner 1 finished Spree 10K")
@@ -125,6 +126,7 @@ describe("results", () => {
     const duration = (seconds) => ({ type: Number, value: seconds / 86400, format: "[h]:mm:ss" })
     const files = [
       "bib,time\n1,25:10\n2,1:02:03\n3,DNF",
+      "bib,time\n1.0,25:10\n2.0,1:02:03\n3.0,DNF",
       "\ufeffSpring 5K results\r\n\r\nTIME;BIB\r\n0:25:09,4;001\r\n;\r\n01:02:03;2\r\nd.n.f.;3\r\n",
       "Platz\tStartNr\tZielzeit\tLaufzeit\n1.\t1\t09:25:10\t25:10\n2.\t2\t10:02:03\t62:03\nDNF\t3\tfehlt\tfehlt",
       await writeXlsx([["Bib", "Time"], [1, duration(1510)], [2, duration(3723)], [3, "DNF"]]).toBuffer(),
@@ -149,6 +151,22 @@ describe("results", () => {
       { row: 8, message: expect.stringContaining("“OTL” is not known") },
     ])
     expect(await table(director, race)).toEqual([[5, 1, 1440, "finished"]])
+  })
+
+  test("minutes that a spreadsheet turned into hours are reported", async () => {
+    const { director, race } = await raceWith(3)
+    const { errors } = await ok(upload(director, race, "bib,time\n1,25:10:00\n2,31:00:00\n3,1:02:00"))
+    expect(errors).toEqual([{ row: 2, message: expect.stringContaining("looks like 25:10 ") }, { row: 3, message: expect.stringContaining("looks like 31:00 ") }])
+    expect(await table(director, race)).toEqual([[3, 1, 3720, "finished"]])
+  })
+
+  test("a disqualification in a column of another name never wins the race", async () => {
+    const { director, race } = await raceWith(2)
+    const file = "Bib,Time,Remarks\n1,17:00,DSQ\n2,19:00,"
+    expect(await ok(upload(director, race, file))).toMatchObject({ imported: 1, errors: [{ row: 2, message: expect.stringContaining("also “DSQ”") }] })
+    expect(await ok(upload(director, race, file, "preview").field("statusColumn", -1))).toMatchObject({ readyCount: 2 })
+    await ok(upload(director, race, file).field("statusColumn", 2))
+    expect(await table(director, race)).toEqual([[2, 1, 1140, "finished"], [1, null, null, "dnf"]])
   })
 
   test("the preview shows the columns used, lets them be changed, and stores nothing", async () => {

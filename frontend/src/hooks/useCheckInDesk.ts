@@ -1,6 +1,5 @@
-import { ANOTHER_RACE, refusedScan } from "@racefinder/shared/rules/checkIn"
+import { ANOTHER_RACE, refusedScan, type Verdict } from "@racefinder/shared/rules/checkIn"
 import { parseTicket } from "@racefinder/shared/rules/ticket"
-import type { ScanOutcome } from "@racefinder/shared/schemas/raceDay"
 import { onlineManager, useQueryClient } from "@tanstack/react-query"
 import { useState } from "react"
 import { messageOf } from "@/services/api"
@@ -11,7 +10,7 @@ import { startListKey } from "./useStartList"
 /** Who stands at the desk, and how their last scan went. */
 export interface AtDesk {
   registrationId?: string
-  verdict?: Pick<ScanOutcome, "status" | "message">
+  verdict?: Verdict
 }
 
 export interface CheckInDesk {
@@ -25,23 +24,25 @@ export const useCheckInDesk = (eventId: string): CheckInDesk => {
   const queryClient = useQueryClient()
   const [atDesk, setAtDesk] = useState<AtDesk | null>(null)
 
-  const decide = async (attempt: Attempt): Promise<NonNullable<AtDesk["verdict"]>> => {
-    const verdict = await checkInLocally(attempt).catch((error: unknown) => refusedScan(messageOf(error)))
-    setAtDesk({ registrationId: attempt.registrationId, verdict })
-    return verdict
-  }
-
   const attend = async (attempt: Attempt): Promise<void> => {
-    const { status } = await decide(attempt)
+    const { registrationId } = attempt
+    const decide = (): Promise<Verdict> => checkInLocally(attempt).catch((error: unknown) => refusedScan(messageOf(error)))
+    const correct = (verdict: Verdict): void => setAtDesk((current) => current?.registrationId === registrationId ? { registrationId, verdict } : current)
+
+    let verdict = await decide()
+    setAtDesk({ registrationId, verdict })
     if (!onlineManager.isOnline()) return
-    if (status === "refused") {
+    if (verdict.status === "refused") {
       // The runner may have entered a moment ago.
       await queryClient.refetchQueries({ queryKey: startListKey(eventId) })
-      if ((await checkInLocally(attempt).catch(() => null))?.status !== "checkedIn") return
+      verdict = await decide()
+      correct(verdict)
     }
+    // A repeat keeps its warning, even if the first scan is only now being sent.
+    if (verdict.status !== "checkedIn") return
     // The server may know better: another desk was first, or the entry was just refunded.
-    const verdict = (await sendQueuedScans()).find((outcome) => outcome.registrationId === attempt.registrationId)
-    if (verdict) setAtDesk((current) => current?.registrationId === attempt.registrationId ? { ...current, verdict } : current)
+    const outcome = (await sendQueuedScans()).find((sent) => sent.registrationId === registrationId)
+    if (outcome) correct(outcome)
   }
 
   return {

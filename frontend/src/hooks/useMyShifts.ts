@@ -1,3 +1,4 @@
+import { serves } from "@racefinder/shared/rules/shifts"
 import type { Page } from "@racefinder/shared/schemas/common"
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
@@ -12,6 +13,9 @@ const useMyShifts = (): UseQueryResult<Page<Shift>> => useQuery({ queryKey: ["my
 export const usePrefetchShifts = (): void => {
   useMyShifts()
 }
+
+export const useHasCheckInShift = (eventId: string): boolean =>
+  useMyShifts().data?.items.some((shift) => shift.eventId === eventId && shift.canCheckIn && (serves(shift.viewer.status) || shift.viewer.isLead)) ?? false
 
 /** Shows the newer of the shift's own copy and the one among the user's shifts. */
 export const useShift = (shiftId: string): Pick<UseQueryResult<Shift>, "data" | "error" | "isPaused" | "isFetching" | "refetch"> => {

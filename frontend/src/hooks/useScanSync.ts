@@ -1,8 +1,10 @@
+import { countOf } from "@racefinder/shared/rules/text"
 import { useEffect } from "react"
 import { sendQueuedScans } from "@/store/scanQueue"
 import { wipeExpiredStartLists } from "@/store/startList"
 import { useOnline } from "./useOnline"
 import { useUserId } from "./useSession"
+import { useToast } from "./useToast"
 
 const EVERY_MS = 20_000
 
@@ -10,14 +12,19 @@ const EVERY_MS = 20_000
 export const useScanSync = (): void => {
   const userId = useUserId()
   const online = useOnline()
+  const toast = useToast()
   useEffect(() => {
     if (!userId) return
+    const send = async (): Promise<void> => {
+      const refused = (await sendQueuedScans()).filter(({ status }) => status === "refused").length
+      if (refused > 0) toast(`${countOf(refused, "check-in")} refused. The race-day console says why.`, "danger")
+    }
     const sync = (): void => {
       wipeExpiredStartLists().catch(() => undefined)
-      if (online) void sendQueuedScans()
+      if (online) void send()
     }
     sync()
     const timer = setInterval(sync, EVERY_MS)
     return () => clearInterval(timer)
-  }, [userId, online])
+  }, [userId, online, toast])
 }

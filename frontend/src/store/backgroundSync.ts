@@ -4,10 +4,12 @@ import { fetchMissed } from "@/services/notificationService"
 import { syncReminders } from "./reminderSync"
 import { currentCredentials, restoreSession } from "./session"
 import { claimToShow } from "./shownNotices"
+import { wipeExpiredStartLists } from "./startList"
 
 /** What a closed phone app does when the system wakes it: rebuilds its reminders, and raises what it missed. */
 export const catchUp = async (): Promise<void> => {
   await restoreSession()
+  await wipeExpiredStartLists()
   if (!currentCredentials() || await pushGateway.permission() !== "granted") return
   const { items, unreadCount } = await fetchMissed()
   for (const item of items.reverse()) if (await claimToShow(item.key)) await raiseNotification(item)

@@ -1,7 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2"
 import { bytesToHex } from "@noble/hashes/utils"
-import { judgeScan } from "@racefinder/shared/rules/checkIn"
-import type { ScanOutcome } from "@racefinder/shared/schemas/raceDay"
+import { judgeScan, type Verdict } from "@racefinder/shared/rules/checkIn"
 import { queryClient } from "./queryClient"
 import { queueScan, readScans } from "./scanQueue"
 import { currentCredentials } from "./session"
@@ -14,7 +13,7 @@ export interface Attempt {
 }
 
 /** Decides a check-in from the device's own copy, and queues it if it holds. It needs no connection. */
-export const checkInLocally = async (attempt: Attempt): Promise<Pick<ScanOutcome, "status" | "message">> => {
+export const checkInLocally = async (attempt: Attempt): Promise<Verdict> => {
   const at = new Date().toISOString()
   // The queue first: a scan leaves it only after the list has its time.
   const earlier = (await readScans()).find((scan) => scan.registrationId === attempt.registrationId && !scan.refusal)
@@ -28,6 +27,6 @@ export const checkInLocally = async (attempt: Attempt): Promise<Pick<ScanOutcome
     entry: entry && { ...entry, checkedInAt: entry.checkedInAt ?? earlier?.at ?? null },
     codeHash: attempt.code === undefined ? undefined : bytesToHex(sha256(attempt.code)),
   })
-  if (entry && verdict.status === "checkedIn") await queueScan({ ...attempt, userId, name: entry.name, at })
+  if (entry && verdict.status === "checkedIn") await queueScan({ ...attempt, userId, name: entry.name, at, timezone: list.timezone })
   return verdict
 }

@@ -14,6 +14,8 @@ export interface QueuedScan {
   registrationId: string
   name: string
   at: string
+  /** The venue's. A refusal may be read after the start list is gone. */
+  timezone: string
   code?: string
   /** Why the server refused it. It then stays until the user dismisses it. */
   refusal?: string
@@ -69,8 +71,10 @@ let lastSending = Promise.resolve<ScanOutcome[]>([])
 /** Sends what waits, after any sending under way. If the server cannot be reached, the scans keep waiting. */
 export const sendQueuedScans = (): Promise<ScanOutcome[]> => lastSending = lastSending.then(sendWaiting).catch(() => [])
 
+export const countUnsent = (scans: QueuedScan[]): number => scans.filter((scan) => !scan.refusal).length
+
 export const confirmSignOutWithUnsentScans = async (): Promise<boolean> => {
-  const unsent = (await readScans().catch(() => [])).filter((scan) => !scan.refusal).length
+  const unsent = countUnsent(await readScans().catch(() => []))
   return unsent === 0 || askToConfirm({
     title: `${countOf(unsent, "check-in")} not sent`,
     message: "They stay on this device, but the race will not have them until you sign in here again with a connection.",

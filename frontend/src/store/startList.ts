@@ -4,6 +4,7 @@ import { ApiError } from "@/services/api"
 import { fetchStartList } from "@/services/raceDayService"
 import { ACCOUNT_PREFIX } from "./offlineCache"
 import { queryClient } from "./queryClient"
+import { currentCredentials } from "./session"
 
 const LIST_PREFIX = `${ACCOUNT_PREFIX}startList:`
 // Apart from the list, so that the check for expired lists does not read them.
@@ -41,12 +42,14 @@ const merge = (known: RosterEntry[], changed: RosterEntry[]): RosterEntry[] => {
 
 /** Brings the device's copy up to date: whole without `since`, otherwise only what changed. Gives the mark for the next time. */
 export const refreshStartList = async (eventId: string, since?: string): Promise<string> => {
+  const asker = currentCredentials()
   const stored = await queryClient.ensureQueryData(storedStartList(eventId))
   const fresh = await fetchStartList(eventId, stored ? since : undefined).catch(async (error: unknown) => {
     if (error instanceof ApiError && [403, 404].includes(error.status)) await wipe(eventId)
     throw error
   })
-  await change(eventId, (list) => ({ ...fresh, entries: merge(list?.entries ?? [], fresh.entries) }))
+  // A reply that arrives after signing out must not put the list back.
+  if (currentCredentials() === asker) await change(eventId, (list) => ({ ...fresh, entries: merge(list?.entries ?? [], fresh.entries) }))
   return fresh.mark
 }
 

@@ -6,7 +6,7 @@ type Windows = { from: Moment, until: Moment }[] | null
 export const isWithinWindows = (windows: Windows, at: Moment): boolean =>
   windows === null || windows.some(({ from, until }) => new Date(from) <= new Date(at) && new Date(at) <= new Date(until))
 
-type Verdict = Pick<ScanOutcome, "status" | "message">
+export type Verdict = Pick<ScanOutcome, "status" | "message">
 
 export const refusedScan = (message: string): Verdict => ({ status: "refused", message })
 

@@ -5,7 +5,8 @@ export interface Ticket {
   code: string
 }
 
-const TICKET = /^race1:([0-9a-f-]{36}):([0-9a-f-]{36}):([\w-]{1,64})$/
+// Not anchored at the start: a USB scanner types after whatever the field already holds.
+const TICKET = /race1:([0-9a-f-]{36}):([0-9a-f-]{36}):([\w-]{1,64})$/
 
 /** What the QR code holds. */
 export const ticketText = ({ eventId, registrationId, code }: Ticket): string => `race1:${eventId}:${registrationId}:${code}`

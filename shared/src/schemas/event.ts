@@ -76,6 +76,7 @@ export const eventDetail = z.object({
   /** While set, countdowns and reminders pause. */
   onHoldSince: timestamp.nullable(),
   alert: raceAlert.nullable(),
+  resultsPublishedAt: timestamp.nullable(),
   version: z.int(),
   updatedAt: timestamp,
   distances: z.array(distance),

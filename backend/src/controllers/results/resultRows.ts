@@ -28,7 +28,8 @@ export interface Fault {
   message: string
 }
 
-const bibNumber = (typed: string): number | null => /^\d{1,9}$/.test(typed) ? Number(typed) : null
+// Some exports write 101 as 101.0. Three zeros could be a thousand.
+const bibNumber = (typed: string): number | null => /^\d{1,9}(\.00?)?$/.test(typed) ? Number(typed) : null
 const quoted = (typed: string): string => `“${typed.slice(0, 40)}”`
 // Nothing, a place such as 3, 3rd or =3, or a word for having finished.
 const SAYS_FINISHED = /^(|-|[=t]?\d+\W*(st|nd|rd|th)?|ok|f|fin|finish(ed|er)?|completed?)$/i
@@ -56,6 +57,10 @@ const HEADINGS = {
   statusColumn: ["status", "place", "overall place", "overall", "position", "pos", "rank", "platz", "platz/punkte", "rang"],
 }
 
+/** A spreadsheet program turns a typed 25:10 into 25:10:00. */
+const mayBeMinutes = ({ finishSeconds, meters, onWheels }: NewResult): boolean =>
+  finishSeconds !== null && finishSeconds >= 3600 && finishSeconds % 60 === 0 && isPossibleTime(finishSeconds / 60, meters, onWheels)
+
 export interface ReadResults {
   headers: string[]
   columns: ResultColumns
@@ -79,12 +84,28 @@ export const readResults = (sheet: SheetRow[], chosen: ResultColumns, starters: 
     const bib = bibNumber(cells[bibColumn] ?? "")
     rowsByBib.set(bib, [...rowsByBib.get(bib)?.slice(0, 4) ?? [], row])
   }
-  for (const { row, cells } of rows) {
-    const outcome = toResult(starters, { bib: cells[bibColumn] ?? "", time: cells[timeColumn] ?? "", status: cells[statusColumn] })
-    const sharing = "bib" in outcome ? rowsByBib.get(outcome.bib) ?? [] : []
-    if ("message" in outcome) read.errors.push({ row, message: outcome.message })
-    else if (sharing.length > 1) read.errors.push({ row, message: `Bib ${outcome.bib} is in more than one row: ${sharing.join(", ")}` })
-    else read.ready.push(outcome)
+  const outcomes = rows.map(({ row, cells }) => ({
+    row, cells, outcome: toResult(starters, { bib: cells[bibColumn] ?? "", time: cells[timeColumn] ?? "", status: cells[statusColumn] }),
+  }))
+  // One such time can be chance.
+  const minutesBecameHours = outcomes.filter(({ outcome }) => "bib" in outcome && mayBeMinutes(outcome)).length > 1
+
+  const doubtAbout = (result: NewResult, cells: string[]): string | undefined => {
+    const sharing = rowsByBib.get(result.bib) ?? []
+    if (sharing.length > 1) return `Bib ${result.bib} is in more than one row: ${sharing.join(", ")}`
+    if (result.finishSeconds === null) return undefined
+    if (minutesBecameHours && mayBeMinutes(result)) {
+      const meant = formatDuration(result.finishSeconds / 60)
+      return `${formatDuration(result.finishSeconds)} looks like ${meant} that a spreadsheet took for hours. Write it as h:mm:ss, or enter it by hand`
+    }
+    const strayVerdict = chosen.statusColumn === undefined && cells.find(readVerdict)
+    return strayVerdict ? `Bib ${result.bib} has a time, but also ${quoted(strayVerdict)}. Choose the column that holds DNF, DNS or DSQ` : undefined
+  }
+
+  for (const { row, cells, outcome } of outcomes) {
+    const message = "message" in outcome ? outcome.message : doubtAbout(outcome, cells)
+    if (message) read.errors.push({ row, message })
+    else if ("bib" in outcome) read.ready.push(outcome)
   }
   return read
 }

@@ -1,4 +1,5 @@
 import { formatDuration } from "@racefinder/shared/rules/duration"
+import { formatFinish } from "@racefinder/shared/rules/finish"
 import { links } from "@racefinder/shared/rules/links"
 import { formatCount } from "@racefinder/shared/rules/text"
 import type { CalendarEntry, CalendarItem } from "@racefinder/shared/schemas/calendar"
@@ -9,9 +10,6 @@ import Row from "@/components/ui/Row"
 import Stat from "@/components/ui/Stat"
 import Text from "@/components/ui/Text"
 
-const resultInWords = ({ finishSeconds, disqualified, status }: NonNullable<CalendarEntry["result"]>): string =>
-  finishSeconds !== null ? formatDuration(finishSeconds) : disqualified ? "DQ" : status.toUpperCase()
-
 const againstGoal = (secondsOver: number): string =>
   secondsOver === 0 ? "Exactly on goal" : `${formatDuration(Math.abs(secondsOver))} ${secondsOver < 0 ? "under" : "over"} goal`
 
@@ -21,7 +19,7 @@ const RaceOutcome = ({ item, entry: { result, goalSeconds, goalNote } }: { item:
   return (
     <>
       <Row wrap gap="lg">
-        {result && <Stat value={resultInWords(result)} label="Result" />}
+        {result && <Stat value={formatFinish(result)} label="Result" />}
         {goalSeconds ? <Stat value={formatDuration(goalSeconds)} label="Goal" /> : null}
         {result?.place ? <Stat value={formatCount(result.place)} label="Place" /> : null}
         {!result && <Text variant="small" tone="muted">No result published.</Text>}

@@ -1,18 +1,25 @@
 import { links } from "@racefinder/shared/rules/links"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
+import { isRaceDay } from "@/components/directing/raceFacts"
 import Button from "@/components/ui/Button"
 import Row from "@/components/ui/Row"
+import { useHasCheckInShift } from "@/hooks/useMyShifts"
 import { useNow } from "@/hooks/useNow"
 
 const STRETCH = { variant: "secondary", style: { flexGrow: 1 } } as const
 
 /** The race's other pages, for those who have a use for them now. */
-const EventLinks = ({ event: { id, status, distances, viewer } }: { event: EventDetail }) => {
+const EventLinks = ({ event }: { event: EventDetail }) => {
+  const { id, status, distances, viewer, resultsPublishedAt } = event
   const now = useNow()
-  const underWay = status === "published" && distances.some((distance) => new Date(distance.startTime) <= now)
-  return (underWay || viewer.isCrew) && (
+  const hasCheckInShift = useHasCheckInShift(id)
+  // A completed race has its results in the notice above.
+  const hasResults = status !== "completed" && (Boolean(resultsPublishedAt) || (status === "published" && distances.some((distance) => new Date(distance.startTime) <= now)))
+  const checksIn = status !== "cancelled" && (hasCheckInShift || (viewer.isDirector && isRaceDay(event, now)))
+  return (hasResults || viewer.isCrew) && (
     <Row wrap>
-      {underWay && <Button label="Live results" icon="trophy" href={links.results(id)} style={STRETCH.style} />}
+      {hasResults && <Button label="Live results" icon="trophy" href={links.results(id)} style={STRETCH.style} />}
+      {checksIn && <Button label="Race-day console" icon="qr" href={links.console(id)} {...STRETCH} />}
       {viewer.isDirector && <Button label="Manage race" icon="settings" href={links.manage(id)} {...STRETCH} />}
       {viewer.isCrew && <Button label="Message board" icon="board" href={links.board(id)} {...STRETCH} />}
     </Row>

@@ -2,10 +2,12 @@ import { links } from "@racefinder/shared/rules/links"
 import { useState } from "react"
 import Screen from "@/components/layout/Screen"
 import EmptyState from "@/components/ui/EmptyState"
+import IconButton from "@/components/ui/IconButton"
 import PagedList from "@/components/ui/PagedList"
 import SearchField from "@/components/ui/SearchField"
 import Segmented from "@/components/ui/Segmented"
 import { usePeople } from "@/hooks/usePeople"
+import { useUserId } from "@/hooks/useSession"
 import FollowRequests from "./FollowRequests"
 import PersonRow from "./PersonRow"
 
@@ -20,6 +22,7 @@ const PeopleScreen = ({ initialCircle }: { initialCircle?: string }) => {
   const [typed, setTyped] = useState("")
   const [circle, setCircle] = useState(VIEWS.find((view) => view.value === initialCircle)?.value)
   const people = usePeople(typed, circle)
+  const userId = useUserId()
   const toolbar = (
     <>
       <SearchField label="Search people" value={typed} onChangeText={setTyped} />
@@ -27,7 +30,7 @@ const PeopleScreen = ({ initialCircle }: { initialCircle?: string }) => {
     </>
   )
   return (
-    <Screen title="People" back={links.more} scroll={false} toolbar={toolbar}>
+    <Screen title="People" back={links.more} scroll={false} toolbar={toolbar} actions={userId && <IconButton icon="person" label="Your profile" href={links.person(userId)} />}>
       <PagedList
         query={people}
         keyOf={(person) => person.id}

@@ -1,8 +1,8 @@
 import { foldForSearch } from "@racefinder/shared/rules/text"
 import { parseTicket } from "@racefinder/shared/rules/ticket"
 import type { Roster } from "@racefinder/shared/schemas/raceDay"
-import { useDeferredValue, useMemo, useRef, useState } from "react"
-import { FlatList, Keyboard, ScrollView, View } from "react-native"
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react"
+import { FlatList, Keyboard, Platform, ScrollView, type TextInput, View } from "react-native"
 import Button from "@/components/ui/Button"
 import Column from "@/components/ui/Column"
 import { useContentInsets } from "@/components/ui/contentInsets"
@@ -12,7 +12,8 @@ import Row from "@/components/ui/Row"
 import SearchField from "@/components/ui/SearchField"
 import { useCheckInDesk } from "@/hooks/useCheckInDesk"
 import { useIsWide } from "@/hooks/useIsWide"
-import { type ListedEntrant, useEntrantsByName, useQueuedScans } from "@/hooks/useStartList"
+import { type ListedEntrant, useEntrantsByName } from "@/hooks/useStartList"
+import type { QueuedScan } from "@/store/scanQueue"
 import { layout } from "@/styles/layout"
 import { space } from "@/theme"
 import CheckInBadge from "./CheckInBadge"
@@ -25,14 +26,14 @@ const matching = (entrants: ListedEntrant[], typed: string): ListedEntrant[] => 
   return entrants.filter(({ searchName, bib }) => words.every((word) => searchName.includes(word) || String(bib) === word))
 }
 
-const Console = ({ list }: { list: Roster }) => {
+const Console = ({ list, scans }: { list: Roster, scans: QueuedScan[] }) => {
   const [typed, setTyped] = useState("")
   const [scanning, setScanning] = useState(false)
   const scroller = useRef<FlatList<ListedEntrant>>(null)
+  const search = useRef<TextInput>(null)
   const isWide = useIsWide()
   const { paddingBottom, ...insets } = useContentInsets()
   const desk = useCheckInDesk(list.eventId)
-  const scans = useQueuedScans(list.eventId)
   const entrants = useEntrantsByName(list.entries, scans)
   const searched = useDeferredValue(typed)
   const matches = useMemo(() => matching(entrants, searched), [entrants, searched])
@@ -60,6 +61,12 @@ const Console = ({ list }: { list: Roster }) => {
   }
 
   const atDesk = entrants.find(({ id }) => id === desk.atDesk?.registrationId)
+  // A USB scanner types wherever the focus is, so on a computer it returns to the field after each step.
+  const step = [atDesk?.id, Boolean(atDesk?.checkedInAt), atDesk?.bib, atDesk?.merchCollectedAt].join()
+  useEffect(() => {
+    if (isWide && Platform.OS === "web") search.current?.focus()
+  }, [isWide, step])
+
   const deskCard = <DeskCard key={atDesk?.id} list={list} entrant={atDesk} desk={desk} />
   const status = <ConsoleStatus list={list} entrants={entrants} scans={scans} />
   const camera = scanning && <TicketScanner onScan={scan} />
@@ -69,7 +76,7 @@ const Console = ({ list }: { list: Roster }) => {
       <Column fill gap="sm">
         <Row>
           <View style={layout.fill}>
-            <SearchField label="Name, bib or ticket" value={typed} onChangeText={setTyped} maxLength={300} autoFocus={isWide} blurOnSubmit={false} onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)} />
+            <SearchField ref={search} label="Name, bib or ticket" value={typed} onChangeText={setTyped} maxLength={300} blurOnSubmit={false} onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)} />
           </View>
           <Button label={scanning ? "Stop" : "Scan"} icon="qr" variant={scanning ? "secondary" : "primary"} onPress={() => setScanning(!scanning)} />
         </Row>

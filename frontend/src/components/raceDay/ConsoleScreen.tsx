@@ -1,22 +1,36 @@
 import { links } from "@racefinder/shared/rules/links"
+import { countOf } from "@racefinder/shared/rules/text"
 import { useEffect } from "react"
-import LoadedScreen from "@/components/layout/LoadedScreen"
 import Screen from "@/components/layout/Screen"
+import Loaded, { isWithdrawn } from "@/components/ui/Loaded"
+import Notice from "@/components/ui/Notice"
 import { prepareQrDecoder } from "@/device/qrDecoder"
-import { useStartList } from "@/hooks/useStartList"
+import { useQueuedScans, useStartList } from "@/hooks/useStartList"
+import { countUnsent } from "@/store/scanQueue"
 import Console from "./Console"
+import RefusedScans from "./RefusedScans"
 
 const ConsoleScreen = ({ eventId }: { eventId: string }) => {
   const header = { title: "Race-day console", back: links.event(eventId) }
+  const query = useStartList(eventId)
+  const scans = useQueuedScans(eventId)
   useEffect(prepareQrDecoder, [])
+
+  if (query.data && !isWithdrawn(query.error)) {
+    return (
+      <Screen {...header} subtitle={query.data.title} width="wide" scroll={false} offlineMessage="Offline. Check-ins are kept here and sent when you are back.">
+        <Console list={query.data} scans={scans} />
+      </Screen>
+    )
+  }
+  // The queue outlasts the shift and its start list.
+  const unsent = countUnsent(scans)
   return (
-    <LoadedScreen {...header} query={useStartList(eventId)}>
-      {(list) => (
-        <Screen {...header} subtitle={list.title} width="wide" scroll={false} offlineMessage="Offline. Check-ins are kept here and sent when you are back.">
-          <Console list={list} />
-        </Screen>
-      )}
-    </LoadedScreen>
+    <Screen {...header}>
+      {unsent > 0 && <Notice tone="warning" icon="clock" title={`${countOf(unsent, "check-in")} waiting to sync`} message="Keep the app open once you have a connection." />}
+      <RefusedScans scans={scans} />
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
   )
 }
 

@@ -1,5 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
 import Screen from "@/components/layout/Screen"
+import IconButton from "@/components/ui/IconButton"
 import Loaded from "@/components/ui/Loaded"
 import Notice from "@/components/ui/Notice"
 import { useEvent } from "@/hooks/useEvent"
@@ -7,8 +8,9 @@ import ResultList from "./ResultList"
 
 const ResultsScreen = ({ eventId }: { eventId: string }) => {
   const query = useEvent(eventId)
+  const toEntry = query.data?.viewer.isDirector && <IconButton icon="edit" label="Enter results" href={links.resultsEntry(eventId)} />
   return (
-    <Screen title="Results" subtitle={query.data?.title} back={links.event(eventId)} scroll={false}>
+    <Screen title="Results" subtitle={query.data?.title} back={links.event(eventId)} scroll={false} actions={toEntry}>
       <Loaded query={query}>
         {(event) => (
           <ResultList
