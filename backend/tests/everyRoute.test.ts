@@ -64,7 +64,8 @@ const inputSchema = ({ requestBody, parameters = [] }) => {
     }
 }
 
-const samples = (operation, count, generate = inputsFor) => fc.sample(generate(inputSchema(operation), [UNKNOWN_ID, ...Object.values(known).flat()]), { seed: SEED, numRuns: count })
+const samples = (operation, count, generate = inputsFor) =>
+  fc.sample(generate(inputSchema(operation), [UNKNOWN_ID, ...Object.values(known).flat()]), { seed: SEED, numRuns: count })
 
 const asText = (value) => (typeof value === "string" ? value : JSON.stringify(value)).toWellFormed().slice(0, 4000)
 
