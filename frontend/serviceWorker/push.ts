@@ -5,7 +5,9 @@ import { COLD_TAP_KEY, type PushData, type WorkerMessage } from "../src/device/p
 
 declare const self: ServiceWorkerGlobalScope
 
-const openWindows = (): Promise<readonly WindowClient[]> => self.clients.matchAll({ type: "window", includeUncontrolled: true })
+// The server's own pages, such as the one for unsubscribing, do not run the app: they show no toast and follow no tap.
+const openWindows = async (): Promise<WindowClient[]> =>
+  (await self.clients.matchAll({ type: "window", includeUncontrolled: true })).filter(({ url }) => !new URL(url).pathname.startsWith("/api/"))
 
 // Safari ends a subscription whose pushes are not shown.
 const mustAlwaysShow = async (): Promise<boolean> => {
