@@ -2,6 +2,7 @@ import { and, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../db/database"
 import { isAnyOf, onlyRow, selectRows } from "../db/queries"
 import { registrations } from "../db/schema/registrations"
+import { inChunks } from "../services/chunks"
 import { crewOf } from "./permissions/events"
 
 export interface EntrantFilter {
@@ -34,7 +35,8 @@ export const isCurrentEntry = (eventId: string, { distanceIds, notCheckedIn }: E
 
 const NOBODY = sql`select null::uuid`
 
-const candidatesOf = (audience: Audience): SQL => {
+// Joined by "union", the planner knows how many people to expect. "union all" is quicker where repeats are dropped anyway.
+const candidatesOf = (audience: Audience, joinedBy: "union" | "union all"): SQL => {
   if (audience.kind === "guests") return NOBODY
   if (audience.kind === "users") return sql`select unnest(${sql.param(audience.userIds)}::uuid[])`
   if (audience.kind === "followers") return sql`select follower_id from follows where followee_id = ${audience.userId} and approved`
@@ -44,24 +46,34 @@ const candidatesOf = (audience: Audience): SQL => {
     savers && sql`select user_id from saves where event_id = ${eventId}`,
     crew && crewOf(eventId),
   ].filter((group) => !!group)
-  return groups.length > 0 ? sql.join(groups, sql` union all `) : NOBODY
+  return groups.length > 0 ? sql.join(groups, sql.raw(` ${joinedBy} `)) : NOBODY
 }
 
 /** Holds for the rows of `users` that are in the audience. */
-export const isInAudience = (audience: Audience): SQL => sql`users.id in (${candidatesOf(audience)}) and users.deletion_requested_at is null`
+export const isInAudience = (audience: Audience): SQL => sql`users.id in (${candidatesOf(audience, "union")}) and users.deletion_requested_at is null`
 
 /** How many would be told. Name the actor, who is not. */
 export const countAudience = async (db: Db, audience: Audience, actorId?: string): Promise<number> => onlyRow(await selectRows<{ count: number }>(db, sql`
   select count(*)::int as count from users where ${isInAudience(audience)} and users.id is distinct from ${actorId ?? null}::uuid`)).count
 
-// In order, so that a batch touches few pages of each index.
-const listIds = async (db: Db, ids: SQL): Promise<string[]> =>
-  onlyRow(await selectRows<{ ids: string[] | null }>(db, sql`select json_agg(id) as ids from (select id from (${ids}) listed(id) where id is not null order by id) sorted`)).ids ?? []
+// Read through a cursor, so that only one part is in memory. In order, so that a part touches few pages of each index.
+async function* inParts(tx: Db, ids: SQL, size: number): AsyncGenerator<string[]> {
+  await tx.execute(sql`declare audience no scroll cursor for select distinct id from (${ids}) listed(id) where id is not null order by id`)
+  for (let isFull = true; isFull;) {
+    const part = await selectRows<{ id: string }>(tx, sql.raw(`fetch ${size} from audience`))
+    isFull = part.length === size
+    yield part.map(({ id }) => id)
+  }
+  await tx.execute(sql`close audience`)
+}
 
-export const listAudience = (db: Db, audience: Audience): Promise<string[]> => listIds(db, sql`select users.id from users where ${isInAudience(audience)}`)
+/** Needs a transaction, and must be read to its end. */
+export const audienceInParts = (tx: Db, audience: Audience, size: number): AsyncIterable<string[]> =>
+  inParts(tx, sql`select users.id from users where ${isInAudience(audience)}`, size)
 
-/** Quicker, for a caller that leaves out repeats and deleted accounts itself. */
-export const listCandidates = async (db: Db, audience: Audience): Promise<string[]> => audience.kind === "users" ? audience.userIds : listIds(db, candidatesOf(audience))
+/** The same but quicker, for a caller that leaves out deleted accounts itself. */
+export const candidatesInParts = (tx: Db, audience: Audience, size: number): AsyncIterable<string[]> | string[][] =>
+  audience.kind === "users" ? inChunks([...new Set(audience.userIds)].sort(), size) : inParts(tx, candidatesOf(audience, "union all"), size)
 
 /** The audience's entries that have an address and no account. */
 export const listGuestEntries = async (db: Db, audience: Audience): Promise<string[]> => {

@@ -2,6 +2,7 @@ import { cancelWaitingBroadcasts, sendDueBroadcasts } from "../controllers/broad
 import { sendDueEmails } from "../controllers/notifications/email.controller"
 import { fanOut } from "../controllers/notifications/fanOut.controller"
 import { CHANNELS, wakeDueDeliveries } from "../controllers/notifications/outbox"
+import { pruneNotifications } from "../controllers/notifications/prune.controller"
 import { sendDuePushes } from "../controllers/notifications/push.controller"
 import { batchReady, emailsDue, pushesDue } from "../controllers/notifications/topics"
 import { writeBatch } from "../controllers/notifications/write.controller"
@@ -20,4 +21,5 @@ export const notificationJobs: Job[] = [
   onTopic(eventCancelled, "cancelWaitingBroadcasts", (deps, { eventId }) => cancelWaitingBroadcasts(deps, eventId)),
   every(5, "wakeDueDeliveries", wakeDueDeliveries),
   every(15, "sendDueBroadcasts", sendDueBroadcasts),
+  every(24 * 3600, "pruneNotifications", pruneNotifications),
 ]

@@ -79,6 +79,21 @@ describe("the list", () => {
     expect(mail.letters.filter(({ subject }) => subject === "Moved").map(({ to }) => to.text)).toEqual([both.email])
   })
 
+  test("an audience of several batches is told once each, by the first request that names them", async () => {
+    const saver = await app.signUp()
+    const { race } = await raceWith()
+    await ok(saver.put(`/events/${race.id}/save`))
+    await app.deps.db.execute(sql.raw(fieldOf(2600, race.id, race.distances[0].id)))
+    const ends = await app.rows`select min(user_id::text) as first, max(user_id::text) as last from registrations where event_id = ${race.id}`
+    await notifyMany(app.deps, app.deps.db, [
+      { audience: { kind: "users", userIds: Object.values(ends[0]) }, notice: notice({ key: "many", title: "Named", push: false }) },
+      { audience: { kind: "event", eventId: race.id, entrants: {}, savers: true }, notice: notice({ key: "many", title: "The rest", push: false }) },
+    ])
+    await app.settle()
+    expect(await app.rows`select title, count(*)::int from notifications where key = 'many' group by 1 order by 1`)
+      .toEqual([{ title: "Named", count: 2 }, { title: "The rest", count: 2599 }])
+  })
+
   test("pages newest first, and is marked read for every device", async () => {
     const [runner, other] = [await app.signUp(), await app.signUp()]
     await notifyMany(app.deps, app.deps.db, ["a", "b", "c"].map((key) => ({ audience: only(runner, other), notice: notice({ key, title: key }) })))

@@ -26,7 +26,7 @@ const withReports = async ({ db }: Deps, rows: BroadcastRow[]): Promise<Reported
   return rows.map((row) => ({
     ...row,
     report: row.sentAt ? row.channels.map((channel) => reportOn(row, channel)) : [],
-    readCount: reads.find(({ broadcastId }) => broadcastId === row.id)?.count ?? 0,
+    readCount: row.prunedReadCount + (reads.find(({ broadcastId }) => broadcastId === row.id)?.count ?? 0),
   }))
 }
 

@@ -3,7 +3,7 @@ import { DAY, MINUTE, shifted } from "@racefinder/shared/rules/time"
 import type { broadcastInput, BroadcastPreview, broadcastPreviewInput } from "@racefinder/shared/schemas/broadcast"
 import { and, eq, gt, isNull, lte, sql } from "drizzle-orm"
 import type * as z from "zod"
-import { type Audience, countAudience, type EntrantFilter, isCurrentEntry, isInAudience, listAudience, listGuestEntries } from "../../core/audience"
+import { type Audience, audienceInParts, countAudience, type EntrantFilter, isCurrentEntry, isInAudience, listGuestEntries } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import { conflict, found, invalid } from "../../core/errors"
 import type { Notice } from "../../core/notify"
@@ -17,7 +17,7 @@ import { distances } from "../../db/schema/events"
 import { type BroadcastRow, broadcasts } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { sha256 } from "../../services/secrets"
-import { queueBatches, toGuests } from "../notifications/fanOut.controller"
+import { BATCH_SIZE, queueBatch, toGuests } from "../notifications/fanOut.controller"
 import { hasUnsubscribedFrom, settingsAllow } from "../notifications/wanted"
 
 const MESSAGES_BY_EVENT: RateLimit = { name: "messages for this race", points: 60, seconds: 24 * 3600 }
@@ -61,11 +61,15 @@ const dispatch = async (deps: Deps, tx: Db, broadcast: BroadcastRow): Promise<Br
     category: "director", key: `broadcast:${id}`, title: subject, body, link: links.event(eventId), eventId, broadcastId: id,
     push: channels.includes("push"), email: channels.includes("email"),
   }
-  const userIds = await listAudience(tx, audienceOf(eventId, filter))
   const guests = toGuests(notice, await guestsOf(tx, eventId, broadcast))
-  await queueBatches(deps, tx, [{ notice, userIds }, ...guests])
+  if (guests.length > 0) await queueBatch(deps, tx, guests)
+  let recipientCount = guests.length
+  for await (const userIds of audienceInParts(tx, audienceOf(eventId, filter), BATCH_SIZE)) {
+    await queueBatch(deps, tx, [{ notice, userIds }])
+    recipientCount += userIds.length
+  }
   deps.live.touchEvent(tx, eventId, "broadcasts")
-  return onlyRow(await tx.update(broadcasts).set({ sentAt: deps.clock.now(), recipientCount: userIds.length + guests.length }).where(eq(broadcasts.id, id)).returning())
+  return onlyRow(await tx.update(broadcasts).set({ sentAt: deps.clock.now(), recipientCount }).where(eq(broadcasts.id, id)).returning())
 }
 
 export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string, given: z.output<typeof broadcastInput>): Promise<BroadcastRow> => {

@@ -1,47 +1,55 @@
-import { listCandidates, listGuestEntries } from "../../core/audience"
-import { inChunks } from "../../services/chunks"
+import { candidatesInParts, listGuestEntries } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import type { Notice, NoticeRequest } from "../../core/notify"
 import type { Db } from "../../db/database"
 import { type Addressed, batchReady } from "./topics"
 import { writeBatch } from "./write.controller"
 
-const BATCH_SIZE = 2500
+export const BATCH_SIZE = 2500
 
-const intoBatches = (addressed: Addressed[]): Addressed[][] => {
-  const batches: Addressed[][] = []
-  let room = 0
-  for (const { userIds, ...rest } of addressed) {
-    for (const part of inChunks(userIds, BATCH_SIZE)) {
-      if (part.length > room) {
-        batches.push([])
-        room = BATCH_SIZE
-      }
-      batches.at(-1)?.push({ ...rest, userIds: part })
-      room -= part.length
-    }
-  }
-  return batches
-}
-
-/** Gives each batch a job, all in one statement: after a crash either every batch is queued, or none is and the caller runs again. */
-export const queueBatches = ({ queue }: Deps, tx: Db, addressed: Addressed[]): Promise<void> =>
-  queue.enqueueMany(tx, batchReady, intoBatches(addressed), addressed.some(({ notice }) => notice.priority === "urgent") ? { lane: "urgent" } : {})
+export const queueBatch = ({ queue }: Deps, tx: Db, batch: Addressed[]): Promise<void> =>
+  queue.enqueue(tx, batchReady, batch, batch.some(({ notice }) => notice.priority === "urgent") ? { lane: "urgent" } : {})
 
 export const toGuests = ({ correction, group, ...notice }: Notice, entryIds: string[]): Addressed[] =>
   entryIds.map((guestEntryId) => ({ notice: { ...notice, key: `${notice.key}:${guestEntryId}`, email: true }, userIds: [null], guestEntryId }))
 
-export const fanOut = async (deps: Deps, requests: NoticeRequest[]): Promise<void> => {
-  const addressed: Addressed[] = []
+// Only savers and crew have to be asked one by one whether they have entered.
+const withEntrantsApart = ({ audience, notice }: NoticeRequest): NoticeRequest[] =>
+  notice.email === "entrants" && audience.kind === "event" && audience.entrants
+    ? [{ audience: { ...audience, entrants: undefined }, notice }, { audience: { ...audience, savers: false, crew: false }, notice: { ...notice, email: true } }]
+    : [{ audience, notice }]
+
+// The first request under a key wins, though batches are written side by side. Its people are remembered only while another follows.
+async function* address(tx: Db, requests: NoticeRequest[]): AsyncGenerator<Addressed> {
+  const lastUnderKey = new Map(requests.map((request) => [request.notice.key, request]))
   const taken = new Map<string, Set<string>>()
-  for (const { audience, notice } of requests) {
-    const userIds = await listCandidates(deps.db, audience)
-    // The first request under a key wins, though batches are written side by side.
+  for (const request of requests) {
+    const { audience, notice } = request
     const earlier = taken.get(notice.key) ?? new Set<string>()
     taken.set(notice.key, earlier)
-    addressed.push({ notice, userIds: userIds.filter((userId) => !earlier.has(userId) && earlier.add(userId)) })
-    if (notice.email) addressed.push(...toGuests(notice, await listGuestEntries(deps.db, audience)))
+    for await (const part of candidatesInParts(tx, audience, BATCH_SIZE)) {
+      yield { notice, userIds: part.filter((userId) => !earlier.has(userId)) }
+      if (lastUnderKey.get(notice.key) !== request) for (const userId of part) earlier.add(userId)
+    }
+    if (notice.email) yield* toGuests(notice, await listGuestEntries(tx, audience))
   }
-  const size = addressed.reduce((sum, { userIds }) => sum + userIds.length, 0)
-  await (size > BATCH_SIZE ? queueBatches(deps, deps.db, addressed) : writeBatch(deps, addressed))
+}
+
+/** Gives each batch a job, except the last, which it writes itself. After a crash it runs again, and the keys make that harmless. */
+export const fanOut = async (deps: Deps, requests: NoticeRequest[]): Promise<void> => {
+  const lastBatch = await deps.db.transaction(async (tx) => {
+    let batch: Addressed[] = []
+    let size = 0
+    for await (const addressed of address(tx, requests.flatMap(withEntrantsApart))) {
+      if (size + addressed.userIds.length > BATCH_SIZE) {
+        await queueBatch(deps, tx, batch)
+        batch = []
+        size = 0
+      }
+      batch.push(addressed)
+      size += addressed.userIds.length
+    }
+    return batch
+  })
+  await writeBatch(deps, lastBatch)
 }

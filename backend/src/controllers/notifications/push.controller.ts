@@ -18,28 +18,34 @@ const PUSHED_TITLE_LENGTH = 120
 const PUSHED_BODY_LENGTH = 300
 const KEPT_BY_PUSH_SERVICE_SECONDS = 3 * DAY / SECOND
 
+type Device = PushTarget & { id: string }
+
+/** One message, and everyone who is to get just that. Someone has an entry for each device, or one without. */
 interface Pending extends PushMessage {
-  id: number
   pressing: boolean
   secondsLeft: number | null
   quiet: (QuietHours & { zone: string }) | null
-  devices: (PushTarget & { id: string })[] | null
+  recipients: [notificationId: number, device: Device | null][]
 }
 
+// Grouped here, so that a message to thousands is cut, sent to this process and parsed once.
 const loadPending = ({ db, clock, pushRelay }: Deps, ids: number[]): Promise<Pending[]> => selectRows<Pending>(db, sql`
-  select notifications.id, key, coalesce(series, key) as tag, category, link, priority is not null as pressing,
-    left(title, ${PUSHED_TITLE_LENGTH}) as title,
+  select key, coalesce(series, key) as tag, category, link, priority is not null as pressing, left(title, ${PUSHED_TITLE_LENGTH}) as title,
     case when length(body) > ${PUSHED_BODY_LENGTH} then left(body, ${PUSHED_BODY_LENGTH}) || '…' else body end as body,
-    extract(epoch from expires_at - ${clock.now().toISOString()}::timestamptz)::int as "secondsLeft",
-    case when quiet_from is not null and priority is null then json_build_object('from', quiet_from, 'until', quiet_until, 'zone', timezone) end as quiet,
-    reach.devices, case when reach.has_badge then ${unreadCountOf(sql`users.id`)} else 0 end as unread
-  from ${notificationsWithIds(ids)}, lateral (select * from users where users.id = notifications.user_id offset 0) users, lateral (
-    select json_agg(json_build_object('id', device.id, 'platform', platform, 'token', token, 'keys', keys)) as devices, bool_or(platform <> 'android') as has_badge
-    from push_devices device
-    where device.user_id = users.id and notifications.key <> all(device.local_keys) and (platform = 'web' or ${pushRelay !== null})
-  ) reach
-  where read_at is null and users.deletion_requested_at is null
-    and ${isShown} and ${isAudible} and ${isStillTrue(clock.now())}`)
+    extract(epoch from expires_at - ${clock.now().toISOString()}::timestamptz)::int as "secondsLeft", quiet::json, unread, recipients
+  from (
+    select key, series, category, link, priority, title, body, expires_at,
+      case when quiet_from is not null and priority is null then json_build_object('from', quiet_from, 'until', quiet_until, 'zone', timezone)::text end as quiet,
+      case when device.platform <> 'android' then ${unreadCountOf(sql`users.id`)} else 0 end as unread,
+      min(notifications.id) as first_id, json_agg(json_build_array(notifications.id, device)) as recipients
+    from ${notificationsWithIds(ids)} cross join lateral (select * from users where users.id = notifications.user_id offset 0) users
+    left join lateral (
+      select id, platform, token, keys from push_devices
+      where user_id = users.id and notifications.key <> all(local_keys) and (platform = 'web' or ${pushRelay !== null}) offset 0
+    ) device on true
+    where read_at is null and users.deletion_requested_at is null and ${isShown} and ${isAudible} and ${isStillTrue(clock.now())}
+    group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10
+  ) alike order by first_id`)
 
 // Reading a zone's clock is slow, and most people share their hours with many others.
 const quietEnds = (now: Date): ((quiet: NonNullable<Pending["quiet"]>) => Date | null) => {
@@ -51,11 +57,11 @@ const quietEnds = (now: Date): ((quiet: NonNullable<Pending["quiet"]>) => Date |
   }
 }
 
-type DevicePush = Push & { deviceId: string }
+type DevicePush = Push & { target: Device }
 
 const judge = (claim: Claim, pushes: DevicePush[], outcomes: Map<Push, PushOutcome>): Verdict => {
   const reached = claim.reached || pushes.some((push) => outcomes.get(push) === "accepted")
-  const deviceIds = pushes.filter((push) => outcomes.get(push) === "retry").map(({ deviceId }) => deviceId)
+  const deviceIds = pushes.filter((push) => outcomes.get(push) === "retry").map(({ target }) => target.id)
   if (deviceIds.length > 0) return { retry: { deviceIds, reached } }
   return reached ? "handedOver" : "failed"
 }
@@ -66,13 +72,14 @@ const sendClaimed = async (deps: Deps, claims: Claim[]): Promise<Map<number, Ver
   const verdicts = new Map<number, Verdict>()
   const sending = new Map<Claim, DevicePush[]>()
 
-  for (const { id, devices, quiet, pressing, secondsLeft, ...message } of await loadPending(deps, [...claimsById.keys()])) {
-    const claim = claimsById.get(id)
+  for (const { recipients, quiet, pressing, secondsLeft, ...message } of await loadPending(deps, [...claimsById.keys()])) {
     const holdUntil = quiet && endOfQuiet(quiet)
     const ttlSeconds = Math.min(secondsLeft ?? Infinity, KEPT_BY_PUSH_SERVICE_SECONDS)
-    const targets = devices?.filter((device) => claim?.deviceIds?.includes(device.id) ?? true) ?? []
-    if (holdUntil) verdicts.set(id, { holdUntil })
-    else if (claim && targets.length > 0) sending.set(claim, targets.map((target) => ({ deviceId: target.id, target, message, pressing, ttlSeconds })))
+    for (const [id, target] of recipients) {
+      const claim = claimsById.get(id)
+      if (holdUntil) verdicts.set(id, { holdUntil })
+      else if (claim && target && (claim.deviceIds?.includes(target.id) ?? true)) sending.set(claim, [...sending.get(claim) ?? [], { target, message, pressing, ttlSeconds }])
+    }
   }
 
   const pushes = [...sending.values()].flat()
@@ -83,7 +90,7 @@ const sendClaimed = async (deps: Deps, claims: Claim[]): Promise<Map<number, Ver
   const outcomes = new Map([...toBrowsers, ...toPhones ?? []])
   for (const [claim, sent] of sending) verdicts.set(claim.id, judge(claim, sent, outcomes))
 
-  const gone = pushes.filter((push) => outcomes.get(push) === "gone").map(({ deviceId }) => deviceId)
+  const gone = pushes.filter((push) => outcomes.get(push) === "gone").map(({ target }) => target.id)
   if (gone.length > 0) await deps.db.delete(pushDevices).where(isAnyOf(pushDevices.id, gone))
   return verdicts
 }

@@ -5,6 +5,7 @@ import { isShown } from "../../core/permissions/notifications"
 import { isUnsent } from "../../core/sentNotices"
 import type { Db } from "../../db/database"
 import { idList, isOnChannel, notificationsWithIds } from "./byId"
+import type { Addressed } from "./topics"
 
 const GROUP_WINDOW = 6 * HOUR
 const DEFAULT_PUSH_GAP_MINUTES = 60
@@ -17,14 +18,15 @@ export const seriesOf = ({ correction, group }: Notice): string | undefined => c
 export const isCorrected = sql<boolean>`(notifications.version is not null and notifications.version < (
   select max(later.version) from notifications later where later.series = notifications.series and later.user_id = notifications.user_id and not later.replaced))`
 
-/** Either of the two may have been written first. */
-export const applyCorrections = async (tx: Db, notices: Notice[], ids: number[]): Promise<void> => {
-  if (!notices.some(({ correction }) => correction)) return
+/** Either of the two may have been written first. A batch's people are neighbours in the index, so their range is read in one go. */
+export const applyCorrections = async (tx: Db, batch: Addressed[]): Promise<void> => {
+  const ranges = batch.flatMap(({ notice, userIds }) => notice.correction ? [{ series: seriesOf(notice), first: userIds[0], last: userIds.at(-1) }] : [])
+  if (ranges.length === 0) return
   await tx.execute(sql`
     update notifications set replaced = true where id = any(array(
-      select notifications.id from ${notificationsWithIds(ids, "fresh")}, lateral (
-        select id, read_at, replaced, version, max(version) over () as latest from notifications
-        where series = fresh.series and user_id = fresh.user_id and not replaced
+      select notifications.id from json_to_recordset(${JSON.stringify(ranges)}::text::json) as span(series text, first uuid, last uuid), lateral (
+        select id, read_at, replaced, version, max(version) over (partition by user_id) as latest from notifications
+        where series = span.series and user_id between span.first and span.last and not replaced
       ) notifications
       where notifications.version < latest and ${isUnsent} is true))`)
 }

@@ -4,7 +4,7 @@ import { topic } from "../../services/queue"
 
 export interface Addressed {
   notice: Notice
-  /** A guest's notice has a single null. */
+  /** In ascending order. A guest's notice has a single null. */
   userIds: (string | null)[]
   guestEntryId?: string
 }

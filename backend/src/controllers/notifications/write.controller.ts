@@ -5,6 +5,7 @@ import type { Notice } from "../../core/notify"
 import { mayKnowOf } from "../../core/permissions/notifications"
 import type { Db } from "../../db/database"
 import { onlyRow, selectRows } from "../../db/queries"
+import { hasPrunedRows, holdOffPruning, wasPruned } from "./prune.controller"
 import { applyCorrections, foldGroups, lockGroups, seriesOf } from "./series"
 import { type Addressed, emailsDue, noticesWritten, pushesDue } from "./topics"
 
@@ -36,15 +37,16 @@ const mayKnow = mayKnowOf({ userId: sql`person.id`, actorId: sql`notice."actorId
 // A broadcast's recipients were checked and counted as it was sent, so each gets a row and ends up in its report.
 const insertRows = async (tx: Db, batch: Addressed[], now: Date): Promise<number[]> => onlyRow(await selectRows<{ ids: number[] | null }>(tx, sql`
   with notice as materialized (
-    select * from json_to_recordset(${JSON.stringify(batch.map(toRecord))}::text::json) as given(
+    select *, ${hasPrunedRows(sql`given.key`)} as pruned from json_to_recordset(${JSON.stringify(batch.map(toRecord))}::text::json) as given(
       key text, category text, title text, body text, link text, "eventId" uuid, "actorId" uuid, "threadId" uuid, "registrationId" uuid, "broadcastId" uuid,
       priority text, series text, version int, count int, "expiresAt" timestamptz, rank smallint, push boolean, email text, "guestEntryId" uuid, "userIds" uuid[])
   ), wanted as materialized (
     select nextval('notifications_id_seq') as id, person.id as user_id, key, category, title, body, link, "eventId", "actorId", "threadId", "registrationId",
       "broadcastId", priority, series, version, count, "expiresAt", "guestEntryId", rank, push, email
     from notice, unnest(notice."userIds") as person(id)
-    where person.id is null or (person.id is distinct from notice."actorId" and ${mayKnow}
-      and (notice."broadcastId" is not null or (select deletion_requested_at is null from users where users.id = person.id)))
+    where not (notice.pruned and ${wasPruned(sql`notice.key`, sql`person.id`)})
+      and (person.id is null or (person.id is distinct from notice."actorId" and ${mayKnow}
+        and (notice."broadcastId" is not null or (select deletion_requested_at is null from users where users.id = person.id))))
   ), written as (
     insert into notifications (
       id, user_id, key, category, title, body, link, event_id, actor_id, thread_id, registration_id, broadcast_id, priority, series, version, count, expires_at,
@@ -70,10 +72,11 @@ export const writeBatch = async (deps: Deps, addressed: Addressed[]): Promise<vo
   const notices = batch.map(({ notice }) => notice)
 
   await deps.db.transaction(async (tx) => {
+    await holdOffPruning(tx)
     await lockGroups(tx, notices)
     const ids = await insertRows(tx, batch, now)
     if (ids.length === 0) return
-    await applyCorrections(tx, notices, ids)
+    await applyCorrections(tx, batch)
     await foldGroups(tx, notices, ids, now)
     if (notices.some(({ push }) => push !== false)) await deps.queue.enqueue(tx, pushesDue, null)
     if (notices.some(({ email }) => email)) await deps.queue.enqueue(tx, emailsDue, null)

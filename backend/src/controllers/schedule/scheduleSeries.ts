@@ -1,5 +1,5 @@
 import { MINUTE, SECOND, shifted } from "@racefinder/shared/rules/time"
-import { eq, inArray, sql } from "drizzle-orm"
+import { eq, inArray, type SQL, sql } from "drizzle-orm"
 import { type Audience, countAudience, isInAudience } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import { type Notice, notifyMany } from "../../core/notify"
@@ -52,11 +52,16 @@ const firstUnwritten = async (tx: Db, timetable: Timetable, earlier: EarlierNoti
   return Infinity
 }
 
+const isOneOf = (earlier: EarlierNotice[]): SQL => inArray(notifications.key, earlier.map(({ eventId, sequence }) => placeInSeries(eventId, sequence).key))
+
+const isAnyUnsent = async (tx: Db, earlier: EarlierNotice[]): Promise<boolean> =>
+  (await selectRows(tx, sql`select 1 from notifications where ${isOneOf(earlier)} and ${isUnsent} is true limit 1`)).length > 0
+
 /** Those who hold a notice that has not reached them, grouped by the first notice that they have not heard of. */
 const readersBehind = (tx: Db, earlier: EarlierNotice[], audience: Audience): Promise<{ since: number, userIds: string[] }[]> => selectRows(tx, sql`
   with told as (
     select user_id, version, replaced, ${isUnsent} as unsent from notifications
-    where ${inArray(notifications.key, earlier.map(({ eventId, sequence }) => placeInSeries(eventId, sequence).key))}
+    where ${isOneOf(earlier)}
   ), behind as (
     select user_id, array_agg(version) as versions, coalesce(max(version) filter (where not replaced and not unsent), 0) as known
     from told group by user_id having bool_or(unsent)
@@ -86,7 +91,7 @@ export const announceFacts = async (deps: Deps, tx: Db, timetable: Timetable, re
     return { ...notice, ...placeInSeries(eventId, sequence), body: `${notice.body} ${factsInWords(timetable, mergeFacts([...missed, ...facts]))}`.trim() }
   }
 
-  const behind = earlier.length > 0 ? await readersBehind(tx, earlier, audience) : []
+  const behind = earlier.length > 0 && await isAnyUnsent(tx, earlier) ? await readersBehind(tx, earlier, audience) : []
   // All share one key, so each person gets the first that names them.
   await notifyMany(deps, tx, [
     ...behind.map(({ since, userIds }) => ({ audience: { kind: "users" as const, userIds }, notice: noticeSince(since) })),

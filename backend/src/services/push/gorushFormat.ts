@@ -8,19 +8,18 @@ import type { Push, PushOutcome } from "./types"
 const TOKENS_PER_NOTIFICATION = 500
 const PLATFORM_NUMBERS = { ios: 1, android: 2 }
 
-/** Pushes with the same content and platform, which go out as one notification with many tokens. */
+/** Pushes that share a message and a platform, which go out as one notification with many tokens. */
 export type Alike = [Push, ...Push[]]
 
 export const groupAlike = (pushes: Push[]): Alike[] => {
-  const groups = new Map<string, Push[]>()
+  const byMessage = new Map<Push["message"], Push[]>()
   for (const push of pushes) {
-    const { key, title, body, link, unread } = push.message
-    const name = [push.target.platform, key, title, body, link, unread].join("\0")
-    const group = groups.get(name) ?? []
+    const group = byMessage.get(push.message) ?? []
     group.push(push)
-    groups.set(name, group)
+    byMessage.set(push.message, group)
   }
-  return [...groups.values()].flatMap((group) => inChunks(group, TOKENS_PER_NOTIFICATION) as Alike[])
+  return [...byMessage.values()].flatMap((group) => Object.keys(PLATFORM_NUMBERS).flatMap((platform) =>
+    inChunks(group.filter(({ target }) => target.platform === platform), TOKENS_PER_NOTIFICATION) as Alike[]))
 }
 
 export const toNotification = (alike: Alike, now: Date, iosTopic: string | undefined): object => {

@@ -8,6 +8,7 @@ export interface PushTarget {
 
 export interface Push {
   target: PushTarget
+  /** Pushes that are alike but for their target share this object. */
   message: PushMessage
   /** Worth waking a sleeping device for. */
   pressing: boolean
