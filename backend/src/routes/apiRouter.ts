@@ -45,6 +45,23 @@ const checkedParams = (request: Request): Record<string, unknown> =>
     return [name, checked]
   }))
 
+const filledQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ""))
+
+const compiledSchemas = new Map<z.ZodType, z.ZodType>()
+
+/** Compiles at the first use, so that starting stays quick and an unused route takes no memory. */
+const compiled = (schema: z.ZodType): z.ZodType => {
+  const known = compiledSchemas.get(schema) ?? z.compile(schema)
+  compiledSchemas.set(schema, known)
+  return known
+}
+
+// `response.json` would parse and rebuild the content type, and copy the text into a buffer, for every reply.
+const sendJson = (response: Response, reply: unknown): void => {
+  const json = JSON.stringify(reply)
+  response.setHeader("Content-Type", "application/json; charset=utf-8").setHeader("Content-Length", Buffer.byteLength(json)).end(json)
+}
+
 const sendFile = (response: Response, { content, contentType, fileName, cacheControl }: FileReply): void => {
   if (fileName) response.attachment(fileName)
   if (cacheControl) response.set("Cache-Control", cacheControl)
@@ -52,8 +69,6 @@ const sendFile = (response: Response, { content, contentType, fileName, cacheCon
 }
 
 const toHandler = (deps: Deps, { endpoint, handle }: Route): RequestHandler => {
-  // Compiled at the first call, so that starting stays quick and unused routes take no memory.
-  let replySchema: z.ZodType | undefined
   const readUpload = endpoint.upload && uploadReader(endpoint.upload.maxBytes)
   return async (request, response) => {
     const ip = request.ip ?? "unknown"
@@ -63,15 +78,15 @@ const toHandler = (deps: Deps, { endpoint, handle }: Route): RequestHandler => {
     if (!session && (token || endpoint.access === "member")) throw signInRequired()
 
     const params = checkedParams(request)
-    const query = endpoint.query && parseOrRefuse(endpoint.query, Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== "")))
+    const query = endpoint.query && parseOrRefuse(compiled(endpoint.query), filledQuery(request))
     const file = await readUpload?.(request, response)
     if (endpoint.body && !file) await readJson(request, response)
-    const body = endpoint.body && parseOrRefuse(endpoint.body, request.body ?? {})
+    const body = endpoint.body && parseOrRefuse(compiled(endpoint.body), request.body ?? {})
 
     const outcome = await handle({ deps, user: session?.user ?? null, sessionId: session?.id ?? null, ip, params, query, body, file })
-    response.status(endpoint.status ?? 200).set("Cache-Control", "no-store")
+    response.status(endpoint.status ?? 200).setHeader("Cache-Control", "no-store")
     if (endpoint.reply === "file") sendFile(response, outcome as FileReply)
-    else response.json((replySchema ??= z.compile(endpoint.reply)).parse(outcome ?? { ok: true }))
+    else sendJson(response, compiled(endpoint.reply).parse(outcome ?? { ok: true }))
   }
 }
 

@@ -15,8 +15,8 @@ const gridOver = ({ lat, lon, radiusKm }: Circle, precision: number) => {
   const holdsPole = Math.abs(lat) + reach >= 90
   const sideways = holdsPole ? 180 : Math.asin(Math.sin(radians(reach)) / Math.cos(radians(lat))) * 180 / Math.PI
   const bits = precision * BITS_PER_LETTER
-  const width = 360 / 2 ** Math.ceil(bits / 2)
-  const height = 180 / 2 ** Math.floor(bits / 2)
+  const width = 360 / (1 << Math.ceil(bits / 2))
+  const height = 180 / (1 << Math.floor(bits / 2))
   const firstColumn = Math.floor((lon - sideways + 180) / width)
   const firstRow = Math.max(0, Math.floor((lat - reach + 90) / height))
   const columns = Math.min(360 / width, Math.floor((lon + sideways + 180) / width) - firstColumn + 1)
@@ -28,7 +28,7 @@ const gridOver = ({ lat, lon, radiusKm }: Circle, precision: number) => {
 
 /** Cells are numbered in the order of their geohashes. After the last comes a text that sorts above them all. */
 const geohashOf = (cell: number, precision: number): string => {
-  if (cell === ALPHABET.length ** precision) return "~"
+  if (cell === 1 << precision * BITS_PER_LETTER) return "~"
   let geohash = ""
   for (let rest = cell; geohash.length < precision; rest >>= BITS_PER_LETTER) geohash = ALPHABET.charAt(rest % ALPHABET.length) + geohash
   return geohash
