@@ -73,6 +73,19 @@ test.describe("with test cards", () => {
     await expect(shown(page, /Registered/)).toBeVisible()
   })
 
+  test("a hold that ran out leads back to the order when its price has changed", async ({ open }) => {
+    const { runner, race } = await stage()
+    const page = await open(site, runner, `/checkout/${race.id}`)
+    await fillAthlete(page)
+    await button(page, "Continue to payment").click()
+    await page.route("**/pay", (route) => route.fulfill({ status: 409, json: { error: { code: "price_changed", message: "The price has changed." } } }), { times: 1 })
+    await payWith(page, "4242 4242 4242 4242")
+    await expect(shown(page, "The price has changed.")).toBeVisible()
+    await button(page, "Continue to payment").click()
+    await payWith(page, "4242 4242 4242 4242")
+    await expect(ticketCode(page)).toBeVisible()
+  })
+
   test("a returning runner gets from Discover to a ticket within five taps, and keeps it offline", async ({ open }) => {
     const { director, runner, distanceId } = await stage()
     await enter(runner, distanceId)

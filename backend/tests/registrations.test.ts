@@ -5,6 +5,7 @@ import fc from "fast-check"
 import ICAL from "ical.js"
 import Papa from "papaparse"
 import { gatewayContract } from "../contract/gatewayContract.cjs"
+import { followUpTiming } from "../src/controllers/registrations/rush"
 import { loadGateway } from "../src/services/payments/openGateway"
 import { createTestGateway } from "../src/services/payments/testGateway"
 import { ok } from "./support/client"
@@ -112,6 +113,21 @@ describe("checkout", () => {
     expect((await ok(second.delete(`/registrations/${(await enter(second, distanceId)).id}/hold`))).status).toBe("paid")
   })
 
+  test("a change of distance takes the code and the last shirts along, and a refused one keeps the old hold", async () => {
+    const { director, runners: [runner, rival], race, distanceId } = await stage({ ...twoDistances({ cap: 1 }), merchItems: [SHIRT] })
+    const half = race.distances[1].id
+    await ok(director.post(`/events/${race.id}/discount-codes`, { code: "ONCE", amountCents: 500, maxUses: 1 }))
+    const order = { ...shirts(race, 3), discountCode: "ONCE" }
+    const first = await hold(runner, distanceId, order)
+    const inTheWay = await hold(rival, half, { insteadOf: first.id })
+    expect(await refusalOf(register(runner, half, { ...order, insteadOf: first.id }))).toBe("sold_out")
+    expect((await reread(runner, first)).status).toBe("pending")
+
+    await ok(rival.delete(`/registrations/${inTheWay.id}/hold`))
+    expect((await hold(runner, half, { ...order, insteadOf: first.id })).amountCents).toBe(8000)
+    expect((await reread(runner, first)).status).toBe("cancelled")
+  })
+
   test("a hold does not lapse during its charge", async () => {
     const { runners: [runner, rival], distanceId } = await stage({ distance: { cap: 1 } })
     const charge = stallCharge()
@@ -217,6 +233,20 @@ describe("an unknown outcome", () => {
     expect(gatewayFailures()).toHaveLength(1)
   })
 
+  test("a sale that the cap refuses at the commit leaves nothing behind but the refund", async () => {
+    const { runners: [runner], race, distanceId, current, books } = await stage({ distance: { cap: 2 }, merchItems: [SHIRT] })
+    const entry = await hold(runner, distanceId, shirts(race))
+    const charge = stallCharge()
+    const paying = refusalOf(pay(runner, entry))
+    await charge.reached
+    await app.rows`update distances set registered_count = cap where id = ${distanceId}`
+    charge.answer()
+    expect(await paying).toBe("place_gone")
+    await app.settle()
+    expect([await reread(runner, entry), await current(), await books()])
+      .toMatchObject([{ status: "refunded", paidAt: null }, { merchItems: [{ stock: 3 }] }, { charges: 1, kept: 0 }])
+  })
+
   test("a race that is cancelled during a charge gives the money back", async () => {
     const { director, runners: [runner], race, distanceId, books } = await stage()
     const entry = await hold(runner, distanceId)
@@ -304,12 +334,14 @@ describe("switching distance", () => {
     expect((await books()).kept).toBe(2500)
   })
 
-  test("a switch cannot jump the waiting list, and a declined card does not lose an offer", async () => {
+  test("a switch cannot jump the waiting list, and a declined card loses neither a turn nor an offer", async () => {
     const { director, runners: [holder, waiter, jumper], race, distanceId } = await stage(twoDistances({ cap: 1 }))
     const long = race.distances[1]
     const [held, waiting, jumping] = [await enter(holder, long.id), await enter(waiter, distanceId), await enter(jumper, distanceId)]
     await ok(waiter.put(`/distances/${long.id}/waiting-list`))
     await ok(director.post(`/registrations/${held.id}/refund`))
+    // Once before the offer has gone out, and once with it.
+    await ok(switchTo(waiter, waiting, long, "test-decline"))
     await app.settle()
     await ok(switchTo(waiter, waiting, long, "test-decline"))
     expect(await refusalOf(switchTo(jumper, jumping, long))).toBe("sold_out")
@@ -493,4 +525,21 @@ describe("any mix of steps", () => {
       expect(gatewayFailures().filter((message) => message !== "the payment gateway did not answer")).toEqual([])
     },
   ), { seed: 42195, numRuns: Number(process.env.PROPERTY_RUNS ?? 10), endOnFailure: true }))
+})
+
+test("in a rush the ticket comes at once and its receipt a minute later, and after it they come together", async () => {
+  const { runners: [rushed, calm], distanceId } = await stage()
+  const second = performance.now()
+  const stopwatch = jest.spyOn(performance, "now").mockReturnValue(second)
+  for (let sale = 0; sale < 40; sale++) followUpTiming()
+  expect(await enter(rushed, distanceId)).toMatchObject({ status: "paid", ticketCode: expect.any(String) })
+  stopwatch.mockReturnValue(second + 5000)
+  await enter(calm, distanceId)
+  stopwatch.mockRestore()
+
+  const receipts = () => Promise.all([rushed, calm].map(async ({ email }) => (await app.mailTo(email)).length))
+  await app.settle()
+  expect(await receipts()).toEqual([0, 1])
+  await app.travel(MINUTE)
+  expect(await receipts()).toEqual([1, 1])
 })

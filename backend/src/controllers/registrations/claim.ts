@@ -1,15 +1,21 @@
 // Locks are always taken in this order: the entry, distances, the waiting list, merchandise, the discount code.
-// A change is written first and checked last, so that a distance stays locked for only the check and the commit.
+// A change is written first and checked last, so that a distance stays locked for only the check and the commit, which are sent together.
 import { and, eq, inArray, sql } from "drizzle-orm"
 import { conflict, invalid, type Refusal } from "../../core/errors"
+import { sendAhead } from "../../db/afterCommit"
 import type { Db } from "../../db/database"
-import { isAnyOf, onlyRow } from "../../db/queries"
+import { databaseFault, isAnyOf, onlyRow } from "../../db/queries"
 import { merchItems } from "../../db/schema/events"
 import { discountCodes, type RegistrationRow, registrations, waitingList } from "../../db/schema/registrations"
 import { discountUses, peopleWaiting, placesUnpromised, stockUnpromised } from "./availability"
 import { slot, statement } from "./statement"
 
 export const soldOut = (): Refusal => conflict("sold_out", "Sold out")
+
+/** Sends a statement that the cap's constraint may refuse. If it does, the transaction ends as sold out. */
+export const unlessSoldOut = (tx: Db, sent: Promise<unknown>): void => sendAhead(tx, sent.catch((error: unknown) => {
+  throw databaseFault(error).constraint === "distances_within_cap" ? soldOut() : error
+}))
 
 export const isInLine = inArray(waitingList.status, ["waiting", "offered"])
 
@@ -28,6 +34,11 @@ export const lockMerch = (tx: Db, itemIds: string[]): Promise<unknown> =>
 /** A statement of its own after the lock, because a statement that waits for a lock does not see what was committed meanwhile. */
 export const countRoom = statement<{ id: string, now: Date }, { unpromised: number | null, waiting: number }>("count_room", sql`
   select ${placesUnpromised(slot("now"))} as unpromised, ${peopleWaiting} as waiting from distances where id = ${slot("id")}`)
+
+// Breaks the cap's constraint on purpose when there is no room, which stops the commit that is already on its way.
+const requireRoom = statement<{ id: string, now: Date, needed: number, behindWaiters: boolean }>("require_room", sql`
+  update distances set registered_count = cap + 1 where id = ${slot("id")}
+    and ${placesUnpromised(slot("now"))} < ${slot("needed")}::int + case when ${slot("behindWaiters")}::boolean then ${peopleWaiting} else 0 end`)
 
 /** Takes the user off the waiting list, and tells whether they held an offer. */
 const takeTurn = async (tx: Db, now: Date, distanceId: string, userId: string, usedByPaymentId?: string): Promise<boolean> => {
@@ -48,12 +59,11 @@ interface PlaceClaim {
   unwritten?: boolean
 }
 
-/** Refuses, and so undoes the transaction, unless the distance has room for what it wrote. */
+/** The transaction is refused and undone unless the distance has room for what it wrote. */
 export const claimPlace = async (tx: Db, now: Date, { distanceId, waiterId, paymentId, wasHeld, unwritten }: PlaceClaim): Promise<void> => {
-  await lockDistances(tx, [distanceId])
+  sendAhead(tx, lockDistance(tx, { id: distanceId }))
   const wasOffered = waiterId !== undefined && await takeTurn(tx, now, distanceId, waiterId, paymentId)
-  const { unpromised, waiting } = onlyRow(await countRoom(tx, { id: distanceId, now }))
-  if (unpromised !== null && unpromised < (unwritten ? 1 : 0) + (wasHeld || wasOffered ? 0 : waiting)) throw soldOut()
+  unlessSoldOut(tx, requireRoom(tx, { id: distanceId, now, needed: unwritten ? 1 : 0, behindWaiters: !wasHeld && !wasOffered }))
 }
 
 /** The same for a hold's merchandise and its discount code. */

@@ -50,7 +50,7 @@ export const addEntryByHand = async (deps: Deps, user: UserRow, eventId: string,
     }
     await deps.queue.enqueue(tx, ticketIssued, { registrationId: id })
     await claimPlace(tx, now, { distanceId: distance.id, unwritten: true })
-    await takePlace(tx, distance.id)
+    takePlace(tx, distance.id)
     announceEntry(deps, tx, { eventId, userId: null })
   })
   return id

@@ -3,7 +3,7 @@ import { feeAt } from "@racefinder/shared/rules/price"
 import { foldForSearch } from "@racefinder/shared/rules/text"
 import { MAX_AMOUNT } from "@racefinder/shared/schemas/common"
 import type { RegistrationInput } from "@racefinder/shared/schemas/registration"
-import { and, eq, inArray, sql } from "drizzle-orm"
+import { and, eq, inArray, ne, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, invalid, type Refusal } from "../../core/errors"
 import { throttle } from "../../core/rateLimits"
@@ -13,10 +13,12 @@ import { merchLines, type RegistrationRow, registrations } from "../../db/schema
 import type { RateLimit } from "../../services/rateLimiter"
 import { randomToken } from "../../services/secrets"
 import { announceEntry } from "./announce"
-import { claimExtras, claimPlace } from "./claim"
+import { placesLeft } from "./availability"
+import { claimExtras, claimPlace, soldOut } from "./claim"
 import { findDiscount, priceMerch, requireEligible, requireUnexpired } from "./order"
+import { endEntry } from "./places"
 import { slot, statement } from "./statement"
-import { holdExpiry, readTerms, requireGateway, requireOpen } from "./terms"
+import { holdExpiry, readTerms, requireGateway, requireOpen, type Terms } from "./terms"
 
 const HOLDS: RateLimit = { name: "checkouts", points: 120, seconds: 600, perInstance: true }
 const CODE_TRIES: RateLimit = { name: "discount codes", points: 40, seconds: 600 }
@@ -27,9 +29,10 @@ const HOLD_FIELDS = [
 ] as const
 type Hold = Pick<RegistrationRow, (typeof HOLD_FIELDS)[number]>
 
-const insertHold = statement<Hold, { id: string }>("insert_hold", sql`
+const insertHold = statement<Hold, { id: string, placesLeft: number | null }>("insert_hold", sql`
   insert into registrations (${sql.raw(HOLD_FIELDS.join(", ").replace(/[A-Z]/g, "_$&").toLowerCase())})
-  values (${sql.join(HOLD_FIELDS.map(slot), sql`, `)}) on conflict do nothing returning id`)
+  values (${sql.join(HOLD_FIELDS.map(slot), sql`, `)}) on conflict do nothing
+  returning id, (select ${placesLeft(slot("createdAt"))} from distances where distances.id = registrations.distance_id) as "placesLeft"`)
 
 export const newTicketCode = (): string => randomToken(12)
 
@@ -44,6 +47,14 @@ export const lockOwnEntry = async (tx: Db, distanceId: string, userId: string): 
   if (entry?.status === "paid") throw alreadyEntered()
   if (entry?.charging) throw stillCharging()
   return entry
+}
+
+const giveUpOtherHold = async (deps: Deps, tx: Db, id: string, userId: string, { event, distance }: Terms): Promise<void> => {
+  const [other] = await tx.select().from(registrations).where(and(
+    eq(registrations.id, id), eq(registrations.userId, userId), eq(registrations.eventId, event.id), ne(registrations.distanceId, distance.id), eq(registrations.status, "pending"),
+  )).for("no key update")
+  if (other?.charging) throw stillCharging()
+  if (other) await endEntry(deps, tx, other, "cancelled")
 }
 
 /** Holds the place, the merchandise and the price. Asking again changes the order, and neither extends a live hold nor raises its fee. */
@@ -79,6 +90,8 @@ export const holdPlace = async (deps: Deps, user: UserRow, input: RegistrationIn
   const writeHold = async (tx: Db): Promise<{ id: string, live?: RegistrationRow }> => {
     const fresh = holdAt(feeAt(distance, now), holdExpiry(terms, now))
     const [inserted] = await insertHold(tx, fresh)
+    // The crowd that is plainly too late is turned away here, so that it does not queue for the distance's lock.
+    if (inserted?.placesLeft === 0 && !terms.waiter) throw soldOut()
     if (inserted) return inserted
     const earlier = await lockOwnEntry(tx, distance.id, user.id)
     if (!earlier) return writeHold(tx)
@@ -89,6 +102,7 @@ export const holdPlace = async (deps: Deps, user: UserRow, input: RegistrationIn
   }
 
   return db.transaction(async (tx) => {
+    if (input.insteadOf) await giveUpOtherHold(deps, tx, input.insteadOf, user.id, terms)
     const { id, live } = await writeHold(tx)
     if (live?.discountCodeId !== discount?.id) requireUnexpired(discount, now)
     if (lines.length > 0) await tx.insert(merchLines).values(lines.map((line) => ({ ...line, registrationId: id })))

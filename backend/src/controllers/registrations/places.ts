@@ -7,19 +7,16 @@ import { distances } from "../../db/schema/events"
 import { merchLines, type RegistrationRow, registrations } from "../../db/schema/registrations"
 import { topic } from "../../services/queue"
 import { announceEntry, type EntryKeys } from "./announce"
-import { lockDistances, lockMerch, soldOut } from "./claim"
+import { lockDistances, lockMerch, unlessSoldOut } from "./claim"
 import { followUpTiming } from "./rush"
 import { slot, statement } from "./statement"
 
 /** An entry was switched or added by hand, so its ticket goes out by mail. */
 export const ticketIssued = topic<{ registrationId: string }>("ticketIssued")
 
-const raiseCount = statement<{ id: string }>("raise_count", sql`
-  update distances set registered_count = registered_count + 1 where id = ${slot("id")} and (cap is null or registered_count < cap) returning id`)
+const raiseCount = statement<{ id: string }>("raise_count", sql`update distances set registered_count = registered_count + 1 where id = ${slot("id")}`)
 
-export const takePlace = async (tx: Db, distanceId: string): Promise<void> => {
-  if ((await raiseCount(tx, { id: distanceId })).length === 0) throw soldOut()
-}
+export const takePlace = (tx: Db, distanceId: string): void => unlessSoldOut(tx, raiseCount(tx, { id: distanceId }))
 
 const givePlaceBack = async (deps: Deps, tx: Db, distanceId: string): Promise<void> => {
   await deps.queue.enqueue(tx, placesFreed, { distanceId })
@@ -53,7 +50,7 @@ export const recordSale = async (deps: Deps, tx: Db, sale: Sale): Promise<boolea
   const [entry] = await markPaid(tx, sale)
   if (!entry) return false
   await deps.queue.enqueue(tx, entryPaid, { registrationId: entry.id }, followUpTiming())
-  await takePlace(tx, entry.distanceId)
+  takePlace(tx, entry.distanceId)
   if (entry.hasMerch) await changeStock(tx, entry.id, -1)
   announceEntry(deps, tx, entry)
   return true
@@ -82,7 +79,7 @@ export const moveEntry = async (deps: Deps, tx: Db, entry: RegistrationRow, { di
   await tx.update(registrations).set({ distanceId, feeCents, discountCents, amountCents: entry.amountCents + differenceCents }).where(eq(registrations.id, entry.id))
   await deps.queue.enqueue(tx, ticketIssued, { registrationId: entry.id })
   await lockDistances(tx, [entry.distanceId, distanceId])
-  await takePlace(tx, distanceId)
+  takePlace(tx, distanceId)
   await givePlaceBack(deps, tx, entry.distanceId)
   announceEntry(deps, tx, entry)
 }

@@ -1,7 +1,8 @@
 import { SECOND } from "@racefinder/shared/rules/time"
 import type { EnqueueOptions } from "../../services/queue"
 
-const SALES_A_SECOND_IN_A_RUSH = 40
+// Low enough for a small server to reach while it is still sending receipts.
+const RUSH = { sales: 40, within: 2 * SECOND }
 const DEFERRED_FOR_SECONDS = 60
 
 // Real time, not the injected clock: this is about the load on this process.
@@ -10,6 +11,6 @@ const recentSales: number[] = []
 /** Notes a sale, and says when its receipt and notices should run. They cost more than the checkout, so in a rush the buyers go first. */
 export const followUpTiming = (): EnqueueOptions => {
   const now = performance.now()
-  const earlier = recentSales.push(now) > SALES_A_SECOND_IN_A_RUSH ? recentSales.shift() : undefined
-  return earlier !== undefined && now - earlier < SECOND ? { delaySeconds: DEFERRED_FOR_SECONDS } : {}
+  const earlier = recentSales.push(now) > RUSH.sales ? recentSales.shift() : undefined
+  return earlier !== undefined && now - earlier < RUSH.within ? { delaySeconds: DEFERRED_FOR_SECONDS } : {}
 }

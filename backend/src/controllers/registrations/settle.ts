@@ -36,9 +36,10 @@ const deliver = async (deps: Deps, tx: Db, { registrationId: id, amountCents, to
   await moveEntry(deps, tx, entry, { distanceId: toDistanceId, feeCents: toFeeCents ?? 0, differenceCents: amountCents })
 }
 
-/** A switch that used an offer from the waiting list and was not paid for gives the offer back. */
+/** A switch that used a turn on the waiting list and was not paid for gives back the offer, or the place in line. */
 const restoreOffer = (tx: Db, userId: string | null, paymentId: string): Promise<unknown> => tx.execute(sql`
-  update waiting_list turn set status = 'offered' where user_id = ${userId} and used_by_payment_id = ${paymentId} and offer_expires_at is not null and not exists (
+  update waiting_list turn set status = case when offer_expires_at is null then 'waiting' else 'offered' end
+  where user_id = ${userId} and used_by_payment_id = ${paymentId} and not exists (
     select 1 from waiting_list later where later.distance_id = turn.distance_id and later.user_id = turn.user_id and later.id > turn.id)`)
 
 // Anything else, such as a lost connection, leaves the charge open for the next check.

@@ -9,7 +9,7 @@ import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
 import { useToast } from "@/hooks/useToast"
 import { useOfferPush } from "@/hooks/usePush"
 import { useZodForm } from "@/hooks/useZodForm"
-import { fetchRegistration, holdPlace, payForEntry, releaseHold } from "@/services/registrationService"
+import { fetchRegistration, holdPlace, payForEntry } from "@/services/registrationService"
 import { type CheckoutValues, checkoutSchema, startingValues } from "./checkoutForm"
 import DetailsStep from "./DetailsStep"
 import PaymentStep from "./PaymentStep"
@@ -44,9 +44,8 @@ const Checkout = (props: Props) => {
   }
 
   const takeHold = useEntryAction(async (values: CheckoutValues) => {
-    const held = rememberRegistration(await holdPlace(values))
+    const held = rememberRegistration(await holdPlace({ ...values, insteadOf: hold?.id }))
     setHold(held)
-    if (hold && hold.id !== held.id) await releaseHold(hold.id)
     if (held.amountCents > 0) return held
     await payForEntry(held.id, { expectedCents: 0 })
     return rememberRegistration(await fetchRegistration(held.id))

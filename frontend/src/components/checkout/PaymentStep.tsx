@@ -13,6 +13,8 @@ import Fact from "@/components/ui/Fact"
 import Row from "@/components/ui/Row"
 import { usePayment } from "@/hooks/usePayment"
 import { rememberRegistration, useEntryAction, useRegistration } from "@/hooks/useRegistrations"
+import { useToast } from "@/hooks/useToast"
+import { ApiError } from "@/services/api"
 import { payForEntry, releaseHold } from "@/services/registrationService"
 import CheckoutFrame from "./CheckoutFrame"
 
@@ -23,10 +25,20 @@ interface Props {
   onPaid: (registrationId: string) => void
 }
 
+/** The order cannot be paid as it stands, however often Pay is pressed. */
+const needsNewOrder = (error: unknown): error is ApiError =>
+  error instanceof ApiError && (["price_changed", "out_of_stock", "sold_out"].includes(error.code) || "discountCode" in error.fields)
+
 const PaymentStep = ({ event, hold: firstCopy, onChangeOrder, onPaid }: Props) => {
   const hold = useRegistration(firstCopy.id).data ?? firstCopy
   const { id, status, amountCents, charging } = hold
   const payment = usePayment({ registrationId: id, expectedCents: amountCents, send: (input) => payForEntry(id, input) })
+  const toast = useToast()
+  const pay = payment.form.submitWith((card) => payment.pay(card).catch((error: unknown) => {
+    if (!needsNewOrder(error)) throw error
+    toast(error.code === "price_changed" ? error.message : `${error.message.replace(/\.$/, "")}. You have not been charged.`, "danger")
+    onChangeOrder()
+  }))
   const release = useEntryAction(async () => rememberRegistration(await releaseHold(id)))
 
   // The entry's state decides, not the button: a late answer from the bank arrives here too.
@@ -44,7 +56,7 @@ const PaymentStep = ({ event, hold: firstCopy, onChangeOrder, onPaid }: Props) =
       distanceName={hold.distance.name}
       order={hold}
       hold={hold}
-      button={<SubmitButton control={payment.form.control} label={label} icon="lock" disabled={charging} onPress={payment.form.submitWith(payment.pay)} />}
+      button={<SubmitButton control={payment.form.control} label={label} icon="lock" disabled={charging} onPress={pay} />}
       orderActions={(
         <Row wrap justify="space-between">
           <Button label="Change order" icon="edit" variant="plain" disabled={charging} onPress={onChangeOrder} />
