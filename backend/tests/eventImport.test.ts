@@ -135,7 +135,7 @@ describe("a file that cannot be read says why", () => {
     ["row 2 is out of place or never closed", async () => sheetOf(`"${row()}`, row())],
     ["CSV UTF-8", async () => Buffer.from(CLEAN, "latin1")],
     ["cannot be read", async () => (await workbook([["Title"]])).subarray(0, 300)],
-    ["unpacks to more than 80 MB", () => withSheet(new Uint8Array(81 * 1024 * 1024))],
+    ["unpacks to more than 50 MB", () => withSheet(new Uint8Array(51 * 1024 * 1024))],
     ["far outside its table", () => withSheet(strToU8("<worksheet><sheetData><row r=\"1048576\"><c r=\"XFD1048576\"><v>1</v></c></row></sheetData></worksheet>"))],
   ])("%s", async (words, make) => {
     expect((await upload(await make()).expect(400)).body.error.fields.file).toContain(words)

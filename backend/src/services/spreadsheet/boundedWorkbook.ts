@@ -1,9 +1,12 @@
 import { Unzip, UnzipInflate, zipSync } from "fflate"
-import { UnreadableSheet } from "./sheet"
+import { MAX_CELLS, UnreadableSheet } from "./sheet"
 
-const MAX_UNPACKED_MB = 80
+// As text it takes twice this in memory.
+const MAX_UNPACKED_MB = 50
 const MAX_PARTS = 2000
-const MAX_GRID_CELLS = 20_000_000
+// Excel's own limits are 1,048,576 rows and 65,490 styles. Some programs write out every row, just for its formatting.
+const MAX_ROWS = 2 ** 20
+const MAX_ELEMENTS = { row: MAX_ROWS, si: MAX_CELLS, "xf|numFmt|sheet|Relationship": 200_000 }
 // Deflate expands at most about a thousandfold, so no step overshoots the limit by much.
 const STEP_BYTES = 8 * 1024
 
@@ -35,22 +38,34 @@ const unpack = (content: Buffer): Map<string, Buffer> => {
 const columnNumber = (letters: string): number => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0)
 
 /** The reader fills in every cell up to the furthest one, so a tiny file with one far-off cell would exhaust memory. */
-const gridSize = (xml: string): number => {
-  let rows = xml.match(/[<:]row\b/g)?.length ?? 0
-  let columns = 1
+const gridFits = (xml: string): boolean => {
+  let [rows, filledRows, filledColumns] = [0, 0, 0]
   for (const [, address = "", isEmpty] of xml.matchAll(/\sr\s*=\s*["']([^"']{0,20})(?:[^<>]{0,80}(\/>))?/g)) {
     const [, letters = "", row = Infinity] = /^([A-Z]*)(\d+)$/.exec(address) ?? []
     rows = Math.max(rows, Number(row))
-    if (!isEmpty) columns = Math.max(columns, columnNumber(letters))
+    if (!letters || isEmpty) continue
+    filledRows = rows
+    filledColumns = Math.max(filledColumns, columnNumber(letters))
   }
-  return rows * Math.max(columns, 10)
+  // A row costs as much memory as several cells.
+  return rows <= MAX_ROWS && filledRows * Math.max(filledColumns, 8) <= MAX_CELLS
 }
+
+/** The reader keeps an object for each of these elements, however small it is in the file. */
+const elementsFit = (xml: string): boolean => Object.entries(MAX_ELEMENTS).every(([names, limit]) => {
+  const opening = new RegExp(`<(?:[\\w.-]{1,40}:)?(?:${names})\\b`, "g")
+  let count = 0
+  while (count <= limit && opening.test(xml)) count++
+  return count <= limit
+})
 
 /** The workbook's XML, packed again without compression once it is known to be of a safe size. */
 export const boundedWorkbook = (content: Buffer): Uint8Array => {
   const parts = unpack(content)
-  if ([...parts.values()].some((part) => part.includes("sheetData") && gridSize(part.toString("latin1")) > MAX_GRID_CELLS)) {
-    throw new UnreadableSheet("This workbook has cells far outside its table. Save just the one sheet as CSV")
+  for (const part of parts.values()) {
+    const xml = part.toString("latin1")
+    if (!elementsFit(xml)) throw new UnreadableSheet("This workbook holds too much to read. Save just the one sheet as CSV")
+    if (xml.includes("sheetData") && !gridFits(xml)) throw new UnreadableSheet("This workbook has too many cells, or some far outside its table. Save just the table as CSV")
   }
   return zipSync(Object.fromEntries(parts), { level: 0 })
 }

@@ -1,8 +1,18 @@
+import { formatCount } from "@racefinder/shared/rules/text"
 import Papa from "papaparse"
-import { UnreadableSheet } from "./sheet"
+import { MAX_CELLS, UnreadableSheet } from "./sheet"
 
 const SEPARATORS = [",", ";", "\t", "|"]
 const ROWS_SAMPLED = 60
+const CHARACTERS_SAMPLED = 64 * 1024
+const MAX_LINES = 250_000
+
+const requireAtMost = (limit: number, things: string, character: string, text: string): void => {
+  let count = 0
+  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) {
+    if (++count > limit) throw new UnreadableSheet(`This file has more than ${formatCount(limit)} ${things}. Delete the rows and columns that are not needed`)
+  }
+}
 
 const decode = (content: Buffer): string => {
   try {
@@ -21,9 +31,14 @@ const regularity = (text: string, delimiter: string): number => {
 }
 
 export const readCsv = (content: Buffer): string[][] => {
-  const text = decode(content).replace(/\r\n?/g, "\n")
-  const scores = SEPARATORS.map((separator) => regularity(text, separator))
-  const { data, errors: [fault] } = Papa.parse<string[]>(text, { delimiter: SEPARATORS[scores.indexOf(Math.max(...scores))], newline: "\n" })
+  const raw = decode(content)
+  for (const lineEnd of ["\r", "\n"]) requireAtMost(MAX_LINES, "rows", lineEnd, raw)
+  const text = raw.replace(/\r\n?/g, "\n")
+  const scores = SEPARATORS.map((separator) => regularity(text.slice(0, CHARACTERS_SAMPLED), separator))
+  const delimiter = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ","
+  requireAtMost(MAX_CELLS, "cells", delimiter, text)
+  requireAtMost(MAX_CELLS, "quotation marks", "\"", text)
+  const { data, errors: [fault] } = Papa.parse<string[]>(text, { delimiter, newline: "\n" })
   // An open quote swallows the rows after it.
   if (fault) throw new UnreadableSheet(`A quotation mark in row ${(fault.row ?? 0) + 1} is out of place or never closed`)
   return data

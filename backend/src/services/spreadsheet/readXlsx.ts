@@ -1,4 +1,5 @@
 import { DAY, SECOND } from "@racefinder/shared/rules/time"
+import pLimit from "p-limit"
 import { readSheet } from "read-excel-file/node"
 import { boundedWorkbook } from "./boundedWorkbook"
 import { UnreadableSheet } from "./sheet"
@@ -29,11 +30,14 @@ const cellText = (cell: unknown): string => {
   return typeof cell === "number" ? String(Number(cell.toPrecision(15))) : String(cell ?? "")
 }
 
+// An unpacked workbook can take a hundred megabytes.
+const oneAtOnce = pLimit(1)
+
 /** The first sheet. */
-export const readXlsx = async (content: Buffer): Promise<string[][]> => {
+export const readXlsx = (content: Buffer): Promise<string[][]> => oneAtOnce(async () => {
   try {
     return (await readSheet(Buffer.from(boundedWorkbook(content)))).map((cells) => cells.map(cellText))
   } catch (error) {
     throw error instanceof UnreadableSheet ? error : new UnreadableSheet("This workbook cannot be read. Save it again as xlsx or CSV")
   }
-}
+})
