@@ -35,6 +35,9 @@ describe("audiences", () => {
     const seenBy = async (reader) => titlesOf(await boardOf(reader, race.id)).sort().join()
 
     expect(await seenBy(cast.coDirector)).toBe("crew,directors,role,shift")
+    const membersOf = async (title, query) => (await boardOf(director, race.id, query)).find((thread) => thread.title === title).memberIds
+    expect(await membersOf("shift")).toEqual([director, cast.coDirector, cast.lead, cast.volunteer].map(({ id }) => id).sort())
+    expect(await membersOf("shift", { brief: true })).toBeUndefined()
     for (const reader of [cast.lead, cast.volunteer]) expect(await seenBy(reader)).toBe("crew,role,shift")
     for (const reader of [sameRole.lead, sameRole.volunteer]) expect(await seenBy(reader)).toBe("crew,role")
     expect(await seenBy(otherRole.volunteer)).toBe("crew")

@@ -225,7 +225,7 @@ describe("chats", () => {
     await socket.roundTrip()
     expect(socket.frames.filter(({ type }) => type === "message")).toEqual([])
     expect((await cy.get(`/threads/${threadId}/messages`)).status).toBe(404)
-    expect(await history(bo, threadId)).toMatchObject([{ kind: "left", senderId: cy.id }, { text: "Just us" }])
+    expect(await history(bo, threadId)).toMatchObject([{ kind: "left", senderId: cy.id, text: "left the group" }, { text: "Just us" }])
     for (const member of [ada, bo]) await ok(member.post(`/threads/${threadId}/leave`))
     expect(await app.rows`select id from threads where id = ${threadId}`).toEqual([])
   })
@@ -258,6 +258,19 @@ describe("chats", () => {
     expect((await chatsOf(bo))[0].unreadCount).toBe(1)
     expect(texts(await history(ada, threadId))).toEqual(["From Ada, @Bo Marsh", "From Cy!"])
     expect(await history(cy, threadId)).toHaveLength(3)
+  })
+
+  test("a blocked person's message neither moves the group up the list nor keeps its notification unread", async () => {
+    const { ada, bo, cy, threadId } = await trio()
+    await ok(bo.put(`/users/${ada.id}/block`))
+    const heard = await say(cy, threadId, "From Cy")
+    expect(await threadNotices(app, bo)).toMatchObject([{ read: false }])
+    const direct = await startChat(bo, cy)
+    await app.travel(5000)
+    await say(ada, threadId, "From Ada")
+    expect(await chatsOf(bo)).toMatchObject([{ id: direct.id }, { id: threadId, lastMessageAt: heard.createdAt }])
+    await ok(bo.put(`/threads/${threadId}/read`, { seq: heard.seq }))
+    expect(await threadNotices(app, bo)).toMatchObject([{ read: true }])
   })
 
   test("erasing someone empties their messages and mentions, and a catch-up says so", async () => {

@@ -12,7 +12,7 @@ const TYPING_PAUSE_MS = 250
 
 /** The top threads are stored unopened, so that they can be read where there is no signal. */
 export const useBoardThreads = (eventId: string, view: BoardView): PagedQuery<Page<ThreadSummary>> => {
-  const query = usePagedQuery(["board", eventId, "list", view], (cursor) => fetchBoardThreads(eventId, { view, cursor }), { keptOffline: true })
+  const query = usePagedQuery(["board", eventId, "list", view], (cursor) => fetchBoardThreads(eventId, { view, cursor, brief: true }), { keptOffline: true })
   const threads = query.data?.items
   useEffect(() => {
     for (const { id } of threads?.slice(0, THREADS_STORED_AHEAD) ?? []) void queryClient.prefetchQuery({ queryKey: logKey(id), staleTime: Infinity })

@@ -7,6 +7,7 @@ import { useEffect, useSyncExternalStore } from "react"
 import { fetchMessages, markThreadRead } from "@/services/threadService"
 import { loadOlderMessages, logKey, MESSAGES_PER_PAGE, threadKey } from "@/store/messageLogs"
 import { queryClient } from "@/store/queryClient"
+import { refetchSoon } from "@/websocket/staleSocket"
 import { useOnline } from "./useOnline"
 import { usePagedQuery } from "./usePagedQuery"
 
@@ -43,7 +44,7 @@ export const useReadMark = ({ id, eventId, readSeq }: ThreadSummary, seq: number
     if (!isDue) return
     const remember = (): void => {
       queryClient.setQueryData<ThreadSummary>(threadKey(id), (thread) => thread && { ...thread, readSeq: Math.max(thread.readSeq, seq) })
-      void queryClient.invalidateQueries({ queryKey: eventId ? ["board", eventId] : ["chats"] })
+      void refetchSoon(eventId ? ["board", eventId] : ["chats"])
     }
     // A mark that fails is made up for by the next one.
     const mark = (): void => void markThreadRead(id, seq).then(remember, () => undefined)

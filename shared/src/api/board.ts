@@ -3,7 +3,6 @@ import { acknowledgement, pageOf } from "../schemas/common"
 import { counter, message } from "../schemas/message"
 import {
   acknowledgementPage, acknowledgementsQuery, boardAttention, boardAudiences, boardQuery, boardSummary, boardThreadInput, searchHit, searchQuery, thread, threadChanges,
-  threadSummary,
 } from "../schemas/thread"
 import { endpoint } from "./endpoint"
 
@@ -11,7 +10,7 @@ const access = "member"
 
 export const boardApi = {
   mine: endpoint({ method: "get", path: "/users/me/boards", summary: "List the boards of the current races that you crew", access, reply: pageOf(boardSummary) }),
-  threads: endpoint({ method: "get", path: "/events/:id/board/threads", summary: "List a board's threads, the most pressing first", access, query: boardQuery, reply: pageOf(threadSummary) }),
+  threads: endpoint({ method: "get", path: "/events/:id/board/threads", summary: "List a board's threads, the most pressing first", access, query: boardQuery, reply: pageOf(thread.partial({ memberIds: true })) }),
   start: endpoint({ method: "post", path: "/events/:id/board/threads", summary: "Start a discussion, an announcement or a problem report", access, body: boardThreadInput, reply: thread, status: 201 }),
   audiences: endpoint({ method: "get", path: "/events/:id/board/audiences", summary: "List the audiences that you may write to", access, reply: boardAudiences }),
   search: endpoint({ method: "get", path: "/events/:id/board/search", summary: "Search a board's titles and messages", access, query: searchQuery, reply: pageOf(searchHit) }),

@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { id, line, optionalText, pageOf, pageQuery, timestamp } from "./common"
+import { id, line, optionalText, pageOf, pageQuery, queryFlag, timestamp } from "./common"
 import { counter, message, messageFields, SAYS_NOTHING } from "./message"
 import { AUDIENCE_KINDS, THREAD_KINDS, THREAD_PURPOSES, URGENCIES } from "./threadKinds"
 import { person } from "./user"
@@ -88,7 +88,8 @@ export type SearchQuery = z.output<typeof searchQuery>
 export const BOARD_VIEWS = ["all", "unread", "announcements", "problems"] as const
 export type BoardView = (typeof BOARD_VIEWS)[number]
 
-export const boardQuery = pageQuery.extend({ view: z.enum(BOARD_VIEWS).default("all") })
+/** `brief` leaves out `memberIds`, which for a large crew is most of the reply. */
+export const boardQuery = pageQuery.extend({ view: z.enum(BOARD_VIEWS).default("all"), brief: queryFlag.default(false) })
 export type BoardQuery = z.output<typeof boardQuery>
 
 export const searchHit = message.extend({ threadTitle: z.string() })

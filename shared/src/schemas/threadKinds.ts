@@ -9,7 +9,7 @@ export const AUDIENCE_KINDS = ["crew", "role", "shift", "directors"] as const
 export const URGENCIES = ["low", "normal", "urgent"] as const
 export type Urgency = (typeof URGENCIES)[number]
 
-/** All but "text" record something that the sender did, and the app puts it into words. */
+/** All but "text" record something that the sender did, in words that follow their name. */
 export const MESSAGE_KINDS = ["text", "left", "claimed", "released", "resolved", "reopened", "locked", "unlocked"] as const
 export type MessageKind = (typeof MESSAGE_KINDS)[number]
 

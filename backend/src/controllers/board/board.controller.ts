@@ -9,6 +9,7 @@ import { readsThread } from "../../core/permissions/threads"
 import { onlyRow } from "../../db/queries"
 import { events } from "../../db/schema/events"
 import { threadMarks, threads } from "../../db/schema/threads"
+import { withReaderIds } from "../threads/readers"
 import { awaitsAcknowledgement, hasUnread, isOpenProblem, isUnconfirmed, markOf } from "../threads/threadFacts"
 import { pageOfThreads } from "../threads/threadList"
 
@@ -33,7 +34,8 @@ export const listBoardThreads = async (deps: Deps, user: Asker, eventId: string,
     announcements: eq(threads.purpose, "announcement"),
     problems: eq(threads.purpose, "problem"),
   }[query.view]
-  return pageOfThreads(deps, user.id, and(eq(threads.eventId, eventId), inView), query, rankFor(user))
+  const page = await pageOfThreads(deps, user.id, and(eq(threads.eventId, eventId), inView), query, rankFor(user))
+  return query.brief ? page : { ...page, items: await withReaderIds(deps.db, page.items) }
 }
 
 export const readAttention = async (deps: Deps, user: Asker, eventId: string): Promise<z.input<typeof boardAttention>> => {

@@ -58,7 +58,7 @@ export const moveProblem = (deps: Deps, user: { id: string }, threadId: string, 
   await tx.update(threads).set(changes(user.id, deps.clock.now())).where(eq(threads.id, threadId))
   const record = await appendMessage(deps, tx, user.id, threadId, { kind: note })
   if (!record) return
-  const wording = { key: noticeKeyOf(record.id), actorId: user.id, body: `${record.sender.displayName} ${note} this problem.` }
+  const wording = { key: noticeKeyOf(record.id), actorId: user.id, body: `${record.sender.displayName} ${record.text}.` }
   await (step === "claim" || step === "resolve"
     ? notifyReaders(deps, tx, threadId, eq(users.id, thread.authorId), { ...wording, title: (title) => title })
     : raiseProblem(deps, tx, thread, wording))

@@ -2,7 +2,7 @@ import { foldForSearch } from "@racefinder/shared/rules/text"
 import type { Page } from "@racefinder/shared/schemas/common"
 import type { SearchQuery } from "@racefinder/shared/schemas/thread"
 import type { Person } from "@racefinder/shared/schemas/user"
-import { and, like, lt, sql } from "drizzle-orm"
+import { and, eq, like, lt, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { requireThread } from "../../core/permissions/threadPowers"
 import { seesSender } from "../../core/permissions/threads"
@@ -11,6 +11,7 @@ import { users } from "../../db/schema/accounts"
 import { threadMarks, threads } from "../../db/schema/threads"
 import { pageOfPeople } from "./people"
 import { isReaderOf } from "./readers"
+import { hasUnread, markOf } from "./threadFacts"
 
 export const ONE_MARK = [threadMarks.threadId, threadMarks.userId]
 
@@ -20,7 +21,9 @@ export const markRead = async (deps: Deps, user: { id: string }, threadId: strin
   const readSeq = Math.min(seq, thread.lastSeq)
   await deps.db.insert(threadMarks).values({ threadId, userId: user.id, readSeq })
     .onConflictDoUpdate({ target: ONE_MARK, set: { readSeq }, setWhere: lt(threadMarks.readSeq, readSeq) })
-  if (readSeq === thread.lastSeq) await markThreadNoticesRead(deps, deps.db, user.id, threadId)
+  // The last message may be one that a block hides, which the reader can never name.
+  const [state] = await deps.db.select({ hasUnread: hasUnread(user.id) }).from(threads).innerJoin(threadMarks, markOf(user.id)).where(eq(threads.id, threadId))
+  if (!state?.hasUnread) await markThreadNoticesRead(deps, deps.db, user.id, threadId)
   deps.live.touchUsers(deps.db, [user.id], "chats")
 }
 

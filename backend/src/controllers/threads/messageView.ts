@@ -1,4 +1,5 @@
 import type { Message } from "@racefinder/shared/schemas/message"
+import type { MessageKind } from "@racefinder/shared/schemas/threadKinds"
 import type { Person } from "@racefinder/shared/schemas/user"
 import { and, eq, isNull, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { SelectedFields } from "drizzle-orm/pg-core"
@@ -22,13 +23,24 @@ export interface MessageSource {
   eventId: string | null
 }
 
+// A note carries its own words, so that a client that knows only `text` shows no empty message.
+const NOTES: Partial<Record<MessageKind, string>> = {
+  left: "left the group",
+  claimed: "claimed this problem",
+  released: "released this problem",
+  resolved: "resolved this problem",
+  reopened: "reopened this problem",
+  locked: "locked this thread",
+  unlocked: "unlocked this thread",
+}
+
 export const toMessage = (deps: Deps, { message, sender, eventId }: MessageSource): Message => {
   const { id, threadId, seq, revision, senderId, clientId, kind } = message
   const removed = message.deletedAt || sender.deletionRequestedAt ? "deleted" : message.hidden ? "hidden" : null
   return {
     id, threadId, eventId, seq, revision, senderId, clientId, kind, removed,
     sender: toWriter(deps, sender),
-    text: removed ? "" : message.text,
+    text: NOTES[kind] ?? (removed ? "" : message.text),
     photoUrls: removed ? [] : message.photoIds.map((photoId) => photoUrl(deps, photoId)),
     mentions: removed ? [] : message.mentions,
     createdAt: message.createdAt.toISOString(),

@@ -1,5 +1,6 @@
 import { MAX_UNREAD_COUNT } from "@racefinder/shared/schemas/thread"
 import { eq, type SQL, sql } from "drizzle-orm"
+import { seesSender } from "../../core/permissions/threads"
 import { subquery } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import { messages, threadMarks, threads } from "../../db/schema/threads"
@@ -21,6 +22,13 @@ export const newestUnread = (viewerId: string, count = MAX_UNREAD_COUNT): SQL =>
   sql`(select ${messages.mentions} ${unreadMessages(viewerId)} order by ${messages.seq} desc limit ${sql.raw(String(count))})`
 
 export const hasUnread = (viewerId: string): SQL<boolean> => subquery(sql`${newestUnread(viewerId, 1)} is not null`)
+
+const lastHeardAt = (viewerId: string): SQL => sql`select heard.created_at from messages heard
+  where heard.thread_id = ${threads.id} and ${seesSender(viewerId, sql`heard.sender_id`, threads.kind)} order by heard.seq desc limit 1`
+
+/** A message that a block hides from the viewer does not move its group up their list. */
+export const lastMessageAtFor = (viewerId: string): SQL<Date> =>
+  subquery<Date>(sql`case when ${threads.kind} = 'group' then coalesce((${lastHeardAt(viewerId)}), ${threads.createdAt}) else ${threads.lastMessageAt} end`).mapWith(threads.lastMessageAt)
 
 export const isOpenProblem = sql`(${threads.purpose} = 'problem' and ${threads.resolvedAt} is null)`
 

@@ -5,6 +5,7 @@ import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { readCursor, toPage } from "../../core/paging"
 import { threads } from "../../db/schema/threads"
+import { lastMessageAtFor } from "./threadFacts"
 import { selectThreads, toSummary } from "./threadView"
 
 const sortKey = z.tuple([z.int().min(0).max(100), instant, id])
@@ -14,8 +15,9 @@ export const pageOfThreads = async (
   deps: Deps, viewerId: string, condition: SQL | undefined, { limit, cursor }: PageQuery, rank = sql<number>`0::int`,
 ): Promise<Page<ThreadSummary>> => {
   const after = readCursor(sortKey, cursor)
-  const follows = after && sql`(${rank}, ${threads.lastMessageAt}, ${threads.id}) < (${after[0]}::int, ${after[1].toISOString()}::timestamptz, ${after[2]}::uuid)`
-  const rows = await selectThreads(deps.db, viewerId, and(condition, follows), rank).orderBy(desc(rank), desc(threads.lastMessageAt), desc(threads.id)).limit(limit + 1)
-  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.thread.lastMessageAt, row.thread.id])
+  const lastMessageAt = lastMessageAtFor(viewerId)
+  const follows = after && sql`(${rank}, ${lastMessageAt}, ${threads.id}) < (${after[0]}::int, ${after[1].toISOString()}::timestamptz, ${after[2]}::uuid)`
+  const rows = await selectThreads(deps.db, viewerId, and(condition, follows), rank).orderBy(desc(rank), desc(lastMessageAt), desc(threads.id)).limit(limit + 1)
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.rank, row.lastMessageAt, row.thread.id])
   return { items: items.map((row) => toSummary(deps, viewerId, row)), nextCursor }
 }

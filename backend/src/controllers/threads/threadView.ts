@@ -13,7 +13,7 @@ import { shifts } from "../../db/schema/volunteers"
 import { audienceLabel } from "./audienceLabel"
 import { excerptOf, mentionsUser, toWriter, type Writer } from "./messageView"
 import { readerIds } from "./readers"
-import { acknowledgementTally, announcementText, awaitsAcknowledgement, legibleMessages, markOf, newestUnread } from "./threadFacts"
+import { acknowledgementTally, announcementText, awaitsAcknowledgement, lastMessageAtFor, legibleMessages, markOf, newestUnread } from "./threadFacts"
 
 const WRITER_JSON = sql`json_build_object('id', ${users.id}, 'displayName', ${users.displayName}, 'photoId', ${users.photoId}, 'deletionRequestedAt', ${users.deletionRequestedAt})`
 
@@ -33,6 +33,7 @@ const summaryColumns = (viewerId: string) => ({
   lastMessage: subquery<ThreadSummary["lastMessage"]>(sql`
     select json_build_object('senderId', ${users.id}, 'senderName', ${users.displayName}, 'text', ${messages.text})
     ${legibleMessages(viewerId)} order by ${messages.seq} desc limit 1`),
+  lastMessageAt: lastMessageAtFor(viewerId),
   announcementText,
   awaited: awaitsAcknowledgement(viewerId),
   tally: acknowledgementTally,
@@ -78,7 +79,7 @@ export const toSummary = (deps: Deps, viewerId: string, source: ThreadSource): T
       resolvedAt: thread.resolvedAt?.toISOString() ?? null,
     },
     can: powersIn(source, viewerId),
-    lastMessageAt: thread.lastMessageAt.toISOString(),
+    lastMessageAt: source.lastMessageAt.toISOString(),
     createdAt: thread.createdAt.toISOString(),
   }
 }

@@ -1,5 +1,4 @@
 import type { Message } from "@racefinder/shared/schemas/message"
-import type { MessageKind } from "@racefinder/shared/schemas/threadKinds"
 import { memo } from "react"
 import { StyleSheet, View } from "react-native"
 import Avatar from "@/components/ui/Avatar"
@@ -15,16 +14,6 @@ interface Props extends TimelineEntry {
   isFound: boolean
   showsNames: boolean
   onChoose: (message: Message) => void
-}
-
-const NOTES: Record<Exclude<MessageKind, "text">, string> = {
-  left: "left the group",
-  claimed: "claimed this problem",
-  released: "released this problem",
-  resolved: "resolved this problem",
-  reopened: "reopened this problem",
-  locked: "locked this thread",
-  unlocked: "unlocked this thread",
 }
 
 const AVATAR_SIZE = 32
@@ -46,7 +35,7 @@ const MessageRow = ({ message, day, isFirstUnread, startsRun, isOwn, isFound, sh
           {isNamed && <View style={{ width: AVATAR_SIZE }}>{startsRun && <Avatar person={message.sender} size={AVATAR_SIZE} />}</View>}
           <MessageBubble message={message} isOwn={isOwn} isFound={isFound} showsName={isNamed && startsRun} onPress={() => onChoose(message)} />
         </Row>
-      ) : <Text variant="small" tone="muted" center style={styles.aside}>{isOwn ? "You" : message.sender.displayName} {NOTES[message.kind]}</Text>}
+      ) : <Text variant="small" tone="muted" center style={styles.aside}>{isOwn ? "You" : message.sender.displayName} {message.text}</Text>}
     </View>
   )
 }
