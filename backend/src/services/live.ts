@@ -23,7 +23,7 @@ export const sessionsEnded = signal<{ userId: string }>("sessionsEnded")
 
 export interface Live {
   /** Delivered when `tx` commits, in commit order. */
-  publish<Payload>(tx: Db, signal: Signal<Payload>, payload: Payload): Promise<void>
+  publish<Payload>(tx: Db, signal: Signal<Payload>, ...payloads: Payload[]): Promise<void>
   /** Delivered to this instance alone, straight after the commit. It skips the database, so it may be of any size. */
   publishHere<Payload>(tx: Db, signal: Signal<Payload>, payload: Payload): void
   here: EventEmitter<{ signal: [name: string, payload: unknown] }>
@@ -76,7 +76,7 @@ export const createLive = (db: Db, log: Log): Live => {
     here,
     instanceId: randomUUID(),
     publishHere: (tx, { name }, payload) => afterCommit(tx, () => here.emit("signal", name, payload)),
-    publish: (tx, { name }, payload) => send(tx, [[name, payload]]),
+    publish: (tx, { name }, ...payloads) => send(tx, payloads.map((payload) => [name, payload])),
     touchEvent: (tx, eventId, ...subjects) => gather(tx, eventsChanged.name, subjects, [eventId]),
     touchUsers: (tx, userIds, ...subjects) => gather(tx, usersChanged.name, subjects, userIds),
     flush,

@@ -6,7 +6,7 @@ import { runStatement } from "../db/queries"
 import type { Log } from "./log"
 
 /** How many jobs each lane runs at once. Lanes keep a hanging gateway or a large broadcast from delaying the rest. */
-export const LANES = { urgent: 4, normal: 4, bulk: 3, push: 4, mail: 4, mailshot: 2, payments: 4 } as const
+export const LANES = { urgent: 4, normal: 4, bulk: 4, push: 4, mail: 4, mailshot: 2, payments: 4 } as const
 export type Lane = keyof typeof LANES
 
 /** Something that happened. Every subscriber gets a job of its own. The payload must be JSON. */

@@ -80,6 +80,6 @@ export const writeBatch = async (deps: Deps, addressed: Addressed[]): Promise<vo
     await foldGroups(tx, notices, ids, now)
     if (notices.some(({ push }) => push !== false)) await deps.queue.enqueue(tx, pushesDue, null)
     if (notices.some(({ email }) => email)) await deps.queue.enqueue(tx, emailsDue, null)
-    for (const part of inChunks(ids, IDS_PER_SIGNAL)) await deps.live.publish(tx, noticesWritten, { ids: part })
+    await deps.live.publish(tx, noticesWritten, ...inChunks(ids, IDS_PER_SIGNAL).map((part) => ({ ids: part })))
   })
 }
