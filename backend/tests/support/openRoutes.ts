@@ -5,7 +5,7 @@ const routes = (method: string, paths: string) => paths.trim().split(/\s+/).map(
 export const FOR_VISITORS = [
   ...routes("get", `
     /health /site /auth/social /calendar.ics /media/{id} /unsubscribe/{token}
-    /events /search/clusters /search/start /search/widenings /places /places/at /places/tile
+    /events /events/import/template /search/clusters /search/start /search/widenings /places /places/at /places/tile
     /events/{id} /events/{id}/calendar.ics /events/{id}/cover /events/{id}/results /events/{id}/shifts`),
   ...routes("post", "/auth/signup /auth/login /auth/social /auth/end-session /auth/forgot-password /auth/reset-password /unsubscribe/{token}"),
 ]
