@@ -20,7 +20,9 @@ export const checkIn = ({ db, clock, live }: Deps, user: UserRow, eventId: strin
   const rows = await tx.select({ id: registrations.id, userId: registrations.userId, status: statusAtDesk, codeHash, checkedInAt: registrations.checkedInAt })
     .from(registrations).where(and(scanned, eq(registrations.eventId, eventId))).orderBy(registrations.id).for("no key update")
   const entries = new Map(rows.map((row) => [row.id, row]))
-  const elsewhere = scans.every((scan) => entries.has(scan.registrationId)) ? [] : await tx.select({ id: registrations.id }).from(registrations).where(and(scanned, ne(registrations.eventId, eventId)))
+  const elsewhere = scans.every((scan) => entries.has(scan.registrationId))
+    ? []
+    : await tx.select({ id: registrations.id }).from(registrations).where(and(scanned, ne(registrations.eventId, eventId)))
 
   const changed = new Set<(typeof rows)[number]>()
   const items = scans.map(({ registrationId, code, at: claimed }) => {

@@ -46,7 +46,8 @@ const changeResults = <Outcome>(deps: Deps, user: UserRow, eventId: string, chan
   })
 
 const store = async (deps: Deps, tx: Db, event: EventRow, finishes: NewResult[]): Promise<void> => {
-  const rows = finishes.map(({ registrationId, distanceId, bib, finishSeconds, status, disqualified }) => ({ registrationId, distanceId, bib, finishSeconds, status, disqualified }))
+  const rows = finishes.map(({ registrationId, distanceId, bib, finishSeconds, status, disqualified }) =>
+    ({ registrationId, distanceId, bib, finishSeconds, status, disqualified }))
   await tx.execute(sql`
     insert into results (registration_id, event_id, distance_id, bib, finish_seconds, status, disqualified)
     select "registrationId", ${event.id}, "distanceId", bib, "finishSeconds", status, disqualified

@@ -12,7 +12,9 @@ import { results, standingOf } from "../../db/schema/results"
 
 const standing = standingOf(results)
 
-export const listResults = async ({ db }: Deps, user: UserRow | null, eventId: string, { distanceId, q, limit, cursor }: z.output<typeof resultsQuery>): Promise<z.input<typeof resultsPage>> => {
+export const listResults = async (
+  { db }: Deps, user: UserRow | null, eventId: string, { distanceId, q, limit, cursor }: z.output<typeof resultsQuery>,
+): Promise<z.input<typeof resultsPage>> => {
   const { event, isDirector } = await requireVisibleEvent(db, user, eventId)
   const publishedAt = event.resultsPublishedAt
   if (!publishedAt && !isDirector) return { items: [], nextCursor: null, publishedAt }

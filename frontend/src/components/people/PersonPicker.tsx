@@ -3,6 +3,7 @@ import { useState } from "react"
 import Avatar from "@/components/ui/Avatar"
 import Chip from "@/components/ui/Chip"
 import Column from "@/components/ui/Column"
+import Icon from "@/components/ui/Icon"
 import ListRow from "@/components/ui/ListRow"
 import Loaded from "@/components/ui/Loaded"
 import Row from "@/components/ui/Row"
@@ -41,7 +42,7 @@ const PersonPicker = ({ label, chosen, onChange }: Props) => {
           {({ items }) => items.length === 0 && searching
             ? <Text tone="muted">Nobody has that name. They may need to create an account first.</Text>
             : items.filter((person) => !chosen.some(({ id }) => id === person.id)).slice(0, SUGGESTIONS).map((person) => (
-              <ListRow key={person.id} leading={<Avatar person={person} size={32} />} title={person.displayName} onPress={() => choose(person)} />
+              <ListRow key={person.id} leading={<><Icon name="add" size={16} /><Avatar person={person} size={32} /></>} title={person.displayName} onPress={() => choose(person)} />
             ))}
         </Loaded>
       )}

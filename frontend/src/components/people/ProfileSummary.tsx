@@ -34,7 +34,9 @@ const ProfileSummary = ({ profile, isOwn }: { profile: Profile, isOwn: boolean }
       </Row>
     </Card>
     <Section title="Upcoming races">
-      {profile.upcomingRaces?.map((race) => <ListRow key={race.id} leading={<DateBlock date={race.startDate} />} title={race.title} detail={race.placeLabel} href={links.event(race.id)} />)}
+      {profile.upcomingRaces?.map((race) => (
+        <ListRow key={race.id} leading={<DateBlock date={race.startDate} />} title={race.title} detail={race.placeLabel} href={links.event(race.id)} />
+      ))}
       {!profile.upcomingRaces?.length && <Text tone="muted">{profile.upcomingRaces ? "No races shared yet." : "Only followers see these."}</Text>}
     </Section>
     <Section title="Posts" />
