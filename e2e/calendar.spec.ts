@@ -85,6 +85,9 @@ test("a runner sets a goal, and after a restart with no network still has the ca
   await restarted.goBack()
   await restarted.getByRole("link", { name: /Bag drop/ }).click()
   await expect(restarted.getByText("Bring gloves.")).toBeVisible()
+  await restarted.goBack()
+  await restarted.getByText("Past", { exact: true }).click()
+  await expect(restarted.getByText("No past races yet")).toBeVisible()
 })
 
 test("a shift over midnight is shown as current, with both dates", async ({ open }) => {

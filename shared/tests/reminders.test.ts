@@ -1,5 +1,5 @@
 import fc from "fast-check"
-import { formatDuration, parseDuration } from "../src/rules/duration"
+import { formatDuration, parseDuration, parseGoal } from "../src/rules/duration"
 import { quietUntil } from "../src/rules/quietHours"
 import { planLocalReminders } from "../src/rules/reminders"
 import { DAY, shifted } from "../src/rules/time"
@@ -67,4 +67,15 @@ describe("durations", () => {
   test("read back as they were written", () => {
     fc.assert(fc.property(fc.nat(10_000_000), (seconds) => parseDuration(formatDuration(seconds)) === seconds), { seed: 1 })
   })
+})
+
+test.each([
+  ["3:30", 42_195, "3:30:00"],
+  ["1.45", 21_097, "1:45:00"],
+  ["30:00", 160_934, "30:00:00"],
+  ["49:30", 10_000, "49:30"],
+  ["5,10", 1609, "5:10"],
+  ["3:29:59", 42_195, "3:29:59"],
+])("the goal %s over %i m is %s", (typed, meters, meant) => {
+  expect(formatDuration(parseGoal(typed, meters))).toBe(meant)
 })

@@ -18,6 +18,7 @@ export const useCalendarSync = (): void => {
   // Not the whole settings: their list of devices changes with every rebuild.
   const { mutedEvents, quietHours = null, timezone } = useNotificationSettings().data ?? {}
   const permission = usePushPermission()
+  useCalendar("past")
   useRegistrations()
   usePrefetchShifts()
 

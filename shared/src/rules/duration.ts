@@ -6,6 +6,16 @@ export const parseDuration = (typed: string): number | null => {
   return seconds === undefined ? null : Number(hours) * 3600 + Number(minutesOfHour ?? minutesAlone) * 60 + Number(seconds)
 }
 
+// A minute a kilometre, which not even a cyclist keeps up.
+const FASTEST_SECONDS_PER_METER = 0.06
+
+/** Reads a target time. "3:30" for a marathon cannot be minutes and seconds, so it is hours and minutes. A number pad has no colon, so "3.30" will do. */
+export const parseGoal = (typed: string, meters: number): number | null => {
+  const time = typed.trim().replace(/[.,]/g, ":")
+  const seconds = parseDuration(time)
+  return seconds !== null && seconds < meters * FASTEST_SECONDS_PER_METER ? parseDuration(`${time}:00`) ?? seconds : seconds
+}
+
 const twoDigits = (value: number): string => String(value).padStart(2, "0")
 
 /** "25:10", "1:45:00", "29:53:28". */

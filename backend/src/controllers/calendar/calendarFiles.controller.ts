@@ -7,9 +7,9 @@ import { and, eq, isNull, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { found, notFound } from "../../core/errors"
 import { requireVisibleEvent } from "../../core/permissions/events"
-import { onlyRow } from "../../db/queries"
+import { isAnyOf, onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
-import { distances } from "../../db/schema/events"
+import { distances, type EventRow, events } from "../../db/schema/events"
 import { registrations } from "../../db/schema/registrations"
 import { type ICalendarEntry, toICalendar } from "../../services/icalendar"
 import { randomToken } from "../../services/secrets"
@@ -30,14 +30,14 @@ export const revokeFeed = async ({ db }: Deps, user: UserRow): Promise<CalendarF
   return { url: null }
 }
 
-const wordsFor = ({ id, eventId, title, description, entry, shift }: CalendarRow): { name: string, notes: (string | false | null)[], link: string } => {
+const wordsFor = ({ id, eventId, title, entry, shift }: CalendarRow, description: string): { name: string, notes: (string | false | null)[], link: string } => {
   if (!shift) return { name: title, notes: [description], link: entry ? links.ticket(id) : links.event(eventId) }
   const notes = [shift.meetingPoint && `Meet at ${shift.meetingPoint}`, shift.leadName && `Lead: ${shift.leadName}`, shift.instructions]
   return { name: `${shift.role} at ${title}`, notes, link: links.shift(id) }
 }
 
-const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow): ICalendarEntry => {
-  const { name, notes, link } = wordsFor(row)
+const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow, event: EventRow): ICalendarEntry => {
+  const { name, notes, link } = wordsFor(row, event.description)
   const cancelled = row.eventStatus === "cancelled"
   const onHold = row.eventStatus === "published" && row.onHoldSince !== null
   return {
@@ -47,10 +47,10 @@ const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow): ICalendarEntry => {
     description: [onHold && HOLD_WORDS, ...notes].filter(Boolean).join("\n"),
     start: new Date(row.startTime),
     end: new Date(row.endTime),
-    place: row,
+    place: event,
     url: publicUrl + link,
-    version: row.version,
-    updatedAt: new Date(row.updatedAt),
+    version: event.version,
+    updatedAt: event.updatedAt,
     status: cancelled ? "cancelled" : onHold || row.kind === "saved" ? "tentative" : "confirmed",
   }
 }
@@ -59,7 +59,8 @@ export const readFeed = async (deps: Deps, token: string): Promise<string> => {
   const owner = found(await deps.db.select({ id: users.id }).from(users).where(and(eq(users.calendarFeedKey, token), isNull(users.deletionRequestedAt))), "calendar")
   const rows = await selectCalendar(deps.db, sql`line.user_id = ${owner.id} and ${isCertain}
     and line.end_time > ${shifted(deps.clock.now(), -FEED_REACHES_BACK).toISOString()}`, sql`order by line.start_time desc limit ${MAX_FEED_ENTRIES}`)
-  return toICalendar(rows.map((row) => toFeedEntry(deps, row)), "My races")
+  const hosts = await deps.db.select().from(events).where(isAnyOf(events.id, rows.map(({ eventId }) => eventId)))
+  return toICalendar(hosts.flatMap((event) => rows.filter(({ eventId }) => eventId === event.id).map((row) => toFeedEntry(deps, row, event))), "My races")
 }
 
 /** The distance asked for, or else the reader's own entries, or else the whole race as one entry. */

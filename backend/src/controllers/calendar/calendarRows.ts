@@ -17,13 +17,16 @@ export const entryStands = sql`(r.status = 'paid' or (e.status = 'cancelled' and
 const expectedFinish = (start: SQL, meters: SQL): SQL => sql`
   ${start} + make_interval(secs => greatest(${sql.raw(String(SHORTEST_RACE_SECONDS))}, round(${meters} * ${sql.raw(String(SLOWEST_SECONDS_PER_METER))})))`
 
+/** Until when entry `r` of distance `d` keeps its runner busy. */
+export const entryEnd = sql`greatest(${expectedFinish(sql`d.start_time`, sql`d.meters`)}, d.start_time + make_interval(secs => r.goal_seconds))`
+
 /**
  * Everyone's calendar, as rows of (user_id, kind, id, event_id, subject_id, start_time, end_time, shift_status).
  * The subject is what a start belongs to: a distance, a shift or an event. A condition on the user or the subject reaches each branch's index.
  */
 export const calendarLines = sql`(
   select r.user_id, 'registered' as kind, r.id, r.event_id, r.distance_id as subject_id,
-      d.start_time, ${expectedFinish(sql`d.start_time`, sql`d.meters`)} as end_time, null::text as shift_status
+      d.start_time, ${entryEnd} as end_time, null::text as shift_status
     from registrations r join distances d on d.id = r.distance_id join events e on e.id = r.event_id
     where r.user_id is not null and ${entryStands}
   union all
@@ -63,19 +66,14 @@ const shiftOfLine = sql`json_build_object(
 export interface CalendarRow extends CalendarItem {
   userId: string
   subjectId: string
-  description: string
-  lat: number
-  lon: number
-  version: number
-  updatedAt: string
 }
 
 /** `where` and `rest` may name `line`, the event `e` and the published `result`. */
 export const selectCalendar = async (db: Db, where: SQL, rest: SQL = sql``): Promise<CalendarRow[]> => {
   const rows = await selectRows<CalendarRow>(db, sql`
     select line.user_id as "userId", line.subject_id as "subjectId", line.id, line.kind, line.start_time as "startTime", line.end_time as "endTime",
-      e.id as "eventId", e.title, e.type, e.status as "eventStatus", e.timezone, e.place_label as "placeLabel", e.lat, e.lon, e.description,
-      e.registration_closes_at as "registrationClosesAt", e.on_hold_since as "onHoldSince", e.alert, e.version, e.updated_at as "updatedAt",
+      e.id as "eventId", e.title, e.type, e.status as "eventStatus", e.timezone, e.place_label as "placeLabel",
+      e.registration_closes_at as "registrationClosesAt", e.on_hold_since as "onHoldSince", e.alert,
       case when line.kind = 'registered' then ${entryOfLine} end as entry,
       case when line.kind = 'shift' then ${shiftOfLine} end as shift
     from ${calendarLines} line

@@ -5,21 +5,19 @@ import { conflict } from "../../core/errors"
 import type { IdOperand } from "../../core/permissions/people"
 import type { Db } from "../../db/database"
 import { isAnyOf, selectRows } from "../../db/queries"
-
-// A race is taken to last the runner's goal or 7:30 a kilometre, whichever is longer.
-const SECONDS_PER_METER = sql.raw("0.45")
+import { entryEnd } from "../calendar/calendarRows"
 
 /** Rows of what keeps a user busy: shifts that they serve or lead, and races that they have entered. */
 const commitmentsOf = (userId: IdOperand): SQL => sql`(
   select s.id as shift_id, s.event_id, s.role as name, s.starts_at, s.ends_at from assignments a join shifts s on s.id = a.shift_id
     where a.user_id = ${userId} and a.status in ('confirmed', 'arrived')
   union select s.id, s.event_id, s.role, s.starts_at, s.ends_at from shifts s where s.lead_id = ${userId}
-  union all select null, r.event_id, d.name, d.start_time, d.start_time + make_interval(secs => greatest(r.goal_seconds, d.meters * ${SECONDS_PER_METER}))
+  union all select null, r.event_id, d.name, d.start_time, ${entryEnd}
     from registrations r join distances d on d.id = r.distance_id where r.user_id = ${userId} and r.status = 'paid')`
 
-/** The FROM and WHERE of a user's clashes with the shift called `target`. Back-to-back spans do not clash. */
+/** The FROM and WHERE of a user's clashes with the shift called `target`. Back-to-back spans do not clash, and a draft keeps nobody busy. */
 export const clashesFrom = (userId: IdOperand, target: SQLWrapper): SQL => sql`
-  ${commitmentsOf(userId)} busy join events host on host.id = busy.event_id and host.status <> 'cancelled'
+  ${commitmentsOf(userId)} busy join events host on host.id = busy.event_id and host.status not in ('draft', 'cancelled')
   where busy.starts_at < ${target}.ends_at and busy.ends_at > ${target}.starts_at and busy.shift_id is distinct from ${target}.id`
 
 export interface Clash {

@@ -3,7 +3,6 @@ import { useState } from "react"
 import Screen from "@/components/layout/Screen"
 import IconButton from "@/components/ui/IconButton"
 import Segmented from "@/components/ui/Segmented"
-import { useCalendar } from "@/hooks/useCalendar"
 import { useRefetchOnReturn } from "@/hooks/useRefetchOnReturn"
 import CalendarFeedSheet from "./CalendarFeedSheet"
 import CalendarList from "./CalendarList"
@@ -14,8 +13,6 @@ const CalendarScreen = () => {
   const [period, setPeriod] = useState<CalendarPeriod>("upcoming")
   const [syncing, setSyncing] = useState(false)
   useRefetchOnReturn("calendar")
-  // Loaded before it is asked for, so that it is there offline.
-  useCalendar("past")
 
   return (
     <Screen

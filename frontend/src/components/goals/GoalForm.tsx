@@ -1,4 +1,4 @@
-import { formatDuration, parseDuration } from "@racefinder/shared/rules/duration"
+import { formatDuration, parseGoal } from "@racefinder/shared/rules/duration"
 import { links } from "@racefinder/shared/rules/links"
 import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import { METERS_PER } from "@racefinder/shared/rules/units"
@@ -22,9 +22,6 @@ import { useZodForm } from "@/hooks/useZodForm"
 import { updateRegistration } from "@/services/registrationService"
 
 const goal = registrationChanges.pick({ goalSeconds: true, goalNote: true })
-
-// A phone's number pad has a point or a comma, but no colon.
-const parseGoal = (typed: string): number | null => parseDuration(typed.replace(/[.,]/g, ":"))
 
 const GoalForm = ({ entry }: { entry: Registration }) => {
   const { event, distance } = entry
@@ -56,12 +53,13 @@ const GoalForm = ({ entry }: { entry: Registration }) => {
           hint="Such as 49:30 or 1:45:00. You can also type 1.45.00."
           placeholder="h:mm:ss"
           inputMode="decimal"
-          parse={parseGoal}
+          parse={(typed) => parseGoal(typed, distance.meters)}
           format={formatDuration}
           unreadable="Enter a time such as 49:30 or 1:45:00"
         />
         {goalSeconds ? (
           <Row aria-live="polite">
+            <Stat value={formatDuration(goalSeconds)} label="Finish" />
             <Stat value={formatDuration(goalSeconds * METERS_PER[units] / distance.meters)} label={`Pace per ${units}`} />
             <Stat value={formatDuration(goalSeconds / 2)} label="At halfway" />
           </Row>
