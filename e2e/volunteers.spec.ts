@@ -137,3 +137,46 @@ test("a link survives signing up, and on a check-in shift ends in a request", as
   const [download] = await Promise.all([director.waitForEvent("download"), press(director, /Export the roster/)])
   expect(readFileSync(await download.path(), "utf8")).toMatch(/^\ufeffName,Email[^]*Zoë Moss,zoe@example.com,,Check-in,2031-05-04 06:00/)
 })
+
+test("a director reuses a plan, fills its gaps, and delays it once over a bad connection", async ({ open }) => {
+  const [dana, ana] = await Promise.all(["Dana Dale", "Ana Alder"].map((name) => site.member(name)))
+  const [earlier, race] = [await publishedRace(dana, { title: "Last year" }), await publishedRace(dana, { start: "2032-05-02T07:00:00.000Z" })]
+  await ok(dana.post(`/events/${earlier.id}/shifts`, shiftInput({ slots: 2 })))
+  const director = await open(site, dana, links.roster(race.id))
+  const plan = async () => (await ok(dana.get(`/events/${race.id}/shifts`))).items
+
+  await press(director, "Copy from another race")
+  await press(director, "Copy Last year")
+  await director.getByRole("link", { name: /Water station.*06:00–08:00/ }).click()
+  await press(director, "Actions for Water station")
+  await press(director, "Duplicate")
+  await type(director, "Role", "Medals")
+  await type(director, "Starts, time", "10:00")
+  await type(director, "Ends, time", "12:00")
+  await press(director, "Add 1 shift")
+  await shown(director, "1 shift added")
+
+  const [water, medals] = await plan()
+  await ok(ana.post(`/shifts/${water.id}/join`))
+  await press(director, "Actions for Ana Alder")
+  await press(director, "Move to another shift")
+  await press(director, "Move to Medals, Sun 2 May, 10:00–12:00")
+  await shown(director, "0 of 2 filled")
+  await press(director, "Ask for help")
+  await press(director, "Ask 1 person")
+  await expect.poll(async () => (await ok(ana.get("/notifications"))).items.map(({ title }) => title).sort()).toEqual(["Can you help?", "You were moved to another shift"])
+
+  await director.goto(links.roster(race.id))
+  await shown(director, "1 of 4 filled")
+  await press(director, "Actions for Volunteers")
+  await press(director, "Move all shifts")
+  await director.route("**/shifts/move", async (route) => {
+    await route.fetch()
+    await route.abort()
+  }, { times: 1 })
+  await press(director, "Move the shifts")
+  await shown(director, "06:30–08:30")
+  await press(director, "Move the shifts")
+  await shown(director, /The shifts have just been moved/)
+  expect(await plan()).toMatchObject([{ startsAt: "2032-05-02T04:30:00.000Z" }, { id: medals.id, startsAt: "2032-05-02T08:30:00.000Z", slots: 2, assigneeIds: [ana.id] }])
+})

@@ -67,16 +67,19 @@ describe("planning", () => {
     const next = await draftRace(director, { start: "2028-06-04T10:30:00.000Z" })
     expect((await ok(director.get(`/events/${next.id}/shifts/sources`))).items[0]).toMatchObject({ eventId: race.id, shiftCount: 1, slots: 5 })
     await ok(director.post(`/events/${next.id}/shifts/copy`, { fromEventId: race.id }))
+    expect(await ok(director.post(`/events/${next.id}/shifts/copy`, { fromEventId: race.id }))).toEqual({ count: 0 })
     expect((await ok(director.get(`/events/${next.id}/shifts`))).items)
       .toMatchObject([{ startsAt: "2028-06-04T08:30:00.000Z", endsAt: "2028-06-04T10:30:00.000Z", meetingPoint: "Gate 2", leadId: null, assigneeIds: [] }])
     expect((await ben.post(`/events/${(await draftRace(ben)).id}/shifts/copy`, { fromEventId: race.id })).status).toBe(403)
   })
 
   test("a draft's shifts exist only for its directors, and their lead hears on publication", async () => {
+    const overlapping = await addShift()
     race = await draftRace(director, { start: at("09:00") })
     const shift = await addShift({ leadId: lead.id })
     for (const request of [lead.get(`/shifts/${shift.id}`), ana.get(`/events/${race.id}/shifts`), ana.post(`/shifts/${shift.id}/join`)]) expect((await request).status).toBe(404)
     expect((await ok(lead.get("/users/me/shifts"))).items.map(({ id }) => id)).not.toContain(shift.id)
+    expect((await read(overlapping, lead)).viewer.clashes).toEqual([])
     expect(await headlines(lead)).toEqual([])
     await ok(director.post(`/events/${race.id}/publish`))
     expect(await headlines(lead)).toEqual(["You lead a shift"])
@@ -93,11 +96,13 @@ describe("planning", () => {
     expect(await headlines(ana)).toContain("Your shift is cancelled")
   })
 
-  test("in a delay, later shifts move, a running one ends later, and each person is told once", async () => {
+  test("in a delay, later shifts move, a running one ends later, and a retry neither moves nor tells again", async () => {
     const [, running, later] = [await addShift(hours("05:00", "06:00")), await addShift(), await addShift(hours("09:00", "11:00"))]
     for (const shift of [running, later]) await join(ana, shift)
     await app.setClock(at("08:00"))
-    expect(await ok(director.post(`/events/${race.id}/shifts/move`, { minutes: 30 }))).toEqual({ count: 2 })
+    const move = () => director.post(`/events/${race.id}/shifts/move`, { minutes: 30, seen: { id: later.id, endsAt: later.endsAt } })
+    expect(await ok(move())).toEqual({ count: 2 })
+    expect((await refusal(move())).code).toBe("moved_already")
     expect(await listed()).toMatchObject([hours("05:00", "06:00"), hours("07:00", "09:30"), hours("09:30", "11:30")])
     expect(await headlines(ana)).toEqual(["Your shift moved 30 min later"])
   })
@@ -162,6 +167,18 @@ describe("joining", () => {
     await enter(ana, race.distances[0].id)
     expect((await refusal(ana.post(`/shifts/${(await addShift(hours("09:30", "11:00"))).id}/join`))).message).toMatch(/10K at Spree 10K, starting .* 09:00/)
     expect(await join(ana, await addShift(hours("12:00", "13:00")))).toBe("confirmed")
+  })
+
+  test("a race clashes for as long as the calendar shows it, which a slow goal lengthens", async () => {
+    const entry = await enter(ben, race.distances[0].id)
+    const shifts = [await addShift(hours("10:59", "11:30")), await addShift(hours("11:00", "11:30"))]
+    const outcome = async () => [
+      (await ok(ben.get("/users/me/calendar", { limit: 100 }))).items.find(({ id }) => id === entry.id).endTime,
+      ...await Promise.all(shifts.map(async (shift) => (await read(shift, ben)).viewer.clashes.length)),
+    ]
+    expect(await outcome()).toEqual([at("11:00"), 1, 0])
+    await ok(ben.patch(`/registrations/${entry.id}`, { goalSeconds: 9000 }))
+    expect(await outcome()).toEqual([at("11:30"), 1, 1])
   })
 
   test("a freed or added slot goes to the next in line, and a late drop-out alerts the lead", async () => {
@@ -289,6 +306,14 @@ describe("running the crew", () => {
     await ok(director.post(`${assignment(from, ana)}/move`, { toShiftId: to.id, acceptClash: true }))
     expect([await statuses(from), await statuses(to)]).toEqual([{ Ben: "confirmed" }, { Ana: "confirmed" }])
     expect((await refusal(director.post(`${assignment(from, ben)}/move`, { toShiftId: to.id }))).code).toBe("shift_full")
+  })
+
+  test("nobody is moved off a shift that is over, which would lose their hours", async () => {
+    const [served, later] = [await addShift(), await addShift(hours("10:00", "12:00"))]
+    await join(ana, served)
+    await app.setClock(at("09:00"))
+    expect((await refusal(director.post(`${assignment(served, ana)}/move`, { toShiftId: later.id }))).code).toBe("shift_over")
+    expect(await statuses(served)).toEqual({ Ana: "confirmed" })
   })
 
   test("a call for help reaches only the free crew, and lets them into an invite-only shift", async () => {

@@ -22,7 +22,7 @@ export const volunteerRoutes = [
   route(api.createSeries, async ({ deps, user, params, body }) => ({ count: (await createShifts(deps, user, params.id, body)).length })),
   route(api.earlierPlans, ({ deps, user, params, query }) => listEarlierPlans(deps, user, params.id, query)),
   route(api.copyPlan, async ({ deps, user, params, body }) => ({ count: await copyPlan(deps, user, params.id, body.fromEventId) })),
-  route(api.moveShifts, async ({ deps, user, params, body }) => ({ count: await moveShifts(deps, user, params.id, body.minutes) })),
+  route(api.moveShifts, async ({ deps, user, params, body }) => ({ count: await moveShifts(deps, user, params.id, body) })),
   route(api.updateShift, async ({ deps, user, params, body }) => {
     await updateShift(deps, user, params.id, body)
     return readShift(deps, user, params.id)

@@ -17,7 +17,7 @@ export const fetchShift = (id: string) => request(api.readShift, { params: { id 
 export const createShifts = (id: string, body: BodyOf<typeof api.createSeries>) => request(api.createSeries, { params: { id }, body })
 export const fetchEarlierPlans = (id: string) => request(api.earlierPlans, { params: { id }, query: { limit: MAX_PAGE_SIZE } })
 export const copyPlan = (id: string, fromEventId: string) => request(api.copyPlan, { params: { id }, body: { fromEventId } })
-export const moveShifts = (id: string, minutes: number) => request(api.moveShifts, { params: { id }, body: { minutes } })
+export const moveShifts = (id: string, minutes: number, seen?: { id: string, endsAt: string }) => request(api.moveShifts, { params: { id }, body: { minutes, seen } })
 export const updateShift = (id: string, body: BodyOf<typeof api.updateShift>) => request(api.updateShift, { params: { id }, body })
 export const cancelShift = (id: string) => request(api.cancelShift, { params: { id } })
 

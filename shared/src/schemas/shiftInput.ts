@@ -33,7 +33,10 @@ export type ShiftSeriesInput = z.output<typeof shiftSeriesInput>
 const TWO_YEARS_IN_MINUTES = 2 * 366 * 24 * 60
 export const moveShiftsInput = z.object({
   minutes: z.int().min(-TWO_YEARS_IN_MINUTES).max(TWO_YEARS_IN_MINUTES).refine((minutes) => minutes !== 0, "Must not be 0"),
+  /** One of the shifts as the director saw it. If it has moved since, nothing moves, so a retry cannot move the plan twice. */
+  seen: z.object({ id, endsAt: instant }).optional(),
 })
+export type MoveShiftsInput = z.output<typeof moveShiftsInput>
 
 export const linkToken = z.string().regex(/^[\w-]{1,64}$/, "This link is incomplete")
 

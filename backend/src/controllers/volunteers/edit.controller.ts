@@ -1,10 +1,10 @@
 import { links } from "@racefinder/shared/rules/links"
 import { formatMinutes, formatSpan } from "@racefinder/shared/rules/shifts"
 import { countOf } from "@racefinder/shared/rules/text"
-import { LEAD_FIELDS, type ShiftChanges } from "@racefinder/shared/schemas/shiftInput"
-import { and, eq, gt, inArray, sql } from "drizzle-orm"
+import { LEAD_FIELDS, type MoveShiftsInput, type ShiftChanges } from "@racefinder/shared/schemas/shiftInput"
+import { and, eq, gt, inArray, ne, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { invalid } from "../../core/errors"
+import { conflict, invalid } from "../../core/errors"
 import { requireDirects, requireManages } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
 import { isAnyOf, onlyRow } from "../../db/queries"
@@ -84,11 +84,14 @@ export const cancelShift = (deps: Deps, user: UserRow, shiftId: string): Promise
 const LONGEST_DELAY_MINUTES = 12 * 60
 
 /** In a delay, a shift that is under way keeps its start and ends later. Shifts that are over stay. */
-export const moveShifts = async (deps: Deps, user: UserRow, eventId: string, minutes: number): Promise<number> => {
+export const moveShifts = async (deps: Deps, user: UserRow, eventId: string, { minutes, seen }: MoveShiftsInput): Promise<number> => {
   await throttle(deps, PLAN_CHANGES, user.id)
   return changePlan(deps, user, eventId, async (change) => {
     const { tx, now } = change
     requireNotCancelled(change.event)
+    if (seen && await tx.$count(shifts, and(eq(shifts.eventId, eventId), eq(shifts.id, seen.id), ne(shifts.endsAt, seen.endsAt))) > 0) {
+      throw conflict("moved_already", "The shifts have just been moved. Close this and check their times.")
+    }
     const gap = sql`make_interval(mins => ${minutes})`
     const keepsStart = sql`${minutes > 0 && minutes <= LONGEST_DELAY_MINUTES}::boolean and ${shifts.startsAt} <= ${now.toISOString()}`
     const moved = await tx.update(shifts)

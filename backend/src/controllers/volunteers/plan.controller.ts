@@ -60,15 +60,22 @@ export const createShifts = async (deps: Deps, user: UserRow, eventId: string, {
   })
 }
 
-/** Every shift keeps its distance from the first start. People and leads are not copied: they have agreed to nothing. */
+const roleAndHours = ({ role, startsAt, endsAt }: Pick<ShiftRow, "role" | "startsAt" | "endsAt">): string => JSON.stringify([role, startsAt, endsAt])
+
+/**
+ * Every shift keeps its distance from the first start. People and leads are not copied: they have agreed to nothing.
+ * Shifts that the plan has already are left out, so a second tap doubles nothing.
+ */
 export const copyPlan = (deps: Deps, user: UserRow, eventId: string, fromEventId: string): Promise<number> => changePlan(deps, user, eventId, async (change) => {
   const { event: source } = await requireDirector(change.tx, user, fromEventId)
   const originals = await change.tx.select().from(shifts).where(eq(shifts.eventId, fromEventId))
   if (fromEventId === eventId || originals.length === 0) throw invalid({ fromEventId: "Choose another race that has shifts" })
-  await requireRoomFor(change, originals.length)
+  const planned = new Set((await change.tx.select().from(shifts).where(eq(shifts.eventId, eventId))).map(roleAndHours))
   const gap = change.event.firstStartAt.getTime() - source.firstStartAt.getTime()
   const copies = originals.map(({ id, eventId, leadId, helpAskedAt, ...shift }) =>
-    ({ ...shift, startsAt: shifted(shift.startsAt, gap), endsAt: shifted(shift.endsAt, gap) }))
+    ({ ...shift, startsAt: shifted(shift.startsAt, gap), endsAt: shifted(shift.endsAt, gap) })).filter((copy) => !planned.has(roleAndHours(copy)))
+  if (copies.length === 0) return 0
+  await requireRoomFor(change, copies.length)
   return (await addShifts(change, copies)).length
 })
 

@@ -11,7 +11,7 @@ import { needsApproval, requireWayIn } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
 import type { UserRow } from "../../db/schema/accounts"
 import { crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
-import { findClashes, refuseClashes } from "./clashes"
+import { type Clash, findClashes, refuseClashes } from "./clashes"
 import { announce, changeShift, type CrewChange, directorIds, requireNotCancelled, requireRecruiting, type ShiftChange } from "./crewChange"
 import { SIGN_UPS } from "./limits"
 import { tell } from "./notices"
@@ -28,23 +28,27 @@ const askDirectors = async (change: ShiftChange): Promise<"requested"> => {
 }
 
 /** Joining again changes nothing, and keeps one's place in the line. */
-export const joinShift = async (deps: Deps, user: UserRow, shiftId: string, input: JoinInput): Promise<JoinStatus> => {
-  await throttle(deps, SIGN_UPS, user.id)
-  return changeShift(deps, user, shiftId, async (change) => {
-    const { tx, shift, manages } = change
-    const { link, removed } = await requireWayIn(tx, user, change, input.link)
-    requireRecruiting(change, shift)
-    const { status: held, approved = false } = await findAssignment(tx, shiftId, user.id) ?? {}
-    if (serves(held)) return "confirmed"
-    if (held === "waitlisted" || held === "requested") return held
-    if (held === "noShow") throw conflict("marked_no_show", "You were marked as a no-show. Ask the shift's lead to mark you as arrived.")
-    if (!input.acceptClash) refuseClashes(await findClashes(tx, [user.id], [shiftId]))
+const takePlace = async (change: ShiftChange, token: string | undefined, clashes: Clash[]): Promise<JoinStatus> => {
+  const { tx, shift, actor, manages } = change
+  const { link, removed, held } = await requireWayIn(tx, actor, change, token)
+  requireRecruiting(change, shift)
+  const { status, approved = false } = held ?? {}
+  if (serves(status)) return "confirmed"
+  if (status === "waitlisted" || status === "requested") return status
+  if (status === "noShow") throw conflict("marked_no_show", "You were marked as a no-show. Ask the shift's lead to mark you as arrived.")
+  refuseClashes(clashes)
 
-    const status = needsApproval(shift, { manages, approved, removed }) ? await askDirectors(change) : await admit(change, shift, user.id, approved || change.isDirector)
-    await tx.delete(crewLinks).where(and(eq(crewLinks.shiftId, shiftId), or(eq(crewLinks.email, user.email), link?.email ? eq(crewLinks.id, link.id) : undefined)))
-    await announce(change, [shift], [user.id])
-    return status
-  })
+  await tx.delete(crewLinks).where(and(eq(crewLinks.shiftId, shift.id), or(eq(crewLinks.email, actor.email), link?.email ? eq(crewLinks.id, link.id) : undefined)))
+  return needsApproval(shift, { manages, approved, removed }) ? askDirectors(change) : admit(change, shift, actor.id, approved || change.isDirector)
+}
+
+/** A rush queues for the crew lock, so clashes are looked up before it is taken and screens are refreshed after. */
+export const joinShift = async (deps: Deps, user: UserRow, shiftId: string, { link, acceptClash }: JoinInput): Promise<JoinStatus> => {
+  await throttle(deps, SIGN_UPS, user.id)
+  const clashes = acceptClash ? [] : await findClashes(deps.db, [user.id], [shiftId])
+  const { status, ...change } = await changeShift(deps, user, shiftId, async (locked) => ({ ...locked, status: await takePlace(locked, link, clashes) }))
+  await announce({ ...change, tx: deps.db }, [change.shift], [user.id])
+  return status
 }
 
 /** Hands a given-up slot on, and alerts the lead when the shift is close. Without a lead the directors are alerted. */

@@ -2,7 +2,7 @@ import { and, eq, isNull, not, notInArray, or, type SQL, sql } from "drizzle-orm
 import type { Db } from "../../db/database"
 import { isAnyOf, onlyRow, subquery } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
-import { assignments, type CrewLinkRow, crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { type AssignmentRow, assignments, type CrewLinkRow, crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { forbidden, found } from "../errors"
 import { type EventAccess, requireVisibleEvent } from "./events"
 import { blockBetween, type IdOperand } from "./people"
@@ -58,13 +58,21 @@ export const linkOpensShift = (link: CrewLinkRow | null): SQL => link?.shiftId ?
 export const wasRemoved = (userId: IdOperand, eventId: IdOperand): SQL<boolean> =>
   subquery(sql`exists (select 1 from crew_removals gone where gone.event_id = ${eventId} and gone.user_id = ${userId})`)
 
-export const requireWayIn = async (db: Db, user: Asker, access: ShiftAccess, token: string | undefined): Promise<{ link: CrewLinkRow | null, removed: boolean }> => {
+interface WayIn {
+  link: CrewLinkRow | null
+  removed: boolean
+  /** The user's own assignment on this shift. */
+  held: AssignmentRow | null
+}
+
+export const requireWayIn = async (db: Db, user: Asker, access: ShiftAccess, token: string | undefined): Promise<WayIn> => {
   const { id, eventId } = access.shift
   const link = await workingLink(db, eventId, token)
-  const { opens, removed } = onlyRow(await db.select({ opens: sql<boolean>`${or(seesShift(user, access), linkOpensShift(link))}`, removed: wasRemoved(user.id, eventId) })
-    .from(shifts).where(eq(shifts.id, id)))
+  const { opens, removed, held } = onlyRow(await db
+    .select({ opens: sql<boolean>`${or(seesShift(user, access), linkOpensShift(link))}`, removed: wasRemoved(user.id, eventId), held: assignments })
+    .from(shifts).leftJoin(assignments, and(eq(assignments.shiftId, shifts.id), eq(assignments.userId, user.id))).where(eq(shifts.id, id)))
   if (!opens) throw forbidden(token ? "This link no longer works. Ask the race's director for a new one." : "This shift is by invitation only.", "invite_only")
-  return { link, removed }
+  return { link, removed, held }
 }
 
 /** A check-in shift, and any shift after a removal from the crew, takes a director's word. */

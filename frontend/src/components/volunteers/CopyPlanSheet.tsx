@@ -12,7 +12,10 @@ import { copyPlan } from "@/services/volunteerService"
 
 const CopyPlanSheet = ({ eventId, onClose }: { eventId: string, onClose: () => void }) => {
   const plans = useEarlierPlans(eventId)
-  const copy = useCrewAction(eventId, (fromEventId: string) => copyPlan(eventId, fromEventId), { success: ({ count }) => `${countOf(count, "shift")} copied`, onSuccess: onClose })
+  const copy = useCrewAction(eventId, (fromEventId: string) => copyPlan(eventId, fromEventId), {
+    success: ({ count }) => count > 0 ? `${countOf(count, "shift")} copied` : "This race has those shifts already",
+    onSuccess: onClose,
+  })
   return (
     <Sheet title="Copy a plan" onClose={onClose}>
       <Loaded query={plans}>

@@ -7,7 +7,7 @@ import Text from "@/components/ui/Text"
 import { useMoveShifts } from "@/hooks/useShifts"
 import { useZodForm } from "@/hooks/useZodForm"
 
-const moveForm = moveShiftsInput.extend({ direction: z.number() })
+const moveForm = z.object({ minutes: moveShiftsInput.shape.minutes.positive(), direction: z.number() })
 const DIRECTIONS = [{ value: 1, label: "Later" }, { value: -1, label: "Earlier" }]
 
 const MoveShiftsSheet = ({ eventId, onClose }: { eventId: string, onClose: () => void }) => {

@@ -33,12 +33,13 @@ const RosterActions = ({ entry, eventId, isDirector, now }: RosterContext & { en
   }
   const answers = isDirector && status === "requested"
   const expected = status === "confirmed" && arrivalsAreOpen(shift, now)
+  const movable = (serves(status) || status === "waitlisted" || answers) && phaseOf(shift, now) !== "over"
   const changes: (MenuAction | false)[] = [
     answers && { label: "Decline request", icon: "close", onPress: () => mark.run("declined") },
     status === "noShow" && { label: "Arrived after all", icon: "place", onPress: () => mark.run("arrived") },
     status === "arrived" && { label: "Undo arrival", icon: "refund", onPress: () => mark.run("confirmed") },
     expected && phaseOf(shift, now) !== "upcoming" && { label: "Mark as no-show", icon: "alert", detail: "Frees the slot", onPress: () => mark.run("noShow") },
-    (serves(status) || status === "waitlisted" || answers) && { label: "Move to another shift", icon: "swap", onPress: () => setMoving(true) },
+    movable && { label: "Move to another shift", icon: "swap", onPress: () => setMoving(true) },
     {
       label: status === "invited" ? "Withdraw invitation" : "Take off this shift",
       icon: "minus",

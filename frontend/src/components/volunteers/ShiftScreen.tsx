@@ -1,5 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
-import { formatSpan, phaseOf } from "@racefinder/shared/rules/shifts"
+import { formatHours, phaseOf } from "@racefinder/shared/rules/shifts"
+import { formatDay } from "@racefinder/shared/rules/time"
 import LoadedScreen from "@/components/layout/LoadedScreen"
 import Screen from "@/components/layout/Screen"
 import Panes from "@/components/ui/Panes"
@@ -8,7 +9,7 @@ import { useNow } from "@/hooks/useNow"
 import MyShiftActions from "./MyShiftActions"
 import MyStanding from "./MyStanding"
 import ShiftDetails from "./ShiftDetails"
-import { isMine, manages } from "./shiftFacts"
+import { dayOf, isMine, manages } from "./shiftFacts"
 import ShiftMenu from "./ShiftMenu"
 import ShiftPeople from "./ShiftPeople"
 
@@ -26,8 +27,10 @@ const ShiftScreen = ({ shiftId }: { shiftId: string }) => {
           </>
         )
         if (!manages(shift)) return <Screen {...header} subtitle={shift.event.title} back={links.calendar}>{details}</Screen>
+        // The hours come first, since a phone cuts the line short.
+        const subtitle = [formatHours(shift, shift.event.timezone), formatDay(dayOf(shift)), shift.event.title].join(" · ")
         return (
-          <Screen {...header} subtitle={`${formatSpan(shift, shift.event.timezone)} · ${shift.event.title}`} back={links.roster(shift.eventId)} width="wide">
+          <Screen {...header} subtitle={subtitle} back={links.roster(shift.eventId)} width="wide">
             <Panes main={<ShiftPeople shift={shift} now={now} />} side={details} sideFirst={isMine(shift) && phaseOf(shift, now) === "upcoming"} />
           </Screen>
         )
