@@ -77,6 +77,10 @@ test("a race in Seoul is saved untouched from Berlin, then moved with its shifts
   expect(await notices()).toEqual([])
 
   await page.getByRole("link", { name: "Edit race" }).click()
+  await box(page, "Race date").fill("2031-04-5")
+  await press(page, "Save changes")
+  await expect(page.getByText("Enter a date as YYYY-MM-DD")).toBeVisible()
+  await box(page, "Race date").fill("2031-03-25")
   await box(page, "Start, time").fill("07:30")
   await press(page, "Save changes")
   await expect(page.getByText("1 person will be told")).toBeVisible()

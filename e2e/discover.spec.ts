@@ -56,6 +56,8 @@ test("a 10 km road race 20 km away is found at 50 km, not at 10, and the empty s
   await button(page, "Done").click()
   await expect(page.getByText(NO_MATCHES)).toBeVisible()
   await expect(card(page, "Lakeside 10K")).toBeHidden()
+  await page.getByText("Map", { exact: true }).click()
+  await button(page, "Widen the search").click()
   await button(page, "1 race within 25 km").click()
   await expect(card(page, "Lakeside 10K")).toBeVisible()
 })

@@ -199,6 +199,15 @@ describe("a live race", () => {
     expect((await runner.post(`/registrations/${id}/pay`, { paymentToken: "test-approve" })).clientError).toBe(true)
   })
 
+  test("the currency stays while a code takes off a fixed amount of it", async () => {
+    const race = await liveRace()
+    await ok(director.post(`/events/${race.id}/discount-codes`, { code: "HALF", percent: 50 }))
+    const fiver = await ok(director.post(`/events/${race.id}/discount-codes`, { code: "FIVER", amountCents: 500 }))
+    expect((await refusal(edit(race, { currency: "JPY" }))).fields.currency).toContain("FIVER")
+    await ok(director.delete(`/events/${race.id}/discount-codes/${fiver.id}`))
+    expect((await ok(edit(race, { currency: "JPY" }))).currency).toBe("JPY")
+  })
+
   test("the cap stays at or above the places sold and held", async () => {
     const race = await liveRace()
     await enter(runner, race.distances[0].id)

@@ -98,7 +98,7 @@ test("each faulty row is named with its cell, and the sound ones are imported", 
     [{ type: "swim" }, "Type “swim”"], [{ date: "2028-02-30" }, "Date “2028-02-30”"], [{ date: "2020-01-04" }, "has passed"], [{ time: "25:00" }, "Start time “25:00”"],
     [{ date: "2028-03-26", time: "02:30" }, "clocks change"], [{ distance: "10" }, "needs a number and a unit"], [{ distance: "10M" }, "metres or miles"],
     [{ fee: "1,500" }, "is unclear"], [{ fee: "$20" }, "not an amount in EUR"], [{ fee: "-5" }, "not an amount"], [{ fee: "" }, "Fee is missing"],
-    [{ lat: "91" }, "Latitude “91”"], [{ lon: "" }, "Longitude is missing"],
+    [{ date: "28-03-29" }, "start or end with the year"], [{ lat: "91" }, "Latitude “91”"], [{ lon: "" }, "Longitude is missing"],
     [{ place: "x".repeat(201) }, "at most 200"], [{ lat: "52", lon: "5", more: "13", cells: "4" }, "more cells than the header"],
   ] as const
   const outcome = await ok(upload(sheetOf(row(), "", ...faults.map(([cells], index) => row({ title: `Race ${index}`, ...cells }))), { currency: "EUR" }))

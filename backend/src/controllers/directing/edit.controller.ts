@@ -15,7 +15,7 @@ import { setCoDirectors } from "./coDirectors.controller"
 import { lockParts } from "./eventParts"
 import { planEvent, withStartsOnNewDate } from "./planEvent"
 import { planParts, requireSalesKept, takesAway } from "./planParts"
-import { chargingFields, requireKnownCurrency } from "./pricing"
+import { chargingFields, requireKnownCurrency, requireNoAmountCodes } from "./pricing"
 import { NO_SALES, readSales } from "./sales"
 import { deleteRemovedParts, dropLapsedCheckouts, upsertParts } from "./storeParts"
 
@@ -46,6 +46,7 @@ export const applyEventChanges = async (
   if (changesCurrency) {
     requireKnownCurrency(after.currency)
     if (sales.involvesMoney) throw invalid({ currency: `Entries have been sold in ${before.currency}, so it cannot change` })
+    await requireNoAmountCodes(tx, eventId, now)
     await dropLapsedCheckouts(tx, eventId)
   }
   if (after.coverId && after.coverId !== before.coverId) await requireOwnPhotos(tx, user, [after.coverId], "coverId")

@@ -1,10 +1,20 @@
 import type { PriceStep } from "@racefinder/shared/schemas/event"
+import { and, eq, gt, isNotNull, isNull, or } from "drizzle-orm"
 import { invalid } from "../../core/errors"
+import type { Db } from "../../db/database"
+import { discountCodes } from "../../db/schema/registrations"
 
 const CURRENCIES = new Set(Intl.supportedValuesOf("currency"))
 
 export const requireKnownCurrency = (currency: string): void => {
   if (!CURRENCIES.has(currency)) throw invalid({ currency: "This currency is unknown. Use a code such as EUR" })
+}
+
+/** In another currency, a code for ¥500 off would take €5 off. */
+export const requireNoAmountCodes = async (db: Db, eventId: string, now: Date): Promise<void> => {
+  const [usable] = await db.select({ code: discountCodes.code }).from(discountCodes)
+    .where(and(eq(discountCodes.eventId, eventId), isNotNull(discountCodes.amountCents), or(isNull(discountCodes.expiresAt), gt(discountCodes.expiresAt, now)))).limit(1)
+  if (usable) throw invalid({ currency: `First end the discount codes that take off a fixed amount, such as ${usable.code}` })
 }
 
 export interface PriceList {

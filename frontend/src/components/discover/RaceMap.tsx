@@ -12,6 +12,7 @@ import Button from "@/components/ui/Button"
 import Notice from "@/components/ui/Notice"
 import { useAction } from "@/hooks/useAction"
 import type { Discover } from "@/hooks/useDiscover"
+import { useIsWide } from "@/hooks/useIsWide"
 import { type ClusterView, useClusters } from "@/hooks/useSearch"
 import { messageOf } from "@/services/api"
 import { fetchPlaceAt } from "@/services/placeService"
@@ -38,6 +39,7 @@ const differ = (one: Circle, other: Circle): boolean => greatCircleKm(one, other
 const RaceMap = ({ discover, search, total }: { discover: Discover, search: SearchInput, total?: number }) => {
   const { lat, lon, radiusKm } = search
   const ring = useMemo(() => lat === undefined || lon === undefined || radiusKm === undefined ? undefined : { lat, lon, radiusKm }, [lat, lon, radiusKm])
+  const besideList = useIsWide()
   const [view, setView] = useState<Viewport>()
   // Each lapses with the search that it was made in.
   const [zoomed, setZoomed] = useState<{ ring?: Circle, into: Circle }>()
@@ -75,7 +77,9 @@ const RaceMap = ({ discover, search, total }: { discover: Discover, search: Sear
       <View style={styles.bottom}>
         {chosen && <MapPreview key={`${chosen.lat} ${chosen.lon}`} search={search} cluster={chosen} centre={discover.centre} />}
         {clusters.error && <Notice tone="danger" message={messageOf(clusters.error)}><Button label="Try again" variant="plain" onPress={() => clusters.refetch()} /></Notice>}
-        {total === 0 && discover.filters.view === "map" && <Notice icon="search" message={NO_MATCHES} />}
+        {total === 0 && !besideList && (
+          <Notice icon="search" message={NO_MATCHES}><Button label="Widen the search" onPress={() => discover.change({ view: undefined })} /></Notice>
+        )}
       </View>
     </MapView>
   )

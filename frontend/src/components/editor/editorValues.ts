@@ -7,10 +7,14 @@ import * as z from "zod"
 import type { ZodForm } from "@/hooks/useZodForm"
 import { type DraftPhoto, toDraftPhoto } from "@/services/mediaService"
 
+export const NOT_A_DATE = "Enter a date as YYYY-MM-DD"
+
 const storedId = z.string().optional()
 
 export const editorSchema = eventInput.omit({ startDate: true, coverId: true, coDirectorIds: true }).extend({
   timezone: z.string(),
+  /** The race's date is its first start's, so only an unfinished one is held here. It stops the old date from being saved. */
+  halfTypedDate: z.string().nullable().refine((text): boolean => text === null, NOT_A_DATE),
   lat: z.number("Choose a place from the list"),
   cover: z.array(z.custom<DraftPhoto>()),
   coDirectors: z.array(person).max(MAX_CO_DIRECTORS),
@@ -36,6 +40,7 @@ export const blankValues = (timezone: string): Partial<EditorValues> => ({
   lat: undefined,
   lon: undefined,
   timezone,
+  halfTypedDate: null,
   currency: likelyCurrency(timezone),
   distances: [newDistance("10K", 10_000)],
   merchItems: [],
@@ -52,6 +57,7 @@ export const valuesOf = (event: EventSetup): EditorValues => {
   const { title, type, description, placeLabel, lat, lon, timezone, currency, customEndsAt, refundPercent, refundUntil, minAge, waiverText, coDirectors } = event
   return {
     title, type, description, placeLabel, lat, lon, timezone, currency, customEndsAt, refundPercent, refundUntil, minAge, waiverText, coDirectors,
+    halfTypedDate: null,
     cover: event.coverId && event.coverUrl ? [toDraftPhoto({ id: event.coverId, url: event.coverUrl })] : [],
     registrationClosesAt: event.registrationClosesAt === firstStartOf(event.distances) ? null : event.registrationClosesAt,
     distances: event.distances.map(({ id, name, meters, startTime, feeCents, priceSteps, cap }) => ({ id, name, meters, startTime, feeCents, priceSteps, cap })),

@@ -19,7 +19,7 @@ export interface SavedEvent {
   firstStartMovedMinutes: number
 }
 
-const toBody = async ({ cover, coDirectors, ...fields }: Partial<EditorValues>): Promise<EventEdit> => ({
+const toBody = async ({ cover, coDirectors, halfTypedDate, ...fields }: Partial<EditorValues>): Promise<EventEdit> => ({
   ...fields,
   coverId: cover && ((await uploadPhotos(cover))[0] ?? null),
   coDirectorIds: coDirectors?.map(({ id }) => id),

@@ -20,7 +20,7 @@ const PinPicker = ({ value: { lat, lon }, onChange }: { value: Point, onChange: 
 
   const drop = (point: Point): void => {
     const pin = { lat: toMetre(point.lat), lon: toMetre(point.lon) }
-    setTapped([{ lat, lon }, pin])
+    setTapped([...tapped, pin])
     onChange(pin)
   }
 

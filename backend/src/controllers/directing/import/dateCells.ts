@@ -39,7 +39,12 @@ export const orderShownBy = (dates: Readings[]): DateOrder | undefined => {
   return dayFirst === monthFirst ? undefined : dayFirst ? "dayFirst" : "monthFirst"
 }
 
-export const readDate = (readings: Readings, order: DateOrder | undefined): string => {
+export const readDate = (cell: string, order: DateOrder | undefined, today: string): string => {
+  const readings = readingsOf(cell)
+  // Some countries shorten 2028-03-29 to 28-03-29, and others mean 28 March 2029 by it.
+  const [, year, month = "", day = ""] = /^(\d\d)-(\d\d)-(\d\d)$/.exec(cell) ?? []
+  const yearFirst = year && isoDate(year, month, day)
+  if (yearFirst && yearFirst >= today && yearFirst !== readings.dayFirst) return badCell("could start or end with the year. Write the year in full")
   if (!order && isAmbiguous(readings)) {
     return badCell(`could be ${formatDate(readings.dayFirst)} or ${formatDate(readings.monthFirst)}. Say which is meant, or write it as ${readings.dayFirst}`)
   }

@@ -1,5 +1,5 @@
 import zoneAt from "@photostructure/tz-lookup"
-import { instantAt } from "@racefinder/shared/rules/time"
+import { dateIn, instantAt } from "@racefinder/shared/rules/time"
 import { EVENT_TYPES, type EventType } from "@racefinder/shared/schemas/event"
 import type { DateOrder } from "@racefinder/shared/schemas/eventImport"
 import { distanceInput, type DistanceInput, eventInput } from "@racefinder/shared/schemas/eventInput"
@@ -8,7 +8,7 @@ import type { Table } from "../../../services/spreadsheet/findHeader"
 import type { SheetRow } from "../../../services/spreadsheet/sheet"
 import { BadCell, badCell } from "./badCell"
 import { type Column, COLUMNS } from "./columns"
-import { readDate, readingsOf, readTime } from "./dateCells"
+import { readDate, readTime } from "./dateCells"
 import { isFree, readCoordinate, readLength } from "./numberCells"
 
 /** What makes rows one race. */
@@ -77,7 +77,7 @@ export const readRow = (sheetRow: SheetRow, { table, now, dateOrder, hasFees, re
   if (cells.slice(table.header.cells.length).some(Boolean)) return { row, title, message: "This row has more cells than the header. Put quotes around cells that hold a comma." }
 
   const type = read("type", readType)
-  const startDate = read("date", (cell) => readDate(readingsOf(cell), dateOrder))
+  const startDate = read("date", (cell) => readDate(cell, dateOrder, dateIn(now, "UTC")))
   const lat = read("lat", (cell) => readCoordinate(cell, 90))
   const lon = read("lon", (cell) => readCoordinate(cell, 180))
   const timezone = lat === undefined || lon === undefined ? undefined : zoneAt(lat, lon)
