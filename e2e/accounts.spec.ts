@@ -79,6 +79,18 @@ test("a session that ends on a public page returns to Sign in, and back", async 
   await expect(page).toHaveURL(`/events/${race.id}`)
 })
 
+test("signing out offline ends the session once the server can be reached", async ({ open }) => {
+  const runner = await site.member("Noor")
+  const page = await open(site, runner, "/more")
+  await expect(page.getByText("Noor")).toBeVisible()
+  await page.context().setOffline(true)
+  await button(page, "Sign out").click()
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("session"))).toBeNull()
+  expect((await runner.get("/users/me")).status).toBe(200)
+  await page.context().setOffline(false)
+  await expect.poll(async () => (await runner.get("/users/me")).status).toBe(401)
+})
+
 test("a forgotten password is reset by mail, also in a browser that holds an ended session", async ({ open }) => {
   const runner = await site.member()
   const page = await open(site, null, "/sign-in")

@@ -41,6 +41,24 @@ describe("signing up and in", () => {
     expect(wrong.body).toEqual(unknown.body)
   })
 
+  test("a session's id ends that session alone, and cannot sign in", async () => {
+    const runner = await app.signUp()
+    const { token } = await ok(signIn(runner.email))
+    const [sessionId] = token.split(".")
+    const me = (bearer) => statusOf(clientFor(app.origin, bearer).get("/users/me"))
+    expect([await me(sessionId), await me(token)]).toEqual([401, 200])
+    await ok(app.visitor.post("/auth/end-session", { sessionId }))
+    await ok(app.visitor.post("/auth/end-session", { sessionId }))
+    expect([await me(token), await statusOf(runner.get("/users/me"))]).toEqual([401, 200])
+  })
+
+  test("the account can be sent back as it was read, with one change or none", async () => {
+    const runner = await app.signUp()
+    const account = await ok(runner.get("/users/me"))
+    expect(await ok(runner.patch("/users/me", {}))).toEqual(account)
+    expect(await ok(runner.patch("/users/me", { ...account, units: "mi" }))).toEqual({ ...account, units: "mi", profileCompleted: false })
+  })
+
   test("all 72 bytes of a password count, and no more are taken", async () => {
     const signUp = (password) => app.visitor.post("/auth/signup", { email: "long@example.com", password, displayName: "Long" })
     expect((await signUp("é".repeat(37))).body.error.fields.password).toMatch(/72 bytes/)

@@ -106,6 +106,7 @@ test("the owner of a live race hands it over or cancels it first", async () => {
   expect((await owner.post("/users/me/deletion")).body.error).toMatchObject({ code: "owns_live_event", message: "First hand over or cancel Dropped." })
   await ok(owner.post(`/events/${dropped.id}/cancel`))
   await ok(owner.post("/users/me/deletion"))
+  expect((await ok(app.visitor.get(`/events/${dropped.id}`))).owner.displayName).toBe("Deleted user")
   await app.travel(2 * DAY)
   expect(await ok(app.visitor.get(`/events/${kept.id}`))).toMatchObject({ ownerId: heir.id, status: "published" })
   expect((await ok(app.visitor.get(`/events/${dropped.id}`))).status).toBe("cancelled")

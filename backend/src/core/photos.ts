@@ -13,6 +13,8 @@ export const photoUrl = ({ signer, clock }: Deps, mediaId: string): string => {
   return `/api/media/${mediaId}?token=${signer.sign("photo", { mediaId }, 2 * HOUR_SECONDS - secondsIntoHour)}`
 }
 
+export const DELETED_NAME = "Deleted user"
+
 export const personColumns = { id: users.id, displayName: users.displayName, photoId: users.photoId }
 
 export const toPerson = (deps: Deps, user: { id: string, displayName: string, photoId: string | null }): Person =>

@@ -14,7 +14,8 @@ import { route } from "./route"
 export const accountRoutes = [
   route(accountsApi.signUp, ({ deps, ip, body }) => signUp(deps, ip, body)),
   route(accountsApi.signIn, ({ deps, ip, body }) => signIn(deps, ip, body)),
-  route(accountsApi.signOut, ({ deps, user, sessionId }) => endSession(deps, user.id, sessionId)),
+  route(accountsApi.signOut, ({ deps, sessionId }) => endSession(deps, sessionId)),
+  route(accountsApi.endSession, ({ deps, body }) => endSession(deps, body.sessionId)),
   route(accountsApi.provider, async ({ deps }) => ({ provider: await describeProvider(deps) })),
   route(accountsApi.socialSignIn, ({ deps, ip, body }) => signInSocially(deps, ip, body)),
   route(accountsApi.requestReset, ({ deps, ip, body }) => requestReset(deps, ip, body.email)),

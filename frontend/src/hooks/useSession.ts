@@ -1,9 +1,9 @@
 import type { Account, Units } from "@racefinder/shared/schemas/user"
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query"
-import { fetchAccount, signOut, updateAccount } from "@/services/accountService"
+import { fetchAccount, updateAccount } from "@/services/accountService"
 import { KEPT_OFFLINE } from "@/store/queryClient"
 import { confirmSignOutWithUnsentScans } from "@/store/scanQueue"
-import { closeSession } from "@/store/session"
+import { signOut } from "@/store/session"
 import { useAppSelector } from "@/store/store"
 
 /** Null when signed out. */
@@ -25,8 +25,5 @@ export const useSaveAccount = (): typeof updateAccount => {
 export const useUnits = (): Units => useAccount().data?.units ?? "km"
 
 export const useSignOut = (): (() => Promise<void>) => async () => {
-  if (!await confirmSignOutWithUnsentScans()) return
-  // The request takes the token at once, so the device need not wait for the answer.
-  signOut().catch(() => undefined)
-  await closeSession({ expired: false })
+  if (await confirmSignOutWithUnsentScans()) await signOut()
 }

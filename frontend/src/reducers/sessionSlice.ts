@@ -19,7 +19,9 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     sessionOpened: (_state, { payload }: PayloadAction<Credentials>) => ({ restored: true, credentials: payload, expired: false }),
-    sessionClosed: (_state, { payload }: PayloadAction<{ expired: boolean }>) => ({ restored: true, credentials: null, expired: payload.expired }),
+    // A 401 that arrives after the user has left by choice is no expiry.
+    sessionClosed: (state, { payload }: PayloadAction<{ expired: boolean }>) =>
+      ({ restored: true, credentials: null, expired: payload.expired && (state.credentials !== null || state.expired) }),
   },
 })
 

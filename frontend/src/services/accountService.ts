@@ -5,7 +5,7 @@ import { request } from "./api"
 
 export const signUp = (body: BodyOf<typeof accountsApi.signUp>) => request(accountsApi.signUp, { body })
 export const signIn = (body: BodyOf<typeof accountsApi.signIn>) => request(accountsApi.signIn, { body })
-export const signOut = () => request(accountsApi.signOut)
+export const endSession = (sessionId: string) => request(accountsApi.endSession, { body: { sessionId } })
 export const fetchSignInProvider = () => request(accountsApi.provider)
 export const signInWithCode = (body: BodyOf<typeof accountsApi.socialSignIn>) => request(accountsApi.socialSignIn, { body })
 export const requestReset = (body: BodyOf<typeof accountsApi.requestReset>) => request(accountsApi.requestReset, { body })

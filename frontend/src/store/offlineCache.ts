@@ -12,7 +12,7 @@ const KEPT_FOR = 120 * DAY
 
 const keyOf = (query: Query): string => QUERY_PREFIX + query.queryHash
 
-const storedKeys = async (prefix: string): Promise<string[]> => (await offlineStore.keys()).filter((key) => key.startsWith(prefix))
+export const storedKeys = async (prefix: string): Promise<string[]> => (await offlineStore.keys()).filter((key) => key.startsWith(prefix))
 
 // One row per query: a busy thread does not rewrite the calendar.
 const keep = (query: Query): Promise<void> =>

@@ -5,6 +5,7 @@ import { linkApi } from "@/services/api"
 import { checkConnection, watchConnectivity } from "./connectivity"
 import { clearOfflineCache, restoreOfflineCache } from "./offlineCache"
 import { queryClient } from "./queryClient"
+import { queueSignOut, sendSignOuts, watchSignOuts } from "./signOuts"
 import { store } from "./store"
 
 export const currentCredentials = (): Credentials | null => store.getState().session.credentials
@@ -27,6 +28,14 @@ export const closeSession = async ({ expired }: { expired: boolean }): Promise<v
   await switchAccount(sessionClosed({ expired }))
 }
 
+/** Works offline: the server is told as soon as it can be reached. */
+export const signOut = async (): Promise<void> => {
+  const credentials = currentCredentials()
+  if (credentials) await queueSignOut(credentials.token)
+  await closeSession({ expired: false })
+  void sendSignOuts()
+}
+
 const restore = async (): Promise<void> => {
   linkApi({
     currentToken: () => currentCredentials()?.token ?? null,
@@ -37,6 +46,7 @@ const restore = async (): Promise<void> => {
   // The app still works online where a browser forbids storage.
   const [stored] = await Promise.all([tokenStore.read().catch(() => null), restoreOfflineCache().catch(() => undefined)])
   store.dispatch(stored ? sessionOpened(JSON.parse(stored) as Credentials) : sessionClosed({ expired: false }))
+  watchSignOuts()
 }
 
 let restoring: Promise<void> | undefined

@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { acknowledgement, pageOf } from "../schemas/common"
+import { acknowledgement, id, pageOf } from "../schemas/common"
 import { deletionOutlook } from "../schemas/deletion"
 import { feeApplicant, feeApplicantQuery } from "../schemas/feeApproval"
 import { purchase } from "../schemas/purchase"
@@ -12,6 +12,9 @@ export const accountsApi = {
   signUp: endpoint({ method: "post", path: "/auth/signup", summary: "Create an account", access: "public", body: signUpInput, reply: signedIn, status: 201 }),
   signIn: endpoint({ method: "post", path: "/auth/login", summary: "Sign in", access: "public", body: signInInput, reply: signedIn }),
   signOut: endpoint({ method: "post", path: "/auth/logout", summary: "End this session", access: "member", reply: acknowledgement }),
+  endSession: endpoint({
+    method: "post", path: "/auth/end-session", summary: "End a session whose token is gone", access: "public", body: z.object({ sessionId: id }), reply: acknowledgement,
+  }),
   provider: endpoint({
     method: "get", path: "/auth/social", summary: "Describe the sign-in provider", access: "public", reply: z.object({ provider: signInProvider.nullable() }),
   }),

@@ -83,7 +83,8 @@ export const accountChanges = z.object({
   timezone,
   notifPrefs,
   approveFollowers: z.boolean(),
-  profileCompleted: z.literal(true),
+  /** False changes nothing, so that a record can be sent back as it was read. */
+  profileCompleted: z.boolean(),
 }).partial()
 
 export const signedIn = z.object({ token: z.string(), user: account })

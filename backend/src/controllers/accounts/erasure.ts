@@ -1,6 +1,7 @@
 import { DAY, shifted } from "@racefinder/shared/rules/time"
 import { and, eq, getTableColumns, inArray, isNull, like, lt, ne, or, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
+import { DELETED_NAME } from "../../core/photos"
 import type { Db } from "../../db/database"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { saves } from "../../db/schema/events"
@@ -16,8 +17,6 @@ import { randomToken } from "../../services/secrets"
 import { removePhotos } from "../media/unusedPhotos"
 import { eraseFromThreads } from "../threads/erasure"
 import { mentionsUser } from "../threads/messageView"
-
-const DELETED_NAME = "Deleted user"
 
 // Long enough for charges, refunds and notices that were under way to finish, so that none writes the name back.
 const SETTLING_TIME = DAY

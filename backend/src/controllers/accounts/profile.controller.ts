@@ -35,7 +35,6 @@ export const changeUser = async ({ live }: Deps, tx: Db, userId: string, changes
 }
 
 export const updateAccount = (deps: Deps, user: UserRow, input: z.output<typeof accountChanges>): Promise<AccountView> => deps.db.transaction(async (tx) => {
-  if (Object.keys(input).length === 0) return toAccount(deps, user)
   const { profileCompleted, notifPrefs, ...changes } = input
   const { homeLat, homeLon } = { ...user, ...changes }
   if ((homeLat === null) !== (homeLon === null)) throw invalid({ homeLat: "Give both homeLat and homeLon, or neither" })
@@ -47,6 +46,6 @@ export const updateAccount = (deps: Deps, user: UserRow, input: z.output<typeof 
     ...changes,
     searchName: changes.displayName && foldForSearch(changes.displayName),
     notifPrefs: notifPrefs && sql`${users.notifPrefs} || ${JSON.stringify(notifPrefs)}::text::jsonb`,
-    profileCompletedAt: profileCompleted && deps.clock.now(),
+    profileCompletedAt: sql`coalesce(${users.profileCompletedAt}, ${profileCompleted ? deps.clock.now().toISOString() : null})`,
   }))
 })

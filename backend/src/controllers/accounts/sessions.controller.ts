@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto"
+import { sessionToken } from "@racefinder/shared/rules/sessionToken"
 import { DAY, shifted } from "@racefinder/shared/rules/time"
 import { and, eq, gt, ne, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
@@ -26,9 +28,10 @@ export const startSession = async (deps: Deps, tx: Db, user: UserRow): Promise<S
   // A reset or a deletion since the check has ended all sessions, and this one must not outlive it.
   const [current] = await tx.select().from(users).where(eq(users.id, user.id)).for("share")
   if (!current || current.deletionRequestedAt || current.passwordHash !== user.passwordHash) throw signInRequired()
-  const token = randomToken()
+  const id = randomUUID()
+  const token = sessionToken(id, randomToken())
   const now = deps.clock.now()
-  await tx.insert(sessions).values({ userId: user.id, tokenHash: sha256(token), createdAt: now, expiresAt: shifted(now, SESSION_LIFETIME) })
+  await tx.insert(sessions).values({ id, userId: user.id, tokenHash: sha256(token), createdAt: now, expiresAt: shifted(now, SESSION_LIFETIME) })
   return { token, user: toAccount(deps, current) }
 }
 
@@ -44,9 +47,10 @@ export const findSession = async ({ db, clock }: Deps, token: string): Promise<S
   return session ?? null
 }
 
-export const endSession = ({ db, live }: Deps, userId: string, sessionId: string): Promise<void> => db.transaction(async (tx) => {
-  await tx.delete(sessions).where(eq(sessions.id, sessionId))
-  await live.publish(tx, sessionsEnded, { userId })
+/** A session's id is random and shown only to its user, so knowing it is permission enough. */
+export const endSession = ({ db, live }: Deps, sessionId: string): Promise<void> => db.transaction(async (tx) => {
+  const [ended] = await tx.delete(sessions).where(eq(sessions.id, sessionId)).returning({ userId: sessions.userId })
+  if (ended) await live.publish(tx, sessionsEnded, ended)
 })
 
 /** Signs the user out everywhere, or everywhere else. */

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto"
+import { accountsApi } from "@racefinder/shared/api/accounts"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { openAuthSessionAsync } from "expo-web-browser"
 import { prepareProviderSignIn } from "@/device/providerSignIn"
 import { tokenStore } from "@/device/tokenStore"
-import { fetchAccount, signOut } from "@/services/accountService"
+import { fetchAccount } from "@/services/accountService"
+import { request } from "@/services/api"
 import { openApp, signInAs } from "../../../../tests/support/openApp"
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }))
@@ -49,7 +51,7 @@ test("a session that the server ends clears the token and returns to Sign in, wh
   await signInAs("runner")
   openApp("/")
   await screen.findByText("Calendar")
-  await signOut()
+  await request(accountsApi.signOut)
   await screen.findByText(/Your session has ended/)
   await waitFor(async () => expect(await tokenStore.read()).toBeNull())
   expect(screen.queryByText(/Continue with/)).toBeNull()
