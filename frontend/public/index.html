@@ -12,6 +12,8 @@
       body { overflow: hidden; background: #003366; }
       #root { display: flex; flex: 1; }
       :focus-visible { outline: 2px solid #FFCC00; box-shadow: 0 0 0 4px #003366 !important; }
+      /* A tab that is not shown stays mounted, and must not take the keyboard. */
+      [aria-hidden="true"] [role="main"] { visibility: hidden; }
       * { scrollbar-width: thin; scrollbar-color: #6F8FB3 transparent; }
     </style>
   </head>
