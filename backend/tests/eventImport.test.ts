@@ -3,6 +3,7 @@ import Papa from "papaparse"
 import writeXlsx from "write-excel-file/node"
 import { readSheet } from "../src/services/spreadsheet/readSheet"
 import { toCsv } from "../src/services/spreadsheet/toCsv"
+import { readLength } from "../src/controllers/directing/import/numberCells"
 import { ok } from "./support/client"
 import { testServer } from "./support/testServer"
 
@@ -150,4 +151,9 @@ test("a workbook's dates, times and durations come out as text", async () => {
 test("exported text cannot run as a formula", async () => {
   const content = Buffer.from(toCsv([["=1+1", " @x", "=a\nb", "a, \"b\"", -3, null]]))
   expect((await readSheet({ content }))[0].cells).toEqual(["'=1+1", "' @x", "'=a\nb", "a, \"b\"", "-3", ""])
+})
+
+test("a length that could be a few kilometres or thousands is not guessed", () => {
+  expect(() => readLength("1,000 km")).toThrow("could be a few or thousands")
+  expect([readLength("42,195 km"), readLength("1000 km"), readLength("5,000 m")]).toEqual([42_195, 1_000_000, 5000])
 })

@@ -14,6 +14,8 @@
       :focus-visible { outline: 2px solid #FFCC00; box-shadow: 0 0 0 4px #003366 !important; }
       /* A tab that is not shown stays mounted, and must not take the keyboard. */
       [aria-hidden="true"] [role="main"] { visibility: hidden; }
+      /* In large text a long word breaks inside its segment. */
+      [role="group"][aria-label^="Selected"] [dir="auto"] { max-width: 100%; }
       * { scrollbar-width: thin; scrollbar-color: #6F8FB3 transparent; }
     </style>
   </head>

@@ -4,6 +4,7 @@ import Button from "@/components/ui/Button"
 import EmptyState from "@/components/ui/EmptyState"
 import Loaded from "@/components/ui/Loaded"
 import { confirmEmail } from "@/services/accountService"
+import { ApiError } from "@/services/api"
 import ConfirmEmailNotice from "./ConfirmEmailNotice"
 
 const EmailConfirmation = ({ token }: { token: string }) => {
@@ -15,6 +16,10 @@ const EmailConfirmation = ({ token }: { token: string }) => {
       return account
     },
   })
+  if (confirmation.error instanceof ApiError && confirmation.error.status === 400) {
+    const reason = confirmation.error.fields.token ? "Open the whole link from the email." : confirmation.error.message
+    return <><EmptyState icon="mail" title="This link does not work" message={reason} /><ConfirmEmailNotice /></>
+  }
   return (
     <>
       <Loaded query={confirmation}>

@@ -27,7 +27,7 @@ const DirectorTools = ({ event }: { event: EventDetail }) => (
       {TOOLS.filter((tool) => tool.forDrafts || event.status !== "draft").map(({ label, icon, page }) => (
         <Card key={label} href={page(event.id)} style={styles.tile}>
           <Icon name={icon} size={24} color={surfaces.card.link} />
-          <Text variant="label" center>{label}</Text>
+          <Text variant="label" center style={{ maxWidth: "100%" }}>{label}</Text>
         </Card>
       ))}
     </Row>

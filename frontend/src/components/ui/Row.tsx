@@ -7,6 +7,11 @@ interface Props extends ColumnProps {
 }
 
 const Row = ({ gap = "sm", align = "center", justify, wrap, style, ...props }: Props) =>
-  <Column gap={gap} align={align} style={[{ flexDirection: "row", justifyContent: justify, flexWrap: wrap ? "wrap" : "nowrap" }, style]} {...props} />
+  <Column
+    gap={gap}
+    align={align}
+    style={[{ flexDirection: "row", justifyContent: justify, flexWrap: wrap ? "wrap" : "nowrap" }, wrap && { maxWidth: "100%" }, style]}
+    {...props}
+  />
 
 export default Row

@@ -1,6 +1,8 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { radius, TOUCH_TARGET } from "@/theme"
+import Chip from "./Chip"
+import Row from "./Row"
 import { useSurface } from "./surface"
 
 export interface Option<Value> {
@@ -14,10 +16,21 @@ interface Props<Value> {
   onChange: (value: Value) => void
 }
 
+const ROOMY_UP_TO_FONT_SCALE = 1.3
+
 const Segmented = <Value,>({ options, value, onChange }: Props<Value>) => {
   const surface = useSurface()
   const labels = options.map((option) => option.label)
   const selectedIndex = options.findIndex((option) => option.value === value)
+
+  // Segments are of one width and one line, which large text does not fit.
+  if (useWindowDimensions().fontScale > ROOMY_UP_TO_FONT_SCALE) {
+    return (
+      <Row wrap role="radiogroup">
+        {options.map((option) => <Chip key={option.label} role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />)}
+      </Row>
+    )
+  }
   return (
     // The control does not tell a browser's screen reader which segment is on.
     <View role="group" aria-label={`Selected: ${labels[selectedIndex]}`}>

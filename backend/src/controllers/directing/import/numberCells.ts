@@ -20,6 +20,8 @@ const NAMED_LENGTHS = new Map([["marathon", 42_195], ["half marathon", 21_098], 
 const UNITS: [RegExp, number][] = [[/^(k|kms?|kilomet(er|re)s?)$/, METERS_PER.km], [/^(mi|miles?)$/, METERS_PER.mi], [/^(m|met(er|re)s?)$/, 1]]
 // Races write "10M" for ten miles.
 const SHORTEST_IN_METERS = 101
+// "1,000 km" reads both ways, while "42,195 km" and "1,609 km" are plainly decimals.
+const ROUND_THOUSANDS = /^[1-5][.,]\d00$/
 
 export const readLength = (cell: string, headerUnit = ""): number => {
   const named = NAMED_LENGTHS.get(foldForSearch(cell))
@@ -30,6 +32,7 @@ export const readLength = (cell: string, headerUnit = ""): number => {
   const amount = Number(factor === 1 && GROUPED_THOUSANDS.test(digits.trim()) ? digits.replace(/\D/g, "") : withDecimalPoint(digits))
   if (!factor || !amount) return badCell("needs a number and a unit, such as 10 km or 13.1 mi")
   if (unit === "m" && amount < SHORTEST_IN_METERS) return badCell("could be metres or miles. Write out which")
+  if (factor > 1 && ROUND_THOUSANDS.test(digits.trim())) return badCell("could be a few or thousands. Write it without a thousands mark or trailing zeros")
   return Math.round(amount * factor)
 }
 
