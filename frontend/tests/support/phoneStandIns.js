@@ -32,3 +32,7 @@ globalThis.WebSocket = require(require("node:path").join(__dirname, "../../../no
 // Replies and socket frames arrive when they will, so React's advice to wrap every update in act() cannot be followed.
 const reportError = console.error
 console.error = (message, ...rest) => String(message).includes("not wrapped in act") || reportError(message, ...rest)
+
+// The presets double the text size; the tests run at the usual one.
+const { Dimensions } = require("react-native")
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 }, screen: { ...Dimensions.get("screen"), fontScale: 1 } })
