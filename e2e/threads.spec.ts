@@ -96,13 +96,14 @@ test("frames that the socket loses are made up for, in both directions", async (
   const [ada, bo] = [await site.member("Ada Lane"), await site.member("Bo Marsh")]
   const { id } = await startChat(ada, bo)
   await say(ada, id, "m1")
-  const page = await open(site, bo, "/more")
-  const opened = new Promise((resolve) => page.context().routeWebSocket(/\/ws/, (socket) => {
+  const page = await open(site, bo, "/api/health")
+  let connected = false
+  await page.context().routeWebSocket(/\/ws/, (socket) => {
     socket.connectToServer().onMessage((frame) => /"text":"(m2|m3|m5)"/.test(String(frame)) || socket.send(frame))
-    resolve(socket)
-  }))
+    connected = true
+  })
   await page.goto(`/threads/${id}`)
-  await opened
+  await expect.poll(() => connected).toBe(true)
   await expect(bubble(page, "m1")).toBeVisible()
   for (const text of ["m2", "m3", "m4"]) await say(ada, id, text)
   await expect(log(page).getByText(/^m\d/)).toHaveText(["m4", "m3", "m2", "m1"])
