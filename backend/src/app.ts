@@ -1,4 +1,5 @@
 import { IncomingMessage, type ServerOptions, ServerResponse } from "node:http"
+import { constants as zlib } from "node:zlib"
 import compression from "compression"
 import cors from "cors"
 import type { Express, RequestHandler } from "express"
@@ -37,6 +38,9 @@ const securityHeaders = ({ settings, publicUrl }: Deps): RequestHandler => {
   })
 }
 
+// The quickest settings: on JSON the slower ones save little. The web build is compressed ahead of time.
+const compressReplies = compression({ threshold: 2048, level: 1, brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } })
+
 const allowDevelopmentOrigins = cors({
   origin: (origin, allow) => allow(null, origin !== undefined && URL.canParse(origin) && isPrivateHost(new URL(origin).hostname)),
 })
@@ -57,7 +61,7 @@ export const setUpApp = (app: Express, deps: Deps): Express => {
   app.set("trust proxy", deps.settings.TRUSTED_PROXIES).set("etag", false).disable("x-powered-by")
   let openApiDocument: object | undefined
 
-  app.use(securityHeaders(deps), compression({ threshold: 2048 }))
+  app.use(securityHeaders(deps), compressReplies)
   if (!deps.settings.production) {
     app.use(allowDevelopmentOrigins, (request, _response, next) => {
       requireAllowedHost(deps, request.get("host"))
