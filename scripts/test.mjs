@@ -1,9 +1,12 @@
 import { prepareServer } from "./lib/prepare.mjs"
-import { runNodeTests, runTool } from "./lib/run.mjs"
+import { runNodeTests, runToolSideBySide } from "./lib/run.mjs"
 
 await prepareServer()
-// A filter may match tests in only one of the two runs.
+// A filter may match tests in only one of the runs.
 const filter = process.argv.length > 2 ? [...process.argv.slice(2), "--passWithNoTests"] : []
 runNodeTests([...filter, "--selectProjects", "shared", "backend"])
-// The app keeps its cache timers and its socket for as long as it lives.
-runTool("jest/bin/jest", [...filter, "--forceExit", "--selectProjects", "ios", "android"])
+
+// The screen tests share the demo's accounts, so each platform has its own server and runs one file at a time.
+// They are ended by force because the app keeps its cache timers and its socket for as long as it lives.
+const onPhone = [...filter.filter((arg) => !arg.startsWith("--maxWorkers")), "--forceExit", "--maxWorkers=1", "--selectProjects"]
+await runToolSideBySide("jest/bin/jest", [[...onPhone, "ios"], [...onPhone, "android"]])
