@@ -2,7 +2,7 @@ import { formatSpan, minutesOf, splitAddresses } from "@racefinder/shared/rules/
 import { HOUR, MINUTE } from "@racefinder/shared/rules/time"
 import Papa from "papaparse"
 import { leaveAllCrews } from "../src/controllers/volunteers/leaveAllCrews"
-import { requireCheckInPower, requireStartListPower } from "../src/core/permissions/shifts"
+import { requireCheckInPower, requireStartListPower } from "../src/core/permissions/checkIn"
 import { type Actor, ok } from "./support/client"
 import { shiftInput } from "./support/crewCast"
 import { draftRace, enter, publishedRace } from "./support/fixtures"

@@ -3,7 +3,7 @@ import type { roster, RosterEntry } from "@racefinder/shared/schemas/raceDay"
 import { and, eq, isNotNull, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { checkInWindows, requireStartListPower } from "../../core/permissions/checkIn"
+import { requireStartListPower } from "../../core/permissions/checkIn"
 import { onlyRow, selectRows, subquery } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { distances, merchItems } from "../../db/schema/events"
@@ -25,8 +25,7 @@ const merchOrdered = subquery<RosterEntry["merch"]>(sql`
  */
 export const readStartList = async ({ db, clock }: Deps, user: UserRow, eventId: string, since?: string): Promise<z.input<typeof roster>> => {
   const now = clock.now()
-  const { event, isDirector } = await requireStartListPower(db, user, eventId, now)
-  const windows = isDirector ? null : await checkInWindows(db, user, eventId)
+  const { event, windows } = await requireStartListPower(db, user, eventId, now)
   const { mark } = onlyRow(await selectRows<{ mark: string }>(db, sql`select pg_snapshot_xmin(pg_current_snapshot())::text as mark`))
 
   const entries = await db.select({

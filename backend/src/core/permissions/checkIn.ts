@@ -24,12 +24,22 @@ export const checkInWindows = async (db: Db, user: Asker, eventId: string): Prom
   return held.map(({ startsAt, endsAt }) => ({ rosterFrom: shifted(startsAt, -DAY), from: shifted(startsAt, -HOUR), until: shifted(endsAt, HOUR) }))
 }
 
-const requiringWindow = (opens: "from" | "rosterFrom", outsideWindow: string) => async (db: Db, user: Asker, eventId: string, at: Date): Promise<EventAccess> => {
+export interface CheckInAccess extends EventAccess {
+  /** Null for a director, who may check athletes in at any time. */
+  windows: CheckInWindow[] | null
+}
+
+/** Lets in whoever has any time at the check-in desk. */
+export const requireCheckInRole = async (db: Db, user: Asker, eventId: string): Promise<CheckInAccess> => {
   const access = await requireVisibleEvent(db, user, eventId)
-  if (access.isDirector) return access
-  const windows = await checkInWindows(db, user, eventId)
-  if (windows.length === 0) throw forbidden("Only directors and check-in volunteers can do this.")
-  if (!windows.some((window) => window[opens] <= at && at <= window.until)) throw forbidden(outsideWindow, "outside_shift")
+  const windows = access.isDirector ? null : await checkInWindows(db, user, eventId)
+  if (windows?.length === 0) throw forbidden("Only directors and check-in volunteers can do this.")
+  return { ...access, windows }
+}
+
+const requiringWindow = (opens: "from" | "rosterFrom", outsideWindow: string) => async (db: Db, user: Asker, eventId: string, at: Date): Promise<CheckInAccess> => {
+  const access = await requireCheckInRole(db, user, eventId)
+  if (access.windows && !access.windows.some((window) => window[opens] <= at && at <= window.until)) throw forbidden(outsideWindow, "outside_shift")
   return access
 }
 

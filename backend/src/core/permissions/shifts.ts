@@ -7,8 +7,6 @@ import { forbidden, found } from "../errors"
 import { type EventAccess, requireVisibleEvent } from "./events"
 import { blockBetween, type IdOperand } from "./people"
 
-export { type CheckInWindow, checkInWindows, requireCheckInPower, requireStartListPower } from "./checkIn"
-
 type Asker = { id: string }
 
 export interface ShiftAccess extends EventAccess {
