@@ -79,3 +79,6 @@ export const request = async <E extends Endpoint>(endpoint: E, { params, query, 
 }
 
 export const messageOf = (error: unknown): string => error instanceof Error ? error.message : "Something went wrong. Please try again."
+
+/** The user may no longer see it, so a kept copy must go too. */
+export const isWithdrawn = (error: unknown): boolean => error instanceof ApiError && (error.status === 403 || error.status === 404)

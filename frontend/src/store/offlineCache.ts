@@ -1,6 +1,7 @@
 import { DAY } from "@racefinder/shared/rules/time"
 import { dehydrate, hydrate, type DehydratedState, type Query } from "@tanstack/react-query"
 import { offlineStore } from "@/device/offlineStore"
+import { isWithdrawn } from "@/services/api"
 import { KEPT_OFFLINE, queryClient } from "./queryClient"
 
 /** Keys with this prefix hold one account's data and are removed when it signs out. */
@@ -21,8 +22,6 @@ const keep = (query: Query): Promise<void> =>
     shouldDehydrateMutation: () => false,
   })))
 
-const wasWithdrawn = (error: unknown): boolean => [403, 404].includes((error as { status?: number }).status ?? 0)
-
 /** Loads the kept queries, then stores each one whenever it changes. */
 export const restoreOfflineCache = async (): Promise<void> => {
   await Promise.all((await storedKeys(QUERY_PREFIX)).map(async (key) => {
@@ -36,7 +35,7 @@ export const restoreOfflineCache = async (): Promise<void> => {
     const query = change.query as Query
     if (change.type !== "updated" || !query.meta?.keptOffline) return
     if (change.action.type === "success") void keep(query)
-    if (change.action.type === "error" && wasWithdrawn(change.action.error)) void offlineStore.removeItem(keyOf(query))
+    if (change.action.type === "error" && isWithdrawn(change.action.error)) void offlineStore.removeItem(keyOf(query))
   })
 }
 

@@ -1,6 +1,6 @@
 import type { Roster, RosterEntry, ScanOutcome } from "@racefinder/shared/schemas/raceDay"
 import { offlineStore } from "@/device/offlineStore"
-import { ApiError } from "@/services/api"
+import { isWithdrawn } from "@/services/api"
 import { fetchStartList } from "@/services/raceDayService"
 import { ACCOUNT_PREFIX } from "./offlineCache"
 import { queryClient } from "./queryClient"
@@ -45,7 +45,7 @@ export const refreshStartList = async (eventId: string, since?: string): Promise
   const asker = currentCredentials()
   const stored = await queryClient.ensureQueryData(storedStartList(eventId))
   const fresh = await fetchStartList(eventId, stored ? since : undefined).catch(async (error: unknown) => {
-    if (error instanceof ApiError && [403, 404].includes(error.status)) await wipe(eventId)
+    if (isWithdrawn(error)) await wipe(eventId)
     throw error
   })
   // A reply that arrives after signing out must not put the list back.

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
-import Loaded, { isWithdrawn, type Loadable } from "@/components/ui/Loaded"
+import Loaded, { type Loadable } from "@/components/ui/Loaded"
+import { isWithdrawn } from "@/services/api"
 import Screen from "./Screen"
 import type { HeaderProps } from "./ScreenHeader"
 

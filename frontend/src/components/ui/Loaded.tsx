@@ -1,13 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 import type { ReactNode } from "react"
-import { ApiError, messageOf } from "@/services/api"
+import { isWithdrawn, messageOf } from "@/services/api"
 import Button from "./Button"
 import EmptyState from "./EmptyState"
 import Spinner from "./Spinner"
 
 export type Loadable<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isPaused" | "isFetching"> & { refetch(): unknown }
-
-export const isWithdrawn = (error: unknown): boolean => error instanceof ApiError && (error.status === 403 || error.status === 404)
 
 /** Shows a query's data, or its loading, offline or error state. An older copy outlasts a failure, but not a loss of access. */
 const Loaded = <Data,>({ query, children }: { query: Loadable<Data>, children: (data: Data) => ReactNode }) => {

@@ -2,10 +2,11 @@ import type { Page } from "@racefinder/shared/schemas/common"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { FlatList, type FlatListProps, RefreshControl, View } from "react-native"
 import type { PagedQuery } from "@/hooks/usePagedQuery"
+import { isWithdrawn } from "@/services/api"
 import { colors, space } from "@/theme"
 import Column from "./Column"
 import { useContentInsets } from "./contentInsets"
-import Loaded, { isWithdrawn } from "./Loaded"
+import Loaded from "./Loaded"
 import ShowMore from "./ShowMore"
 
 interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"> {
