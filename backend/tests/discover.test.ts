@@ -1,6 +1,7 @@
 import { copyFileSync, mkdtempSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import path from "node:path"
+import { searchResults } from "@racefinder/shared/schemas/search"
 import sharp from "sharp"
 import supertest from "supertest"
 import { ok } from "./support/client"
@@ -130,6 +131,28 @@ describe("search", () => {
 
     await ok(friend.put(`/users/${runner.id}/block`))
     expect(await titles({ friends: true }, runner)).toEqual([])
+  })
+
+  test("the JSON that the database writes has the schema's fields and no others, and a title stays text in it", async () => {
+    const title = "\"}],\\ </b> Łódź 🏃"
+    const [friend, follower] = [await server.signUp("Femi"), await server.signUp()]
+    await ok(follower.put(`/users/${friend.id}/follow`))
+    const race = await publishedRace(director, { title, distances: [run(5000, 0, { cap: 5 }), run(10_000)] })
+    await ok(friend.patch(`/registrations/${(await enter(friend, race.distances[0].id)).id}`, { showToFollowers: true }))
+    await publishedRace(director, { lat: BERLIN.lat + 0.1, title: "Farther" })
+    for (const [asker, friendCount] of [[server.visitor, 0], [follower, 1]]) {
+      const page = await ok(asker.get("/events", { ...HERE, sort: "near", limit: 1 }))
+      expect(page).toStrictEqual(searchResults.parse(page))
+      expect(page).toMatchObject({ total: 2, items: [{ title, friendCount }] })
+    }
+  })
+
+  test("a page that has emptied since its cursor was given still has the total", async () => {
+    await publishedRace(director, { start: "2027-04-01T08:00:00.000Z" })
+    const last = await publishedRace(director)
+    const { nextCursor: cursor } = await ok(server.visitor.get("/events", { limit: 1 }))
+    await ok(director.post(`/events/${last.id}/cancel`, { reason: "Floods" }))
+    expect(await ok(server.visitor.get("/events", { cursor }))).toEqual({ items: [], nextCursor: null, total: 1 })
   })
 
   test("with no matches, only the changes that would help are offered, each with its count", async () => {

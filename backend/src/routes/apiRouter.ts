@@ -7,6 +7,7 @@ import * as z from "zod"
 import { findSession } from "../controllers/accounts/sessions.controller"
 import type { Deps } from "../core/deps"
 import { invalid, notFound, parseOrRefuse, Refusal, signInRequired, tooLarge } from "../core/errors"
+import { JsonText } from "../core/jsonText"
 import { throttle } from "../core/rateLimits"
 import type { RateLimit } from "../services/rateLimiter"
 import type { FileReply, Route, UploadedFile } from "./route"
@@ -57,8 +58,7 @@ const compiled = (schema: z.ZodType): z.ZodType => {
 }
 
 // `response.json` would parse and rebuild the content type, and copy the text into a buffer, for every reply.
-const sendJson = (response: Response, reply: unknown): void => {
-  const json = JSON.stringify(reply)
+const sendJson = (response: Response, json: string): void => {
   response.setHeader("Content-Type", "application/json; charset=utf-8").setHeader("Content-Length", Buffer.byteLength(json)).end(json)
 }
 
@@ -86,7 +86,7 @@ const toHandler = (deps: Deps, { endpoint, handle }: Route): RequestHandler => {
     const outcome = await handle({ deps, user: session?.user ?? null, sessionId: session?.id ?? null, ip, params, query, body, file })
     response.status(endpoint.status ?? 200).setHeader("Cache-Control", "no-store")
     if (endpoint.reply === "file") sendFile(response, outcome as FileReply)
-    else sendJson(response, compiled(endpoint.reply).parse(outcome ?? { ok: true }))
+    else sendJson(response, outcome instanceof JsonText ? outcome.text : JSON.stringify(compiled(endpoint.reply).parse(outcome ?? { ok: true })))
   }
 }
 

@@ -1,6 +1,7 @@
 import type { Endpoint, ParamsOf } from "@racefinder/shared/api/endpoint"
 import type * as z from "zod"
 import type { Deps } from "../core/deps"
+import type { JsonText } from "../core/jsonText"
 import type { UserRow } from "../db/schema/accounts"
 
 export interface UploadedFile {
@@ -28,7 +29,7 @@ export interface Call<E extends Endpoint> {
   file: E extends { upload: object } ? UploadedFile : undefined
 }
 
-type Outcome<Reply> = Reply extends z.ZodType<{ ok: true }> ? (z.input<Reply> | void) : Reply extends z.ZodType ? z.input<Reply> : FileReply
+type Outcome<Reply> = Reply extends z.ZodType<{ ok: true }> ? (z.input<Reply> | void) : Reply extends z.ZodType ? z.input<Reply> | JsonText<z.output<Reply>> : FileReply
 
 export interface Route {
   endpoint: Endpoint

@@ -10,11 +10,22 @@ import { statementByShape } from "./statement"
 /** What the sort compares first, then the first start in seconds, then the id. */
 export type SortKey = [rank: number, start: number, id: string]
 
-export interface RaceRow extends Omit<RaceSummary, "distanceKm" | "friends" | "friendCount"> {
+export type StoredSummary = Omit<RaceSummary, "distanceKm" | "friends" | "friendCount">
+
+export interface RaceRow {
+  total: number
   rank: number
   start: number
-  friends: { count: number, first: { id: string, displayName: string, photoId: string | null }[] | null } | null
+  id: string
+  lat: number
+  lon: number
+  /** A `StoredSummary` as JSON. */
+  summary: string
+  friends: { count: number, first: { id: string, displayName: string, photoId: string | null }[] } | null
 }
+
+/** An empty page still has a row for the total. */
+export type PageRow = RaceRow | { total: number, id: null }
 
 interface PageValues extends SearchValues {
   limit: number
@@ -39,13 +50,15 @@ const distancesColumn = (has: SearchShape): SQL => sql`(
     from distances where distances.event_id = events.id order by distances.meters, distances.position
   ) listed) as distances`
 
-const VISITOR_COLUMNS = sql`false as saved, false as entered, null as friends`
+const VISITOR_COLUMNS = sql`false as saved, false as entered`
 const MEMBER_COLUMNS = sql`
   exists (select 1 from saves where saves.user_id = ${VIEWER} and saves.event_id = events.id) as saved,
-  exists (select 1 from registrations own where own.user_id = ${VIEWER} and own.event_id = events.id and own.status = 'paid') as entered,
-  (select json_build_object('count', count(*), 'first',
-      (array_agg(json_build_object('id', users.id, 'displayName', users.display_name, 'photoId', users.photo_id) order by users.search_name))[1:${FRIENDS_SHOWN}])
-    from shared join users on users.id = shared.user_id where shared.event_id = events.id) as friends`
+  exists (select 1 from registrations own where own.user_id = ${VIEWER} and own.event_id = events.id and own.status = 'paid') as entered`
+
+const FRIENDS = sql`(
+  select json_build_object('count', count(*), 'first',
+    (array_agg(json_build_object('id', users.id, 'displayName', users.display_name, 'photoId', users.photo_id) order by users.search_name))[1:${FRIENDS_SHOWN}])
+  from shared join users on users.id = shared.user_id where shared.event_id = page.id having count(*) > 0)`
 
 const fillPage = statementByShape<PageValues>("search page", (has) => {
   const lowestFee = sql`(select min(${currentFee}) from distances where distances.event_id = events.id and ${fitsSearch(has)})`
@@ -55,15 +68,16 @@ const fillPage = statementByShape<PageValues>("search page", (has) => {
     with matches as materialized ${matchingEvents(has, sql`${rank}::float8 as rank, date_part('epoch', events.first_start_at) as start, events.id`)},
     page as materialized (select * from matches ${has.afterId && after} order by rank, start, id limit (select ${sql.placeholder("limit")}::int))
     ${has.viewerId && sql`, shared as materialized ${entriesSharedWith(VIEWER)}`}
-    select (select count(*)::int from matches) as total, (
-      select coalesce(json_agg(race order by page.rank, page.start, page.id), '[]') from page, lateral (
-        select page.rank, page.start, events.id, events.title, events.type, events.status,
+    select counted.total, listed.* from (select count(*)::int as total from matches) counted left join (
+      select page.*, race.lat, race.lon, row_to_json(race)::text as summary, ${has.viewerId ? FRIENDS : sql`null`} as friends from page, lateral (
+        select events.id, events.title, events.type, events.status,
           events.start_date as "startDate", events.timezone, events.lat, events.lon, events.place_label as "placeLabel", events.currency,
           ${isoText(sql`events.registration_closes_at`)} as "registrationClosesAt", ${distancesColumn(has)}, ${has.viewerId ? MEMBER_COLUMNS : VISITOR_COLUMNS}
         from events where events.id = page.id offset 0
-      ) race) as races`
+      ) race) listed on true
+    order by rank, start, id`
 })
 
 /** One round trip: the index alone gives the total and the page's ids, and only those rows are read in full. */
 export const pageStatement = (values: SearchValues, sort: SearchSort, limit: number, after?: SortKey): Statement =>
-  fillPage({ ...values, limit, byNearness: sort === "near", byPrice: sort === "price", afterRank: after?.[0], afterStart: after?.[1], afterId: after?.[2] })
+  fillPage({ limit, byNearness: sort === "near", byPrice: sort === "price", afterRank: after?.[0], afterStart: after?.[1], afterId: after?.[2], ...values })

@@ -12,11 +12,12 @@ export const searchValues = (filters: SearchFilters, viewerId: string | undefine
   // Folding leaves only letters and digits, so nothing typed can act as a wildcard.
   const patterns = foldForSearch(q).split(" ").filter(Boolean).map((word) => `%${word}%`)
   return {
-    ...lat !== undefined && lon !== undefined && circleValues(lat, lon, radiusKm),
     now: now.toISOString(),
     lengths: minMeters === undefined && maxMeters === undefined ? undefined : `[${Math.ceil(minMeters ?? 0)},${maxMeters === undefined ? "" : Math.floor(maxMeters) + 1})`,
     patterns: patterns.length > 0 ? patterns : undefined,
     viewerId, type, from, to, upcoming, open, free, friends,
+    // Last, because V8 is many times slower to add fields after a leading spread.
+    ...lat !== undefined && lon !== undefined && circleValues(lat, lon, radiusKm),
   }
 }
 
