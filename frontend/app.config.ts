@@ -7,6 +7,11 @@ const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY
 
 // Links to an HTTPS server open in the app. A plain HTTP one is for trying it on a private network.
 const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? "")?.[1]
+// Not the whole host: an unsubscribe link under /api and a provider's return to /sign-in-return have to stay in the browser.
+const LINKED_PAGES = [
+  "/calendar", "/chats", "/checkout", "/confirm-email", "/crew", "/events", "/feed", "/manage", "/more", "/notifications", "/people", "/posts",
+  "/reset-password", "/shifts", "/threads", "/tickets",
+]
 const CAMERA_REASON = "The camera scans runners' tickets at check-in, and takes photos that you choose to post."
 
 const config: ExpoConfig = {
@@ -26,7 +31,9 @@ const config: ExpoConfig = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", monochromeImage: "./assets/mark.png", backgroundColor: NAVY },
     allowBackup: false,
-    intentFilters: linkHost ? [{ action: "VIEW", autoVerify: true, category: ["BROWSABLE", "DEFAULT"], data: [{ scheme: "https", host: linkHost }] }] : undefined,
+    intentFilters: linkHost
+      ? [{ action: "VIEW", autoVerify: true, category: ["BROWSABLE", "DEFAULT"], data: LINKED_PAGES.map((pathPrefix) => ({ scheme: "https", host: linkHost, pathPrefix })) }]
+      : undefined,
     // Reminders come on the minute only with this one.
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: ["RECORD_AUDIO", "SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"].map((name) => `android.permission.${name}`),

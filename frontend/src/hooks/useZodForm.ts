@@ -15,7 +15,7 @@ export const useZodForm = <Values extends FieldValues>(schema: z.ZodType<unknown
   const showRefusal = (error: unknown): void => {
     const fields = Object.entries(error instanceof ApiError ? error.fields : {})
     const onScreen = fields.filter(([field]) => get(form.getValues(), field) !== undefined)
-    for (const [field, message] of onScreen) form.setError(field as FieldPath<Values>, { message })
+    onScreen.forEach(([field, message], index) => form.setError(field as FieldPath<Values>, { message }, { shouldFocus: index === 0 }))
     if (onScreen.length === 0 || onScreen.length < fields.length) form.setError("root", { message: messageOf(error) })
   }
 

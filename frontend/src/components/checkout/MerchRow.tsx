@@ -2,7 +2,7 @@ import { formatFee } from "@racefinder/shared/rules/money"
 import type { MerchItem } from "@racefinder/shared/schemas/event"
 import { MAX_MERCH_QTY } from "@racefinder/shared/schemas/registration"
 import { useState } from "react"
-import Chip from "@/components/ui/Chip"
+import ChipChoice from "@/components/ui/ChipChoice"
 import Column from "@/components/ui/Column"
 import IconButton from "@/components/ui/IconButton"
 import Row from "@/components/ui/Row"
@@ -48,11 +48,12 @@ const MerchRow = ({ item, currency, limit, lines, onChange }: Props) => {
         )}
       </Row>
       {limit > 0 && item.sizes.length > 0 && (
-        <Row wrap role="radiogroup" aria-label={`${item.name} size`} style={{ rowGap: 0 }}>
-          {item.sizes.map((option) => (
-            <Chip key={option} role="radio" label={qtyOf(option) > 0 ? `${option} × ${qtyOf(option)}` : option} selected={option === size} onPress={() => chooseSize(option)} />
-          ))}
-        </Row>
+        <ChipChoice
+          label={`${item.name} size`}
+          options={item.sizes.map((option) => ({ value: option, label: qtyOf(option) > 0 ? `${option} × ${qtyOf(option)}` : option }))}
+          value={size ?? undefined}
+          onChange={chooseSize}
+        />
       )}
     </Column>
   )

@@ -3,10 +3,10 @@ import { DEFAULT_RADIUS_KM, radiusSteps } from "@racefinder/shared/rules/searchP
 import FieldFrame from "@/components/forms/FieldFrame"
 import PlaceSearch from "@/components/places/PlaceSearch"
 import Button from "@/components/ui/Button"
+import ChipChoice from "@/components/ui/ChipChoice"
 import Sheet from "@/components/ui/Sheet"
 import type { Discover } from "@/hooks/useDiscover"
 import { useUnits } from "@/hooks/useSession"
-import ChipChoice from "./ChipChoice"
 import { formatReach } from "./words"
 
 const PlaceSheet = ({ discover: { centre, filters, needsPlace, change }, onClose }: { discover: Discover, onClose: () => void }) => {

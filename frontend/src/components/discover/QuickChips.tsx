@@ -3,13 +3,13 @@ import { LENGTH_PRESETS, monthAfter } from "@racefinder/shared/rules/searchPrese
 import { useState } from "react"
 import { ScrollView } from "react-native"
 import Chip from "@/components/ui/Chip"
+import ChipChoice from "@/components/ui/ChipChoice"
 import Row from "@/components/ui/Row"
 import Sheet from "@/components/ui/Sheet"
 import type { Discover } from "@/hooks/useDiscover"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useUserId } from "@/hooks/useSession"
 import { space } from "@/theme"
-import ChipChoice from "./ChipChoice"
 import { formatMonth } from "./words"
 
 const MONTHS_OFFERED = 15

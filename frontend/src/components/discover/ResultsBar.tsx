@@ -2,12 +2,12 @@ import { countOf } from "@racefinder/shared/rules/text"
 import { type SearchSort, searchSort } from "@racefinder/shared/schemas/search"
 import { useState } from "react"
 import Button from "@/components/ui/Button"
+import ChipChoice from "@/components/ui/ChipChoice"
 import Row from "@/components/ui/Row"
 import Sheet from "@/components/ui/Sheet"
 import Text from "@/components/ui/Text"
 import type { Discover } from "@/hooks/useDiscover"
 import { space } from "@/theme"
-import ChipChoice from "./ChipChoice"
 import SearchAlert from "./SearchAlert"
 
 const SORT_LABELS: Record<SearchSort, string> = { date: "Soonest", near: "Nearest", price: "Cheapest" }

@@ -1,6 +1,8 @@
-import type { ReactNode } from "react"
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react"
 import type { Control, FieldPath, FieldValues } from "react-hook-form"
+import type { View } from "react-native"
 import Column from "@/components/ui/Column"
+import { useReveal } from "@/components/ui/reveal"
 import Text from "@/components/ui/Text"
 
 /** What every field of a form is given. */
@@ -19,13 +21,25 @@ export interface FrameProps {
   fill?: boolean
 }
 
+interface Props extends Partial<FrameProps> {
+  /** The form's ref, for a control that takes no focus itself. The form scrolls to the frame when it holds the first error. */
+  ref?: Ref<{ focus(): void }>
+  children: ReactNode
+}
+
 /** A label above a control, and its error or hint below. */
-const FieldFrame = ({ label, hint, error, fill, children }: FrameProps & { children: ReactNode }) => (
-  <Column gap="xs" fill={fill}>
-    <Text variant="label">{label}</Text>
-    {children}
-    {error ? <Text variant="small" tone="danger" role="alert">{error}</Text> : hint ? <Text variant="small" tone="muted">{hint}</Text> : null}
-  </Column>
-)
+const FieldFrame = ({ label, hint, error, fill, ref, children }: Props) => {
+  const frame = useRef<View>(null)
+  const reveal = useReveal()
+  useImperativeHandle(ref, () => ({ focus: () => reveal(frame.current) }), [reveal])
+
+  return (
+    <Column ref={frame} gap="xs" fill={fill}>
+      {label ? <Text variant="label">{label}</Text> : null}
+      {children}
+      {error ? <Text variant="small" tone="danger" role="alert">{error}</Text> : hint ? <Text variant="small" tone="muted">{hint}</Text> : null}
+    </Column>
+  )
+}
 
 export default FieldFrame

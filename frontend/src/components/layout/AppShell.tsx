@@ -7,7 +7,6 @@ import PushHost from "@/components/notifications/PushHost"
 import { useCalendarSync } from "@/hooks/useCalendarSync"
 import { useIsWide } from "@/hooks/useIsWide"
 import { useSocketConnection } from "@/hooks/useLive"
-import { usePrefetchShifts } from "@/hooks/useMyShifts"
 import { useScanSync } from "@/hooks/useScanSync"
 import { useAppSelector } from "@/store/store"
 import { layout } from "@/styles/layout"
@@ -22,7 +21,6 @@ const AppShell = () => {
   useSocketConnection()
   useCalendarSync()
   useScanSync()
-  usePrefetchShifts()
 
   // A browser swaps the font in when it arrives; a phone would keep the fallback.
   const ready = restored && (fontLoaded || fontError !== null || Platform.OS === "web")

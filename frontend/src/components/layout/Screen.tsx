@@ -1,9 +1,10 @@
 import { useFocusEffect, useSegments } from "expo-router"
-import { type ReactNode, useCallback } from "react"
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewStyle } from "react-native"
+import { type ReactNode, useCallback, useState } from "react"
+import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Column from "@/components/ui/Column"
 import { ContentInsetsContext } from "@/components/ui/contentInsets"
+import ScrollArea from "@/components/ui/ScrollArea"
 import { useIsWide } from "@/hooks/useIsWide"
 import { layout } from "@/styles/layout"
 import { colors, contentWidths, space, surfaces } from "@/theme"
@@ -22,13 +23,17 @@ export interface ScreenProps extends HeaderProps {
   floating?: ReactNode
   /** For a screen that still takes changes offline. */
   offlineMessage?: string
+  /** The content starts with the title, so the header shows it only after scrolling. */
+  titleInContent?: boolean
   children?: ReactNode
 }
 
 const FLOATING_CLEARANCE = 88
+const PAST_THE_TITLE = 180
 
-const Screen = ({ width = "regular", scroll = true, toolbar, footer, floating, offlineMessage, children, ...header }: ScreenProps) => {
+const Screen = ({ width = "regular", scroll = true, toolbar, footer, floating, offlineMessage, titleInContent, children, ...header }: ScreenProps) => {
   const insets = useSafeAreaInsets()
+  const [scrolled, setScrolled] = useState(false)
   const isWide = useIsWide()
   const aboveTabBar = useSegments()[0] === "(tabs)" && !isWide
   const bottom = aboveTabBar ? 0 : insets.bottom
@@ -43,11 +48,18 @@ const Screen = ({ width = "regular", scroll = true, toolbar, footer, floating, o
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <OfflineBanner message={offlineMessage} />
-      <View style={[column, isWide && { paddingTop: space.md }]}><ScreenHeader {...header} /></View>
+      <View style={[column, isWide && { paddingTop: space.md }]}><ScreenHeader {...header} title={titleInContent && !scrolled ? "" : header.title} oneLine={titleInContent} /></View>
       {toolbar ? <Column gap="sm" style={[column, { paddingBottom: space.sm }]}>{toolbar}</Column> : null}
       <View style={layout.fill}>
         <ContentInsetsContext value={content}>
-          {scroll ? <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[content, { gap: space.lg }]}>{children}</ScrollView> : children}
+          {scroll ? (
+            <ScrollArea
+              contentContainerStyle={[content, { gap: space.lg }]}
+              onScroll={({ nativeEvent }) => titleInContent && setScrolled(nativeEvent.contentOffset.y > PAST_THE_TITLE)}
+            >
+              {children}
+            </ScrollArea>
+          ) : children}
         </ContentInsetsContext>
         {floating ? <View style={[styles.floating, { bottom: (footer ? 0 : bottom) + space.lg }]}>{floating}</View> : null}
       </View>

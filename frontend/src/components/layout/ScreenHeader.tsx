@@ -23,14 +23,14 @@ export interface HeaderProps {
 
 export const goBack = (fallback: string): void => router.canGoBack() ? router.back() : router.replace(fallback)
 
-const ScreenHeader = ({ title, subtitle, back, actions, bare }: HeaderProps) => {
+const ScreenHeader = ({ title, subtitle, back, actions, bare, oneLine }: HeaderProps & { oneLine?: boolean }) => {
   const signedIn = useUserId() !== null
   const pathname = usePathname()
   return (
     <Row gap="none" style={{ minHeight: 60, paddingVertical: space.xs, marginLeft: back ? -space.md : 0, marginRight: -space.sm }}>
       {back && <IconButton icon="back" label="Back" onPress={() => goBack(back)} />}
       <Column gap="none" fill>
-        <Text variant={back ? "heading" : "title"} role="heading" aria-level={1} numberOfLines={2}>{title}</Text>
+        {title !== "" && <Text variant={back ? "heading" : "title"} role="heading" aria-level={1} numberOfLines={oneLine ? 1 : 2}>{title}</Text>}
         {subtitle ? <Text variant="small" tone="muted" numberOfLines={1}>{subtitle}</Text> : null}
       </Column>
       {actions}

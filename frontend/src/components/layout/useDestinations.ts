@@ -19,7 +19,7 @@ export const useDestinations = (withExtras: boolean): Destination[] => {
   const unreadChats = useUnreadChats()
   const extras: Omit<Destination, "current">[] = [
     { label: "People", icon: "people", href: links.people },
-    { label: "Direct races", icon: "finish", href: links.dashboard },
+    { label: "Directing", icon: "finish", href: links.dashboard },
   ]
   const places: typeof extras = [
     { label: "Discover", icon: "discover", href: links.discover },

@@ -1,3 +1,4 @@
+import type { Ref } from "react"
 import { View, type ViewProps, type ViewStyle } from "react-native"
 import { layout } from "@/styles/layout"
 import { type Space, space } from "@/theme"
@@ -7,6 +8,7 @@ export interface ColumnProps extends ViewProps {
   align?: ViewStyle["alignItems"]
   /** Takes the room that its siblings leave. */
   fill?: boolean
+  ref?: Ref<View>
 }
 
 const Column = ({ gap = "md", align, fill, style, ...props }: ColumnProps) =>

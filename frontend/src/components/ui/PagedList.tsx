@@ -1,6 +1,6 @@
 import type { Page } from "@racefinder/shared/schemas/common"
 import { type ReactElement, type ReactNode, useState } from "react"
-import { FlatList, type FlatListProps, RefreshControl, View } from "react-native"
+import { FlatList, type FlatListProps, Platform, RefreshControl, View } from "react-native"
 import type { PagedQuery } from "@/hooks/usePagedQuery"
 import { isWithdrawn } from "@/services/api"
 import { colors, space } from "@/theme"
@@ -39,6 +39,8 @@ const PagedList = <Item,>({ query, keyOf, renderItem, empty, header, ...props }:
       onEndReached={() => !query.isError && loadMore()}
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.yellow} />}
       keyboardShouldPersistTaps="handled"
+      // A browser would take the focus from a search field whenever its results move.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={useContentInsets()}
       {...props}
     />

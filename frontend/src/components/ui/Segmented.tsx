@@ -1,8 +1,7 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control"
 import { useWindowDimensions, View } from "react-native"
 import { radius, TOUCH_TARGET } from "@/theme"
-import Chip from "./Chip"
-import Row from "./Row"
+import ChipChoice from "./ChipChoice"
 import { useSurface } from "./surface"
 
 export interface Option<Value> {
@@ -24,13 +23,7 @@ const Segmented = <Value,>({ options, value, onChange }: Props<Value>) => {
   const selectedIndex = options.findIndex((option) => option.value === value)
 
   // Segments are of one width and one line, which large text does not fit.
-  if (useWindowDimensions().fontScale > ROOMY_UP_TO_FONT_SCALE) {
-    return (
-      <Row wrap role="radiogroup">
-        {options.map((option) => <Chip key={option.label} role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />)}
-      </Row>
-    )
-  }
+  if (useWindowDimensions().fontScale > ROOMY_UP_TO_FONT_SCALE) return <ChipChoice options={options} value={value} onChange={onChange} />
   return (
     // The control does not tell a browser's screen reader which segment is on.
     <View role="group" aria-label={`Selected: ${labels[selectedIndex]}`}>

@@ -36,7 +36,7 @@ const Touchable = ({ href, onPress, style, disabled, ...props }: TouchableProps)
       {...Platform.OS === "web" && !disabled && { href, onKeyDown: toggleOnSpace }}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && layout.pressed, disabled && layout.disabled]}
+      style={({ pressed }) => [disabled && layout.disabled, style, pressed && layout.pressed]}
       {...props}
     />
   )

@@ -1,22 +1,25 @@
-import { Modal, ScrollView, StyleSheet, View } from "react-native"
+import { Modal, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useIsWide } from "@/hooks/useIsWide"
 import { colors, radius, space } from "@/theme"
 import Column from "./Column"
+import ScrollArea from "./ScrollArea"
 import SheetHeader, { type SheetProps } from "./SheetHeader"
 import { SurfaceContext } from "./surface"
 
 // A modal dialog holds the keyboard's focus and closes on Escape, and spares browsers the animation libraries.
-const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
+const SheetPanel = ({ title, onClose, footer, children }: SheetProps) => {
   const isWide = useIsWide()
+  const { bottom } = useSafeAreaInsets()
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <View style={[styles.stage, isWide && styles.centered]}>
         {/* A click, not a Pressable, which would take the focus from the sheet. */}
         <View style={styles.backdrop} {...{ onClick: onClose }} />
         <SurfaceContext value="sheet">
-          <View style={[styles.sheet, isWide && styles.dialog]}>
+          <View style={[styles.sheet, isWide ? styles.dialog : { paddingBottom: bottom }]}>
             <View style={styles.header}><SheetHeader title={title} onClose={onClose} /></View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
             {footer ? <Column gap="sm" style={styles.footer}>{footer}</Column> : null}
           </View>
         </SurfaceContext>
@@ -36,4 +39,4 @@ const styles = StyleSheet.create({
   footer: { padding: space.lg, paddingTop: space.sm },
 })
 
-export default Sheet
+export default SheetPanel
