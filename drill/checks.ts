@@ -25,6 +25,8 @@ export const findFaults = async (sql: pg.Pool, world: World, { runners, rushed, 
     return totalOf(charges) - totalOf(refunds)
   }
   const eachNotice = (isWrong) => acknowledged.broadcasts.flatMap((subject) => runners.filter((runner) => isWrong(runner, subject)).map((runner) => `${runner.displayName}: ${subject}`))
+  // Keyed by identity alone, so that two letters which wrongly share one show up as missing.
+  const mailboxes = [...new Map<string, string>(world.letters.map(({ identity, line }) => [identity, line])).values()]
   const about = (who, subject) => (line) => line.startsWith(who) && line.includes(subject)
 
   return {
@@ -46,6 +48,7 @@ export const findFaults = async (sql: pg.Pool, world: World, { runners, rushed, 
     ],
     "No notification is missing or doubled": eachNotice(({ id }, subject) => timesIn(notifications, about(id, subject)) !== 1),
     "Every push reached the relay": eachNotice(({ id }, subject) => !world.pushes.some(about(`token-${id}`, subject))),
-    "Every email reached the mail server": eachNotice(({ email }, subject) => !world.letters.some(about(email, subject))),
+    "Every email reached the mail server": eachNotice(({ email }, subject) => !mailboxes.some(about(email, subject))),
+    "No email is doubled, once repeats of a Message-ID are dropped": mailboxes.filter((line, index) => mailboxes.indexOf(line) < index),
   }
 }

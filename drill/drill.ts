@@ -63,7 +63,7 @@ const drill = async () => {
   faults["No instance stopped by itself"] = crashes
   for (const [promise, wrong] of Object.entries<string[]>(faults)) console.log(wrong.length ? `✗ ${promise}: ${wrong.length}, such as ${wrong.slice(0, 3).join("; ")}` : `✓ ${promise}`)
   const repeats = (list) => list.length - new Set(list).size
-  console.log(`Checked ${Math.round((Date.now() - faultsEnded) / 1000)} s after the traffic. Handed over again after a lost answer: ${repeats(world.pushes)} pushes, ${repeats(world.letters)} emails.`)
+  console.log(`Checked ${Math.round((Date.now() - faultsEnded) / 1000)} s after the traffic. Handed over again after a lost answer: ${repeats(world.pushes)} pushes, ${repeats(world.letters.map(({ identity }) => identity))} emails.`)
   process.exit(Object.values(faults).flat().length > 0 ? 1 : 0)
 }
 

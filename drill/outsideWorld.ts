@@ -45,8 +45,11 @@ export const startOutsideWorld = async () => {
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
-    onData: (stream, session, done) => void simpleParser(stream).then(({ subject }) => serve(
-      "smtp", () => letters.push(`${session.envelope.rcptTo[0].address} ${subject}`), () => done(), () => done(Object.assign(new Error("Try later"), { responseCode: 451 })),
+    onData: (stream, session, done) => void simpleParser(stream).then(({ subject, messageId, date }) => serve(
+      "smtp",
+      () => letters.push({ line: `${session.envelope.rcptTo[0].address} ${subject}`, identity: `${messageId} ${date.toISOString()}` }),
+      () => done(),
+      () => done(Object.assign(new Error("Try later"), { responseCode: 451 })),
     ), done),
   })
   // Killed instances drop their connections.

@@ -8,6 +8,7 @@ import supertest from "supertest"
 import { PHOTO_COLUMNS } from "../src/controllers/media/unusedPhotos"
 import { readSettings } from "../src/settings"
 import { clientFor, ok, PASSWORD } from "./support/client"
+import { publishedRace } from "./support/fixtures"
 import { loopbackProvider } from "./support/identityProvider"
 import { mailedToken } from "./support/mailedToken"
 import { picture, storedPhotoIds, upload, uploadPhoto } from "./support/photos"
@@ -200,6 +201,15 @@ describe("the profile", () => {
   })
 })
 
+test("in local mode an address changes at once, given the password", async () => {
+  const [runner, other] = [await app.signUp(), await app.signUp()]
+  const change = (email, password = PASSWORD) => runner.post("/users/me/email", { email, password })
+  expect((await change("moved@example.com", "a guess")).body.error.fields).toHaveProperty("password")
+  for (const email of [runner.email, other.email, "nonsense"]) expect((await change(email)).body.error.fields).toHaveProperty("email")
+  expect((await ok(change("Moved@Example.com"))).email).toBe("moved@example.com")
+  expect([await statusOf(signIn(runner.email)), await statusOf(signIn("moved@example.com"))]).toEqual([401, 200])
+})
+
 describe("photos", () => {
   const open = (url) => supertest(app.origin).get(url)
 
@@ -230,6 +240,23 @@ describe("photos", () => {
     expect([await statusOf(open(one.url)), await statusOf(open(one.url.replace(one.id, other.id)))]).toEqual([200, 403])
     await app.travel(2 * HOUR)
     expect(await statusOf(open(one.url))).toBe(403)
+  })
+
+  test("a link dies with the post, the profile picture or the account that showed it", async () => {
+    const [runner, director] = [await app.signUp(), await app.signUp()]
+    const [race, photo] = [await publishedRace(director), await uploadPhoto(runner)]
+    const post = () => ok(runner.post("/posts", { eventId: race.id, photoIds: [photo.id] }))
+    const [hidden, deleted, kept] = [await post(), await post(), await post()]
+    const { photoUrl } = await ok(runner.patch("/users/me", { photoId: photo.id }))
+    const statuses = () => Promise.all([hidden.photoUrls[0], deleted.photoUrls[0], photoUrl, kept.photoUrls[0], photo.url].map((url) => statusOf(open(url))))
+    expect(await statuses()).toEqual([200, 200, 200, 200, 200])
+
+    await ok(director.post(`/posts/${hidden.id}/hide`))
+    await ok(runner.delete(`/posts/${deleted.id}`))
+    await ok(runner.patch("/users/me", { photoId: null }))
+    expect(await statuses()).toEqual([404, 404, 404, 200, 200])
+    await ok(runner.post("/users/me/deletion"))
+    expect(await statuses()).toEqual([404, 404, 404, 404, 404])
   })
 
   test("only their owner can use them, and unused ones go after a day", async () => {

@@ -6,7 +6,7 @@ import bcrypt from "bcrypt"
 import { users } from "../src/db/schema/accounts"
 import { loadPurchaseVerifier } from "../src/services/purchaseVerifier"
 import { ok, PASSWORD } from "./support/client"
-import { draftRace } from "./support/fixtures"
+import { draftRace, publishedRace } from "./support/fixtures"
 import { mailedToken } from "./support/mailedToken"
 import { testServer } from "./support/testServer"
 
@@ -43,6 +43,60 @@ describe("confirming an address", () => {
     await confirm(runner)
     expect((await ok(runner.get("/users/me"))).emailConfirmed).toBe(true)
   })
+})
+
+describe("changing an address", () => {
+  const askFor = async (runner, email) => {
+    expect((await ok(runner.post("/users/me/email", { email, password: PASSWORD }))).email).toBe(runner.email)
+    return { token: mailedToken(await lastMailTo(email)) }
+  }
+
+  test("waits for the link to the new one, then tells the old one and voids its reset link", async () => {
+    const [runner, other] = [await confirm(await app.signUp()), await app.signUp()]
+    const [link, secondThought] = [await askFor(runner, "new@example.com"), await askFor(runner, "newer@example.com")]
+    await ok(app.visitor.post("/auth/forgot-password", { email: runner.email }))
+    const reset = { token: mailedToken(await lastMailTo(runner.email)), password: PASSWORD }
+    expect((await other.post("/auth/confirm-email", link)).status).toBe(403)
+    expect((await app.visitor.post("/auth/login", { email: "new@example.com", password: PASSWORD })).status).toBe(401)
+
+    expect(await ok(runner.post("/auth/confirm-email", link))).toMatchObject({ email: "new@example.com", emailConfirmed: true })
+    expect(await lastMailTo(runner.email)).toMatchObject({ subject: "Your email address was changed", text: expect.stringContaining("new@example.com") })
+    for (const stale of [runner.post("/auth/confirm-email", secondThought), app.visitor.post("/auth/reset-password", reset)]) expect((await stale).body.error.code).toBe("link_expired")
+  })
+
+  test("is stopped by a new password, or by someone taking the address first", async () => {
+    const runner = await app.signUp()
+    const [taken, overtaken] = [await askFor(runner, "taken@example.com"), await askFor(runner, "overtaken@example.com")]
+    await app.signUp("Quicker", "taken@example.com")
+    expect((await runner.post("/auth/confirm-email", taken)).body.error.code).toBe("email_taken")
+    await ok(runner.put("/users/me/password", { currentPassword: PASSWORD, password: "another long password" }))
+    expect((await runner.post("/auth/confirm-email", overtaken)).body.error.code).toBe("link_expired")
+  })
+
+  test("tells a mistyped address nothing of the right one", async () => {
+    const runner = await app.signUp()
+    await ok(runner.post("/auth/confirm-email", await askFor(runner, "right@example.com")))
+    expect((await lastMailTo(runner.email)).subject).toBe("Confirm your email address")
+  })
+})
+
+test("deleting an account erases the entries added by hand for its confirmed address, but not a child's or a stranger's", async () => {
+  const [director, parent, impostor] = [await confirm(await app.signUp()), await confirm(await app.signUp("Sam Jones")), await app.signUp("Vic Tim")]
+  const race = await publishedRace(director, { distance: { feeCents: 0 } })
+  for (const [athleteName, { email }] of [["Jones, Samantha", parent], ["Kim Jones", parent], ["Vic Tim", impostor]] as const) {
+    await ok(director.post(`/events/${race.id}/entrants`, { distanceId: race.distances[0].id, athleteName, email, payment: "free", emergencyContact: "Lou" }))
+  }
+  const ownEntries = async (who) => (await who.get("/users/me/data")).body.entries.map(({ athleteName }) => athleteName)
+  expect([await ownEntries(parent), await ownEntries(impostor)]).toEqual([["Jones, Samantha"], []])
+  expect((await ok(parent.get("/users/me/deletion"))).upcomingEntries).toHaveLength(1)
+
+  for (const leaver of [parent, impostor]) await ok(leaver.post("/users/me/deletion"))
+  await app.travel(2 * DAY)
+  expect((await ok(director.get(`/events/${race.id}/entrants`))).items).toMatchObject([
+    { athleteName: "Deleted user", email: null, emergencyContact: null },
+    { athleteName: "Kim Jones", email: null, emergencyContact: "Lou" },
+    { athleteName: "Vic Tim", email: impostor.email, emergencyContact: "Lou" },
+  ])
 })
 
 test("an operator approves a director for fees, and can take it back", async () => {

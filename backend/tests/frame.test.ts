@@ -89,6 +89,22 @@ describe("jobs", () => {
     await app.travel(60_000)
     expect(await app.mailTo("late@example.com")).toHaveLength(1)
   })
+
+  test("repeat a letter whose answer was lost under the same Message-ID and Date, which no other letter has", async () => {
+    const { mailer } = app.deps
+    jest.spyOn(mailer, "send").mockImplementationOnce(async (...sent) => {
+      await mailer.send(...sent)
+      throw new Error("The answer was lost")
+    })
+    await sendMail(app.deps, app.deps.db, letter("twice@example.com"))
+    await app.travel(60_000)
+    await app.travel(60_000)
+    await sendMail(app.deps, app.deps.db, letter("twice@example.com"))
+    await app.settle()
+    const [first, repeat, another] = await app.mailTo("twice@example.com")
+    expect([repeat.messageId, repeat.date, app.logged.splice(0).length]).toEqual([first.messageId, first.date, 1])
+    expect(another.messageId).not.toBe(first.messageId)
+  })
 })
 
 describe("the socket", () => {

@@ -151,6 +151,7 @@ describe("messages", () => {
     const [{ photoUrls: [url] }] = await history(bo, threadId)
     expect((await fetch(app.origin + url)).headers.get("content-type")).toBe("image/jpeg")
     expect((await ok(ada.delete(`/messages/${id}`))).photoUrls).toEqual([])
+    expect((await fetch(app.origin + url)).status).toBe(404)
   })
 })
 

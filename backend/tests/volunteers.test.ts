@@ -101,10 +101,42 @@ describe("planning", () => {
     for (const shift of [running, later]) await join(ana, shift)
     await app.setClock(at("08:00"))
     const move = () => director.post(`/events/${race.id}/shifts/move`, { minutes: 30, seen: { id: later.id, endsAt: later.endsAt } })
-    expect(await ok(move())).toEqual({ count: 2 })
+    expect(await ok(move())).toEqual({ count: 2, clashes: [] })
     expect((await refusal(move())).code).toBe("moved_already")
     expect(await listed()).toMatchObject([hours("05:00", "06:00"), hours("07:00", "09:30"), hours("09:30", "11:30")])
     expect(await headlines(ana)).toEqual(["Your shift moved 30 min later"])
+  })
+
+  test("new times name the crew's clashes at this race to the director, and all of their own to each volunteer", async () => {
+    const elsewhere = await publishedRace(cy, { title: "Private plans", start: at("10:00"), timezone: "UTC" })
+    const [shift, marshal] = [await addShift({ leadId: lead.id }), await addShift({ role: "Marshal", ...hours("10:00", "11:00") })]
+    await Promise.all([join(ana, shift), join(ana, marshal), join(ben, shift), join(cy, shift), enter(lead, race.distances[0].id), enter(ben, elsewhere.distances[0].id)])
+
+    expect((await ok(director.patch(`/shifts/${shift.id}`, hours("09:00", "10:30")))).clashes).toEqual([
+      { userId: ana.id, displayName: "Ana", shiftId: shift.id, description: expect.stringMatching(/^Marshal, .* 10:00–11:00$/) },
+      { userId: lead.id, displayName: "Lee", shiftId: shift.id, description: expect.stringMatching(/^10K at Spree 10K/) },
+    ])
+    expect((await news(ben))[0].body).toMatch(/This clashes with 10K at Private plans/)
+    expect((await news(cy))[0].body).toMatch(/It was .* 07:00–09:00\.$/)
+    expect((await ok(director.patch(`/shifts/${shift.id}`, { slots: 9 }))).clashes).toEqual([])
+    expect((await ok(director.post(`/events/${race.id}/shifts/move`, { minutes: 10 }))).clashes).toMatchObject([{ userId: lead.id }])
+  })
+
+  test("a shift's calendar entry gets a later sequence and stamp each time it is edited or moved", async () => {
+    const [shift, helper] = [await addShift(), await app.signUp()]
+    await join(helper, shift)
+    const { url } = await ok(helper.put("/users/me/calendar-feed"))
+    const edition = async () => {
+      const { text } = await app.visitor.get(`/calendar.ics${new URL(url).search}`)
+      return [Number(/SEQUENCE:(\d+)/.exec(text)[1]), /DTSTAMP:\d+T(\d\d)/.exec(text)[1]]
+    }
+    const [first] = await edition()
+    await app.setClock("2027-03-01T13:00:00Z")
+    await ok(director.patch(`/shifts/${shift.id}`, hours("07:30", "09:00")))
+    expect(await edition()).toEqual([first + 1, "13"])
+    await app.setClock("2027-03-01T14:00:00Z")
+    await ok(director.post(`/events/${race.id}/shifts/move`, { minutes: 30 }))
+    expect(await edition()).toEqual([first + 2, "14"])
   })
 
   test("a list pages without a gap or a repeat", async () => {

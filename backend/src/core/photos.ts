@@ -4,13 +4,16 @@ import type { Deps } from "./deps"
 
 const HOUR_SECONDS = 60 * 60
 
+/** What shows a photo, and that thing's id. An upload is its own owner's, before anything shows it. */
+export type PhotoPlace = { shownIn: "upload" | "profile" | "cover" | "post" | "message", placeId: string }
+
 /**
- * A link to a photo, relative to the origin, that works for one to two hours. Make one only for a viewer who may see the photo.
- * It stays the same within the hour, so that browsers can cache the picture.
+ * A link to a photo, relative to the origin. Make one only for a viewer who may see the photo. It works for one to two hours,
+ * while its place still shows the photo, and stays the same within the hour, so that browsers can cache the picture.
  */
-export const photoUrl = ({ signer, clock }: Deps, mediaId: string): string => {
+export const photoUrl = ({ signer, clock }: Deps, mediaId: string, shownIn: PhotoPlace["shownIn"], placeId: string): string => {
   const secondsIntoHour = Math.floor(clock.now().getTime() / 1000) % HOUR_SECONDS
-  return `/api/media/${mediaId}?token=${signer.sign("photo", { mediaId }, 2 * HOUR_SECONDS - secondsIntoHour)}`
+  return `/api/media/${mediaId}?token=${signer.sign("shownPhoto", { mediaId, shownIn, placeId }, 2 * HOUR_SECONDS - secondsIntoHour)}`
 }
 
 export const DELETED_NAME = "Deleted user"
@@ -18,4 +21,4 @@ export const DELETED_NAME = "Deleted user"
 export const personColumns = { id: users.id, displayName: users.displayName, photoId: users.photoId }
 
 export const toPerson = (deps: Deps, user: { id: string, displayName: string, photoId: string | null }): Person =>
-  ({ id: user.id, displayName: user.displayName, photoUrl: user.photoId && photoUrl(deps, user.photoId) })
+  ({ id: user.id, displayName: user.displayName, photoUrl: user.photoId && photoUrl(deps, user.photoId, "profile", user.id) })

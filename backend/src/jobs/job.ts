@@ -1,8 +1,15 @@
 import type { Deps } from "../core/deps"
 import type { Subscription, Topic } from "../services/queue"
 
+export interface Attempt {
+  /** The job's, and so the same at every attempt. */
+  id: string
+  createdAt: Date
+  isLast: boolean
+}
+
 export interface Subscriber extends Subscription {
-  run(deps: Deps, payload: unknown, attempt: { isLast: boolean }): Promise<unknown>
+  run(deps: Deps, payload: unknown, attempt: Attempt): Promise<unknown>
 }
 
 export interface Sweep {
@@ -17,7 +24,7 @@ export type Job = Subscriber | Sweep
 export const onTopic = <Payload>(
   topic: Topic<Payload>,
   name: string,
-  run: (deps: Deps, payload: Payload, attempt: { isLast: boolean }) => Promise<unknown>,
+  run: (deps: Deps, payload: Payload, attempt: Attempt) => Promise<unknown>,
   options: Partial<Pick<Subscription, "lane" | "retryLimit" | "timeoutSeconds">> = {},
 ): Subscriber => ({ topic: topic.name, name, run: run as Subscriber["run"], lane: "normal", retryLimit: 14, timeoutSeconds: 60, ...options })
 

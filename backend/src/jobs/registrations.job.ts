@@ -9,8 +9,8 @@ import { entryPaid, eventCancelled, placesFreed } from "../core/topics"
 import { every, type Job, onTopic } from "./job"
 
 export const registrationJobs: Job[] = [
-  onTopic(entryPaid, "sendReceipt", (deps, { registrationId }) => sendReceipt(deps, registrationId), { lane: "mail" }),
-  onTopic(ticketIssued, "sendNewTicket", (deps, { registrationId }) => sendReceipt(deps, registrationId), { lane: "mail" }),
+  onTopic(entryPaid, "sendReceipt", sendReceipt, { lane: "mail" }),
+  onTopic(ticketIssued, "sendNewTicket", sendReceipt, { lane: "mail" }),
   onTopic(chargeUnanswered, "reconcileCharge", (deps, { paymentId }) => reconcileCharge(deps, paymentId), { lane: "payments" }),
   onTopic(refundsOwed, "payRefunds", (deps, { registrationId }) => payRefunds(deps, registrationId), { lane: "payments" }),
   onTopic(eventCancelled, "refundCancelledEvent", (deps, { eventId }) => refundCancelledEvent(deps, eventId)),

@@ -14,7 +14,7 @@ const tidyUp = async ({ db, clock, queue, settings }: Deps): Promise<void> => {
 }
 
 export const systemJobs = [
-  onTopic(letterPosted, "sendLetter", ({ mailer }, letter) => mailer.send(letter), { lane: "mail" }),
+  onTopic(letterPosted, "sendLetter", ({ mailer }, letter, attempt) => mailer.send(letter, attempt), { lane: "mail" }),
   every(5, "retryLostJobs", ({ queue }) => queue.boss.expire()),
   every(3600, "tidyUp", tidyUp),
 ]

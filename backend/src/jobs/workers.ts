@@ -38,12 +38,12 @@ export const createWorkers = (deps: Deps, jobs: Job[]): Workers => {
 
   const fetchJobs = (lane: Lane, batchSize: number): Promise<PgBoss.JobWithMetadata<JobData>[]> => boss.fetch<JobData>(lane, { batchSize, includeMetadata: true })
 
-  const perform = async ({ id, name: lane, data, retryCount, retryLimit }: PgBoss.JobWithMetadata<JobData>): Promise<void> => {
+  const perform = async ({ id, name: lane, data, createdOn, retryCount, retryLimit }: PgBoss.JobWithMetadata<JobData>): Promise<void> => {
     const isLast = retryCount >= retryLimit
     try {
       const subscriber = subscribers.get(data.subscriber)
       if (!subscriber) throw new Error("No subscriber has this name")
-      await subscriber.run(deps, data.payload, { isLast })
+      await subscriber.run(deps, data.payload, { id, createdAt: createdOn, isLast })
     } catch (err) {
       deps.log[isLast ? "error" : "warn"]({ err, job: data.subscriber, retryCount }, "a job failed")
       await boss.fail(lane, id, { message: describeError(err).message })

@@ -2,6 +2,7 @@ import { accountsApi } from "@racefinder/shared/api/accounts"
 import { confirmEmail, resendConfirmation } from "../controllers/accounts/confirmation.controller"
 import { collectOwnData } from "../controllers/accounts/dataDownload.controller"
 import { deletionOutlook, requestDeletion } from "../controllers/accounts/deletion.controller"
+import { changeEmail } from "../controllers/accounts/emailChange.controller"
 import { askForFees, decideOnFees, listFeeApplicants } from "../controllers/accounts/feeApprovals.controller"
 import { changePassword, requestReset, resetPassword } from "../controllers/accounts/password.controller"
 import { toAccount, updateAccount } from "../controllers/accounts/profile.controller"
@@ -26,6 +27,7 @@ export const accountRoutes = [
   route(accountsApi.me, ({ deps, user }) => toAccount(deps, user)),
   route(accountsApi.updateMe, ({ deps, user, body }) => updateAccount(deps, user, body)),
   route(accountsApi.changePassword, ({ deps, user, sessionId, ip, body }) => changePassword(deps, { user, sessionId, ip }, body)),
+  route(accountsApi.changeEmail, ({ deps, user, ip, body }) => changeEmail(deps, user, ip, body)),
   route(accountsApi.recordPurchase, ({ deps, user, body }) => recordPurchase(deps, user, body)),
   route(accountsApi.downloadData, async ({ deps, user }) => ({ content: await collectOwnData(deps, user), contentType: "application/json", fileName: "my-data.json" })),
   route(accountsApi.deletionOutlook, ({ deps, user }) => deletionOutlook(deps, user)),

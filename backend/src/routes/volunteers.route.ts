@@ -22,10 +22,10 @@ export const volunteerRoutes = [
   route(api.createSeries, async ({ deps, user, params, body }) => ({ count: (await createShifts(deps, user, params.id, body)).length })),
   route(api.earlierPlans, ({ deps, user, params, query }) => listEarlierPlans(deps, user, params.id, query)),
   route(api.copyPlan, async ({ deps, user, params, body }) => ({ count: await copyPlan(deps, user, params.id, body.fromEventId) })),
-  route(api.moveShifts, async ({ deps, user, params, body }) => ({ count: await moveShifts(deps, user, params.id, body) })),
+  route(api.moveShifts, ({ deps, user, params, body }) => moveShifts(deps, user, params.id, body)),
   route(api.updateShift, async ({ deps, user, params, body }) => {
-    await updateShift(deps, user, params.id, body)
-    return readShift(deps, user, params.id)
+    const clashes = await updateShift(deps, user, params.id, body)
+    return { ...await readShift(deps, user, params.id), clashes }
   }),
   route(api.cancelShift, ({ deps, user, params }) => cancelShift(deps, user, params.id)),
 

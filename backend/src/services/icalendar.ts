@@ -11,7 +11,7 @@ export interface ICalendarEntry {
   description?: string
   place: { placeLabel: string, lat: number, lon: number }
   url: string
-  /** The event's, so that a later copy replaces an earlier one. */
+  /** Rises with every change, so that a later copy replaces an earlier one. */
   version: number
   updatedAt: Date
   status?: "confirmed" | "tentative" | "cancelled"

@@ -420,6 +420,26 @@ describe("athlete messaging", () => {
     expect(runner.pushed()).not.toContain("Bib pick-up")
   })
 
+  test("a slow mail server's turn ends within its lease, and the rest follow", async () => {
+    const runners = [await app.signUp(), await app.signUp(), await app.signUp()]
+    const { post } = messaging(await raceWith(...runners))
+    await app.settle()
+    const { mailer } = app.deps
+    const [send, realNow] = [mailer.send, performance.now.bind(performance)]
+    let spent = 0
+    const spies = [
+      jest.spyOn(performance, "now").mockImplementation(() => realNow() + spent),
+      jest.spyOn(mailer, "send").mockImplementation((...sent) => send(...sent).then(() => void (spent += 20_000))),
+    ]
+    const arrived = () => mail.letters.filter(({ subject }) => subject === "Slow").length
+    await ok(post({ channels: ["email"], subject: "Slow" }))
+    await app.settle()
+    for (const spy of spies) spy.mockRestore()
+    expect(arrived()).toBe(2)
+    await app.travel(1000)
+    expect(arrived()).toBe(3)
+  })
+
   test("news can be left in one click, signed out, and operational mail still goes", async () => {
     const runner = await app.signUp()
     const stage = await raceWith(runner)

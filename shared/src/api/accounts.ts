@@ -4,7 +4,7 @@ import { deletionOutlook } from "../schemas/deletion"
 import { feeApplicant, feeApplicantQuery } from "../schemas/feeApproval"
 import { purchase } from "../schemas/purchase"
 import {
-  account, accountChanges, mailedToken, passwordChange, passwordReset, providerCode, resetRequest, signedIn, signInInput, signInProvider, signUpInput,
+  account, accountChanges, emailChange, mailedToken, passwordChange, passwordReset, providerCode, resetRequest, signedIn, signInInput, signInProvider, signUpInput,
 } from "../schemas/user"
 import { endpoint } from "./endpoint"
 
@@ -27,6 +27,7 @@ export const accountsApi = {
   me: endpoint({ method: "get", path: "/users/me", summary: "Read your account", access: "member", reply: account }),
   updateMe: endpoint({ method: "patch", path: "/users/me", summary: "Change your profile", access: "member", body: accountChanges, reply: account }),
   changePassword: endpoint({ method: "put", path: "/users/me/password", summary: "Change your password", access: "member", body: passwordChange, reply: acknowledgement }),
+  changeEmail: endpoint({ method: "post", path: "/users/me/email", summary: "Change your address, once it is confirmed", access: "member", body: emailChange, reply: account }),
   recordPurchase: endpoint({ method: "post", path: "/users/me/purchases", summary: "Unlock what you bought in a store", access: "member", body: purchase, reply: account }),
   downloadData: endpoint({ method: "get", path: "/users/me/data", summary: "Download your data as JSON", access: "member", reply: "file" }),
   deletionOutlook: endpoint({ method: "get", path: "/users/me/deletion", summary: "See what deleting your account involves", access: "member", reply: deletionOutlook }),

@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { acknowledgement, id, pageOf, pageQuery } from "../schemas/common"
-import { assignmentStatus, coverage, crewLink, earlierPlan, joinOutcome, rosterEntry, rosterQuery, shift, shiftPage } from "../schemas/shift"
+import { assignmentStatus, changedShift, coverage, crewLink, earlierPlan, joinOutcome, movedShifts, rosterEntry, rosterQuery, shift, shiftPage } from "../schemas/shift"
 import {
   invitationInput, joinInput, linkToken, markInput, moveShiftsInput, moveVolunteerInput, shiftChanges, shiftInput, shiftSeriesInput,
 } from "../schemas/shiftInput"
@@ -19,8 +19,8 @@ export const volunteersApi = {
   createSeries: endpoint({ method: "post", path: "/events/:id/shifts/series", summary: "Add shifts back to back", access: "member", body: shiftSeriesInput, reply: count, status: 201 }),
   earlierPlans: endpoint({ method: "get", path: "/events/:id/shifts/sources", summary: "List your other events that have shifts", access: "member", query: pageQuery, reply: pageOf(earlierPlan) }),
   copyPlan: endpoint({ method: "post", path: "/events/:id/shifts/copy", summary: "Copy another event's shifts, without their people", access: "member", body: z.object({ fromEventId: id }), reply: count, status: 201 }),
-  moveShifts: endpoint({ method: "post", path: "/events/:id/shifts/move", summary: "Move every shift that has not ended", access: "member", body: moveShiftsInput, reply: count }),
-  updateShift: endpoint({ method: "patch", path: "/shifts/:id", summary: "Change a shift", access: "member", body: shiftChanges, reply: shift }),
+  moveShifts: endpoint({ method: "post", path: "/events/:id/shifts/move", summary: "Move every shift that has not ended", access: "member", body: moveShiftsInput, reply: movedShifts }),
+  updateShift: endpoint({ method: "patch", path: "/shifts/:id", summary: "Change a shift", access: "member", body: shiftChanges, reply: changedShift }),
   cancelShift: endpoint({ method: "delete", path: "/shifts/:id", summary: "Cancel a shift", access: "member", reply: acknowledgement }),
 
   join: endpoint({ method: "post", path: "/shifts/:id/join", summary: "Join a shift, or accept an invitation to it", access: "member", body: joinInput, reply: joinOutcome }),

@@ -49,6 +49,15 @@ export const shiftPage = pageOf(shift).extend({
 })
 export type ShiftPage = z.output<typeof shiftPage>
 
+/** After a change of times, what else at the same race keeps one of a shift's people busy. */
+const crewClash = z.object({ userId: z.string(), displayName: z.string(), shiftId: z.string(), description: z.string() })
+export type CrewClash = z.output<typeof crewClash>
+
+export const changedShift = shift.extend({ clashes: z.array(crewClash) })
+
+export const movedShifts = z.object({ count: z.int(), clashes: z.array(crewClash) })
+export type MovedShifts = z.output<typeof movedShifts>
+
 export const joinOutcome = z.object({ status: z.enum(["confirmed", "waitlisted", "requested"]) })
 export type JoinStatus = z.output<typeof joinOutcome>["status"]
 

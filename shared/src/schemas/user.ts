@@ -28,6 +28,8 @@ export const passwordReset = mailedToken.extend({ password: newPassword })
 /** An account that has only used social sign-in has no current password. */
 export const passwordChange = z.object({ currentPassword: typedPassword.optional(), password: newPassword })
 
+export const emailChange = z.object({ email, password: typedPassword })
+
 /** What the app needs to ask the provider for a code. */
 export const signInProvider = z.object({ name: z.string(), clientId: z.string(), authorizationEndpoint: z.string(), redirectUri: z.string() })
 export type SignInProvider = z.output<typeof signInProvider>

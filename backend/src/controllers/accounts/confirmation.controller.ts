@@ -1,10 +1,12 @@
 import { links } from "@racefinder/shared/rules/links"
 import type { Deps } from "../../core/deps"
-import { forbidden, Refusal } from "../../core/errors"
+import { forbidden } from "../../core/errors"
 import { sendMail } from "../../core/mail"
 import { hasConfirmedEmail } from "../../core/permissions/accounts"
 import type { Db } from "../../db/database"
 import type { UserRow } from "../../db/schema/accounts"
+import { linkExpired } from "./credentials"
+import { applyEmailChange, readEmailChange } from "./emailChange.controller"
 import { throttleMailTo } from "./limits"
 import { type AccountView, changeUser, toAccount } from "./profile.controller"
 
@@ -33,8 +35,11 @@ export const resendConfirmation = async (deps: Deps, user: UserRow): Promise<voi
 
 /** Takes the session as well as the link: otherwise one click would confirm an account that a stranger made with your address. */
 export const confirmEmail = async (deps: Deps, user: UserRow, token: string): Promise<AccountView> => {
-  const claims = deps.signer.verify<{ userId: string }>(PURPOSE, token)
-  if (!claims) throw new Refusal(400, "link_expired", "This link has expired. Ask for a new one.")
-  if (claims.userId !== user.id) throw forbidden("This link is for another account. Sign in with the address that it was sent to.")
-  return toAccount(deps, await changeUser(deps, deps.db, user.id, { emailConfirmedAt: user.emailConfirmedAt ?? deps.clock.now() }))
+  const change = readEmailChange(deps, token)
+  const claims = change ?? deps.signer.verify<{ userId: string }>(PURPOSE, token)
+  if (!claims) throw linkExpired()
+  if (claims.userId !== user.id) throw forbidden("This link is for another account. Sign in to the one that asked for it.")
+  const now = deps.clock.now()
+  const confirmed = change ? await applyEmailChange(deps, change, now) : await changeUser(deps, deps.db, user.id, { emailConfirmedAt: user.emailConfirmedAt ?? now })
+  return toAccount(deps, confirmed)
 }

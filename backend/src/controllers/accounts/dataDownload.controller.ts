@@ -1,9 +1,8 @@
-import { and, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, sql, type SQL } from "drizzle-orm"
 import type { AnyPgColumn } from "drizzle-orm/pg-core"
 import type { Deps } from "../../core/deps"
 import { photoUrl } from "../../core/photos"
 import { throttle } from "../../core/rateLimits"
-import type { Db } from "../../db/database"
 import { subquery } from "../../db/queries"
 import { identities, sessions, type UserRow } from "../../db/schema/accounts"
 import { events, saves } from "../../db/schema/events"
@@ -18,6 +17,7 @@ import { searchAlerts } from "../../db/schema/schedule"
 import { messages } from "../../db/schema/threads"
 import { assignments, shifts } from "../../db/schema/volunteers"
 import type { RateLimit } from "../../services/rateLimiter"
+import { isOwnEntry } from "./ownEntries"
 
 const DOWNLOADS: RateLimit = { name: "downloads of your data", points: 10, seconds: 3600 }
 
@@ -27,9 +27,12 @@ const LEFT_OUT = new Set(["passwordHash", "calendarFeedKey", "tokenHash", "ticke
 const titleOf = (eventId: AnyPgColumn): SQL<string> => subquery(sql`select named.title from events named where named.id = ${eventId}`)
 const nameOf = (userId: AnyPgColumn): SQL<string> => subquery(sql`select named.display_name from users named where named.id = ${userId}`)
 
-const queriesFor = (db: Db, userId: string): Record<string, PromiseLike<object[]>> => {
+const queriesFor = (deps: Deps, user: UserRow): Record<string, PromiseLike<object[]>> => {
+  const { db } = deps
+  const userId = user.id
+  const ownEntryIds = db.select({ id: registrations.id }).from(registrations).where(isOwnEntry(deps, user))
   const own = (column: AnyPgColumn, extras: Record<string, SQL> = {}) => db.select({ ...getTableColumns(column.table), ...extras }).from(column.table).where(eq(column, userId))
-  const ofOwnEntries = (column: AnyPgColumn) => db.select().from(column.table).where(sql`${column} in (select id from registrations where user_id = ${userId})`)
+  const ofOwnEntries = (column: AnyPgColumn) => db.select().from(column.table).where(inArray(column, ownEntryIds))
   return {
     signInProviders: own(identities.userId),
     sessions: own(sessions.userId),
@@ -37,13 +40,12 @@ const queriesFor = (db: Db, userId: string): Record<string, PromiseLike<object[]
     savedRaces: own(saves.userId, { race: titleOf(saves.eventId) }),
     mutedRaces: own(mutedEvents.userId, { race: titleOf(mutedEvents.eventId) }),
     raceAlerts: own(searchAlerts.userId),
-    entries: own(registrations.userId, { race: titleOf(registrations.eventId) }),
+    entries: db.select({ ...getTableColumns(registrations), race: titleOf(registrations.eventId) }).from(registrations).where(isOwnEntry(deps, user)),
     merchandise: ofOwnEntries(merchLines.registrationId),
     payments: ofOwnEntries(payments.registrationId),
     refunds: ofOwnEntries(refunds.registrationId),
-    results: db.select().from(results).where(sql`exists (
-      select 1 from registrations entry join events race on race.id = entry.event_id
-      where entry.id = ${results.registrationId} and entry.user_id = ${userId} and race.results_published_at is not null)`),
+    results: db.select(getTableColumns(results)).from(results).innerJoin(events, eq(events.id, results.eventId))
+      .where(and(inArray(results.registrationId, ownEntryIds), isNotNull(events.resultsPublishedAt))),
     waitingLists: own(waitingList.userId),
     shifts: db.select({ race: titleOf(shifts.eventId), role: shifts.role, startsAt: shifts.startsAt, endsAt: shifts.endsAt, status: assignments.status })
       .from(assignments).innerJoin(shifts, eq(shifts.id, assignments.shiftId)).where(eq(assignments.userId, userId)),
@@ -65,8 +67,8 @@ const queriesFor = (db: Db, userId: string): Record<string, PromiseLike<object[]
 export const collectOwnData = async (deps: Deps, user: UserRow): Promise<string> => {
   await throttle(deps, DOWNLOADS, user.id)
   const data: Record<string, unknown> = { exportedAt: deps.clock.now(), profile: user }
-  for (const [name, query] of Object.entries(queriesFor(deps.db, user.id))) data[name] = await query
+  for (const [name, query] of Object.entries(queriesFor(deps, user))) data[name] = await query
   const photos = await deps.db.select().from(media).where(eq(media.ownerId, user.id))
-  data.photos = photos.map((photo) => ({ ...photo, url: deps.publicUrl + photoUrl(deps, photo.id) }))
+  data.photos = photos.map((photo) => ({ ...photo, url: deps.publicUrl + photoUrl(deps, photo.id, "upload", user.id) }))
   return JSON.stringify(data, (field, value: unknown) => LEFT_OUT.has(field) ? undefined : value, 2)
 }

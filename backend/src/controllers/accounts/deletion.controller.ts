@@ -9,6 +9,7 @@ import { coDirectors, distances, events } from "../../db/schema/events"
 import { follows } from "../../db/schema/people"
 import { registrations, waitingList } from "../../db/schema/registrations"
 import { leaveAllCrews } from "../volunteers/leaveAllCrews"
+import { isOwnEntry } from "./ownEntries"
 import { changeUser } from "./profile.controller"
 import { endAllSessions } from "./sessions.controller"
 
@@ -16,12 +17,12 @@ const liveEventsOf = (db: Db, userId: string): Promise<DeletionOutlook["liveEven
   .select({ id: events.id, title: events.title, startDate: events.startDate }).from(events)
   .where(and(eq(events.ownerId, userId), eq(events.status, "published"))).orderBy(events.startDate, events.id).limit(100)
 
-export const deletionOutlook = async ({ db, clock }: Deps, user: UserRow): Promise<DeletionOutlook> => ({
-  liveEvents: await liveEventsOf(db, user.id),
-  upcomingEntries: await db.select({ id: registrations.id, title: events.title, startDate: events.startDate }).from(registrations)
+export const deletionOutlook = async (deps: Deps, user: UserRow): Promise<DeletionOutlook> => ({
+  liveEvents: await liveEventsOf(deps.db, user.id),
+  upcomingEntries: await deps.db.select({ id: registrations.id, title: events.title, startDate: events.startDate }).from(registrations)
     .innerJoin(distances, eq(distances.id, registrations.distanceId))
     .innerJoin(events, eq(events.id, registrations.eventId))
-    .where(and(eq(registrations.userId, user.id), eq(registrations.status, "paid"), eq(events.status, "published"), gt(distances.startTime, clock.now())))
+    .where(and(isOwnEntry(deps, user), eq(registrations.status, "paid"), eq(events.status, "published"), gt(distances.startTime, deps.clock.now())))
     .orderBy(distances.startTime).limit(100),
 })
 

@@ -1,6 +1,7 @@
 import { DAY, shifted } from "@racefinder/shared/rules/time"
 import { and, eq, getTableColumns, inArray, isNull, like, lt, ne, or, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
+import { hasConfirmedEmail } from "../../core/permissions/accounts"
 import { DELETED_NAME } from "../../core/photos"
 import type { Db } from "../../db/database"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -17,6 +18,7 @@ import { randomToken } from "../../services/secrets"
 import { removePhotos } from "../media/unusedPhotos"
 import { eraseFromThreads } from "../threads/erasure"
 import { mentionsUser } from "../threads/messageView"
+import { isAddressedTo, isOwnEntry } from "./ownEntries"
 
 // Long enough for charges, refunds and notices that were under way to finish, so that none writes the name back.
 const SETTLING_TIME = DAY
@@ -48,7 +50,7 @@ const eraseJobs = async (tx: Db, { id, email }: UserRow): Promise<void> => {
 }
 
 /** The entry stays for its payment and its result, and says nothing of who it was. */
-const anonymiseEntries = (tx: Db, userId: string): Promise<unknown> => tx.update(registrations).set({
+const anonymiseEntries = (deps: Deps, tx: Db, user: UserRow): Promise<unknown> => tx.update(registrations).set({
   athleteName: DELETED_NAME,
   searchName: "",
   birthDate: null,
@@ -61,7 +63,7 @@ const anonymiseEntries = (tx: Db, userId: string): Promise<unknown> => tx.update
   goalNote: null,
   showToFollowers: false,
   ticketCode: randomToken(),
-}).where(eq(registrations.userId, userId))
+}).where(isOwnEntry(deps, user))
 
 /** Every column is reset unless it is named here, so that one added later cannot be forgotten. */
 const emptyRow = ({ clock }: Deps, tx: Db, { id, createdAt, deletionRequestedAt }: UserRow): Promise<unknown> => tx.update(users).set({
@@ -79,11 +81,12 @@ const erase = async (deps: Deps, user: UserRow): Promise<void> => {
   await removePhotos(deps, eq(media.ownerId, user.id))
   await deps.db.transaction(async (tx) => {
     for (const column of OWNING_COLUMNS) await tx.delete(column.table).where(eq(column, user.id))
-    await tx.delete(crewLinks).where(eq(crewLinks.email, user.email))
+    if (hasConfirmedEmail(deps, user)) await tx.delete(crewLinks).where(eq(crewLinks.email, user.email))
     await eraseNotices(tx, user.id)
     await eraseFromThreads(deps, tx, user.id)
     await eraseJobs(tx, user)
-    await anonymiseEntries(tx, user.id)
+    await anonymiseEntries(deps, tx, user)
+    await tx.update(registrations).set({ email: null }).where(isAddressedTo(deps, user))
     await emptyRow(deps, tx, user)
   })
 }

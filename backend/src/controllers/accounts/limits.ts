@@ -13,6 +13,7 @@ const GUESSES_BY_ACCOUNT: RateLimit = { name: "wrong passwords for this account"
 export const SIGN_UPS: RateLimit = { name: "new accounts from your network", points: 600, seconds: HOUR }
 export const SOCIAL_SIGN_INS: RateLimit = { name: "sign-ins from your network", points: 1000, seconds: HOUR }
 export const RESET_REQUESTS: RateLimit = { name: "reset requests from your network", points: 300, seconds: HOUR }
+export const EMAIL_CHANGES: RateLimit = { name: "changes of address", points: 10, seconds: 24 * HOUR }
 const MAIL_BY_ADDRESS: RateLimit = { name: "emails to this address", points: 5, seconds: HOUR }
 const MAIL_BY_MAILBOX: RateLimit = { name: "emails to this mailbox", points: 30, seconds: 24 * HOUR }
 

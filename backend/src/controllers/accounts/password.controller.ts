@@ -3,23 +3,17 @@ import type { passwordChange, passwordReset } from "@racefinder/shared/schemas/u
 import { eq } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { invalid, Refusal } from "../../core/errors"
 import { sendMail } from "../../core/mail"
-import { identities, type UserRow, users } from "../../db/schema/accounts"
-import { sha256 } from "../../services/secrets"
-import { asPasswordGuess, RESET_REQUESTS, throttleMailTo, throttleNetwork } from "./limits"
+import { identities, type UserRow } from "../../db/schema/accounts"
+import { linkExpired, lockStampedUser, requirePassword, type StampedClaims, stampedClaims } from "./credentials"
+import { RESET_REQUESTS, throttleMailTo, throttleNetwork } from "./limits"
 import { userByEmail } from "./newUser"
-import { hashPassword, passwordMatches } from "./passwordHash"
+import { hashPassword } from "./passwordHash"
 import { changeUser } from "./profile.controller"
 import { endAllSessions, type SignedInView, startSession } from "./sessions.controller"
 
 const PURPOSE = "resetPassword"
 const LINK_SECONDS = 3600
-
-// A link names the password that it replaces, so it works once.
-const stampOf = ({ passwordHash }: UserRow): string => sha256(passwordHash ?? "").slice(0, 22)
-
-const linkExpired = (): Refusal => new Refusal(400, "link_expired", "This link has expired or has been used. Ask for a new one.")
 
 /** Answers the same whether or not the address has an account. */
 export const requestReset = async (deps: Deps, ip: string, email: string): Promise<void> => {
@@ -27,7 +21,7 @@ export const requestReset = async (deps: Deps, ip: string, email: string): Promi
   await throttleMailTo(deps, email)
   const user = await userByEmail(deps.db, email)
   if (!user || user.deletionRequestedAt) return
-  const token = deps.signer.sign(PURPOSE, { userId: user.id, stamp: stampOf(user) }, LINK_SECONDS)
+  const token = deps.signer.sign(PURPOSE, stampedClaims(user), LINK_SECONDS)
   await sendMail(deps, deps.db, {
     to: email,
     subject: "Reset your password",
@@ -37,12 +31,11 @@ export const requestReset = async (deps: Deps, ip: string, email: string): Promi
 }
 
 export const resetPassword = async (deps: Deps, { token, password }: z.output<typeof passwordReset>): Promise<SignedInView> => {
-  const claims = deps.signer.verify<{ userId: string, stamp: string }>(PURPOSE, token)
+  const claims = deps.signer.verify<StampedClaims>(PURPOSE, token)
   if (!claims) throw linkExpired()
   const passwordHash = await hashPassword(password)
   return deps.db.transaction(async (tx) => {
-    const [user] = await tx.select().from(users).where(eq(users.id, claims.userId)).for("no key update")
-    if (!user || user.deletionRequestedAt || stampOf(user) !== claims.stamp) throw linkExpired()
+    const user = await lockStampedUser(tx, claims)
     // The link proves who owns the address. Whoever made the account without that proof keeps no way in.
     if (!user.emailConfirmedAt) await tx.delete(identities).where(eq(identities.userId, user.id))
     await endAllSessions(deps, tx, user.id)
@@ -57,9 +50,7 @@ interface Asker {
 }
 
 export const changePassword = async (deps: Deps, { user, sessionId, ip }: Asker, { currentPassword = "", password }: z.output<typeof passwordChange>): Promise<void> => {
-  if (user.passwordHash && !await asPasswordGuess(deps, user.email, ip, () => passwordMatches(currentPassword, user.passwordHash))) {
-    throw invalid({ currentPassword: "This is not your current password" })
-  }
+  if (user.passwordHash) await requirePassword(deps, user, ip, currentPassword, "currentPassword")
   const passwordHash = await hashPassword(password)
   await deps.db.transaction(async (tx) => {
     await changeUser(deps, tx, user.id, { passwordHash })

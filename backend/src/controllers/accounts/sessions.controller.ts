@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto"
 import { sessionToken } from "@racefinder/shared/rules/sessionToken"
 import { DAY, shifted } from "@racefinder/shared/rules/time"
-import { and, eq, gt, ne, sql } from "drizzle-orm"
+import { and, eq, gt, ne } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { signInRequired } from "../../core/errors"
 import type { Db } from "../../db/database"
 import { preparedOnce } from "../../db/queries"
 import { sessions, type UserRow, users } from "../../db/schema/accounts"
+import { slot } from "../../db/statement"
 import { sessionsEnded } from "../../services/live"
 import { randomToken, sha256 } from "../../services/secrets"
 import { type AccountView, toAccount } from "./profile.controller"
@@ -39,7 +40,7 @@ const sessionByToken = preparedOnce((db) => db
   .select({ id: sessions.id, user: users })
   .from(sessions)
   .innerJoin(users, eq(users.id, sessions.userId))
-  .where(and(eq(sessions.tokenHash, sql.placeholder("tokenHash")), gt(sessions.expiresAt, sql`${sql.placeholder("now")}`)))
+  .where(and(eq(sessions.tokenHash, slot("tokenHash")), gt(sessions.expiresAt, slot("now"))))
   .prepare("session_by_token"))
 
 export const findSession = async ({ db, clock }: Deps, token: string): Promise<Session | null> => {

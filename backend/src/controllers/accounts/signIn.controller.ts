@@ -5,16 +5,11 @@ import { Refusal } from "../../core/errors"
 import type { UserRow } from "../../db/schema/accounts"
 import { mailConfirmation } from "./confirmation.controller"
 import { asPasswordGuess, SIGN_UPS, throttleMailTo, throttleNetwork } from "./limits"
-import { BEING_DELETED, insertUser, userByEmail } from "./newUser"
+import { emailTaken, insertUser, userByEmail } from "./newUser"
 import { hashPassword, passwordMatches } from "./passwordHash"
 import { type SignedInView, startSession } from "./sessions.controller"
 
 const STAND_IN = { email: "stand-in@example.com", displayName: "Local Runner" }
-
-const emailTaken = (holder: UserRow | undefined): Refusal => {
-  const message = holder?.deletionRequestedAt ? BEING_DELETED : "An account with this email address exists. Sign in, or reset its password."
-  return new Refusal(409, "email_taken", message, { email: message })
-}
 
 export const signUp = async (deps: Deps, ip: string, { email, password, displayName }: z.output<typeof signUpInput>): Promise<SignedInView> => {
   await throttleNetwork(deps, SIGN_UPS, ip)

@@ -11,6 +11,7 @@ import { isAnyOf, onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { distances, type EventRow, events } from "../../db/schema/events"
 import { registrations } from "../../db/schema/registrations"
+import { type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { type ICalendarEntry, toICalendar } from "../../services/icalendar"
 import { randomToken } from "../../services/secrets"
 import { type CalendarRow, isCertain, selectCalendar } from "./calendarRows"
@@ -36,7 +37,7 @@ const wordsFor = ({ id, eventId, title, entry, shift }: CalendarRow, description
   return { name: `${shift.role} at ${title}`, notes, link: links.shift(id) }
 }
 
-const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow, event: EventRow): ICalendarEntry => {
+const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow, event: EventRow, shift: ShiftRow | undefined): ICalendarEntry => {
   const { name, notes, link } = wordsFor(row, event.description)
   const cancelled = row.eventStatus === "cancelled"
   const onHold = row.eventStatus === "published" && row.onHoldSince !== null
@@ -49,8 +50,8 @@ const toFeedEntry = ({ publicUrl }: Deps, row: CalendarRow, event: EventRow): IC
     end: new Date(row.endTime),
     place: event,
     url: publicUrl + link,
-    version: event.version,
-    updatedAt: event.updatedAt,
+    version: event.version + (shift?.revision ?? 0),
+    updatedAt: shift?.revisedAt && shift.revisedAt > event.updatedAt ? shift.revisedAt : event.updatedAt,
     status: cancelled ? "cancelled" : onHold || row.kind === "saved" ? "tentative" : "confirmed",
   }
 }
@@ -60,7 +61,10 @@ export const readFeed = async (deps: Deps, token: string): Promise<string> => {
   const rows = await selectCalendar(deps.db, sql`line.user_id = ${owner.id} and ${isCertain}
     and line.end_time > ${shifted(deps.clock.now(), -FEED_REACHES_BACK).toISOString()}`, sql`order by line.start_time desc limit ${MAX_FEED_ENTRIES}`)
   const hosts = await deps.db.select().from(events).where(isAnyOf(events.id, rows.map(({ eventId }) => eventId)))
-  return toICalendar(hosts.flatMap((event) => rows.filter(({ eventId }) => eventId === event.id).map((row) => toFeedEntry(deps, row, event))), "My races")
+  const duties = await deps.db.select().from(shifts).where(isAnyOf(shifts.id, rows.map(({ id }) => id)))
+  const entriesAt = (event: EventRow): ICalendarEntry[] =>
+    rows.filter(({ eventId }) => eventId === event.id).map((row) => toFeedEntry(deps, row, event, duties.find(({ id }) => id === row.id)))
+  return toICalendar(hosts.flatMap(entriesAt), "My races")
 }
 
 /** The distance asked for, or else the reader's own entries, or else the whole race as one entry. */

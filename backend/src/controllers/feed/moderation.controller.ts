@@ -67,7 +67,11 @@ export const listReports = async (deps: Deps, moderator: UserRow, { eventId, ...
       .leftJoin(comments, eq(comments.id, reports.commentId))
       .innerJoin(users, eq(users.id, sql`coalesce(${posts.authorId}, ${comments.authorId})`))
       .where(and(isNull(reports.closedAt), isVisibleTo(undefined), eventId ? eq(reports.eventId, eventId) : undefined, after)).orderBy(...order).limit(limit)
-    return rows.map((row) => ({ ...row, author: toPerson(deps, row.author), photoUrls: (row.photoIds ?? []).map((photoId) => photoUrl(deps, photoId)) }))
+    return rows.map((row) => ({
+      ...row,
+      author: toPerson(deps, row.author),
+      photoUrls: (row.photoIds ?? []).map((photoId) => photoUrl(deps, photoId, "post", row.contentId)),
+    }))
   })
 }
 

@@ -33,7 +33,7 @@ const listPosts = (deps: Deps, viewer: UserRow, which: SQL, page: PageQuery): Pr
         select count(*)::int from ${comments} join ${users} on ${users.id} = ${comments.authorId} where ${comments.postId} = ${posts.id} and ${readsComment(viewer.id)}`),
     }).from(posts).innerJoin(users, eq(users.id, posts.authorId)).leftJoin(events, eq(events.id, posts.eventId))
       .where(and(which, readsPost(viewer.id), after)).orderBy(...order).limit(limit)
-    return rows.map((row) => ({ ...row, author: toPerson(deps, row.author), photoUrls: row.photoIds.map((photoId) => photoUrl(deps, photoId)) }))
+    return rows.map((row) => ({ ...row, author: toPerson(deps, row.author), photoUrls: row.photoIds.map((photoId) => photoUrl(deps, photoId, "post", row.id)) }))
   })
 
 // Arrays, so that each side of the OR can use its index.

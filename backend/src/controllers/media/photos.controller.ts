@@ -1,7 +1,8 @@
 import type { UploadedPhoto } from "@racefinder/shared/api/media"
 import type { Deps } from "../../core/deps"
 import { forbidden, notFound } from "../../core/errors"
-import { photoUrl } from "../../core/photos"
+import { isStillShown } from "../../core/permissions/photos"
+import { type PhotoPlace, photoUrl } from "../../core/photos"
 import { throttle } from "../../core/rateLimits"
 import { onlyRow } from "../../db/queries"
 import { media } from "../../db/schema/media"
@@ -17,12 +18,13 @@ export const storePhoto = async (deps: Deps, owner: { id: string }, content: Buf
   // The row comes first: the sweep finds a row without a file, but never a file without a row.
   const { id } = onlyRow(await deps.db.insert(media).values({ ownerId: owner.id, width, height, bytes: jpeg.length, createdAt: deps.clock.now() }).returning())
   await photoFolder(deps.settings.DATA_DIR).write(id, jpeg)
-  return { id, url: photoUrl(deps, id) }
+  return { id, url: photoUrl(deps, id, "upload", owner.id) }
 }
 
-export const readPhoto = async ({ signer, settings }: Deps, id: string, token: string): Promise<Buffer> => {
-  if (signer.verify<{ mediaId: string }>("photo", token)?.mediaId !== id) throw forbidden("This link to a photo has expired. Open its page again.", "link_expired")
-  const jpeg = await photoFolder(settings.DATA_DIR).read(id)
+export const readPhoto = async ({ db, signer, settings }: Deps, id: string, token: string): Promise<Buffer> => {
+  const claims = signer.verify<PhotoPlace & { mediaId: string }>("shownPhoto", token)
+  if (claims?.mediaId !== id) throw forbidden("This link to a photo has expired. Open its page again.", "link_expired")
+  const jpeg = await isStillShown(db, id, claims) && await photoFolder(settings.DATA_DIR).read(id)
   if (!jpeg) throw notFound("photo")
   return jpeg
 }

@@ -1,4 +1,5 @@
 import { links } from "@racefinder/shared/rules/links"
+import { SECOND } from "@racefinder/shared/rules/time"
 import { sql } from "drizzle-orm"
 import pLimit from "p-limit"
 import type { Deps } from "../../core/deps"
@@ -12,9 +13,13 @@ import { hasUnsubscribedFrom, isStillTrue } from "./wanted"
 
 // Leaves room in the mail server's pool for receipts and password resets.
 const LETTERS_AT_ONCE = 2
+// However slow the mail server is, the turn then ends within its lease. The rest wait for the next one.
+const START_LETTERS_WITHIN = 15 * SECOND
 
 interface Pending {
   id: number
+  key: string
+  createdAt: string
   userId: string | null
   to: string
   title: string
@@ -27,7 +32,8 @@ interface Pending {
 }
 
 const loadPending = ({ db, clock }: Deps, ids: number[]): Promise<Pending[]> => selectRows<Pending>(db, sql`
-  select notifications.id, users.id as "userId", coalesce(users.email, guest.email) as to, notifications.title, notifications.body, link,
+  select notifications.id, notifications.key, to_json(notifications.created_at) as "createdAt",
+    users.id as "userId", coalesce(users.email, guest.email) as to, notifications.title, notifications.body, link,
     notifications.event_id as "eventId",
     case when broadcasts.id is not null then events.title end as "raceTitle", case when not operational then owner_id end as "newsFrom"
   from ${notificationsWithIds(ids)}
@@ -52,10 +58,12 @@ const isBounce = (error: unknown): boolean => {
 
 export const sendDueEmails = (deps: Deps): Promise<void> => takeTurn(deps, "email", async (claims) => {
   const limit = pLimit(LETTERS_AT_ONCE)
+  const startBy = performance.now() + START_LETTERS_WITHIN
   let outage: unknown
   const send = async (pending: Pending): Promise<Verdict> => {
+    if (performance.now() > startBy) return { holdUntil: deps.clock.now() }
     try {
-      await deps.mailer.send(toLetter(deps, pending))
+      await deps.mailer.send(toLetter(deps, pending), { id: pending.key, createdAt: new Date(pending.createdAt) })
       return "handedOver"
     } catch (error) {
       if (isBounce(error)) return "failed"

@@ -10,7 +10,7 @@ import { emailsDue, pushesDue } from "./topics"
 /** `leaseSeconds` outlasts the slowest turn. What a killed server had claimed falls due again after it. */
 export const CHANNELS = {
   push: { due: pushesDue, turnSize: 1000, leaseSeconds: 45, maxAttempts: 9 },
-  email: { due: emailsDue, turnSize: 20, leaseSeconds: 300, maxAttempts: 30 },
+  email: { due: emailsDue, turnSize: 20, leaseSeconds: 60, maxAttempts: 30 },
 } as const
 type Channel = keyof typeof CHANNELS
 

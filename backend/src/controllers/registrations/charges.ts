@@ -6,12 +6,12 @@ import type { Deps } from "../../core/deps"
 import { conflict, invalid } from "../../core/errors"
 import type { Db } from "../../db/database"
 import { type PaymentRow, payments } from "../../db/schema/payments"
+import { slot, statement } from "../../db/statement"
 import { topic } from "../../services/queue"
 import { askGateway } from "./gatewayCalls"
 import { stillCharging } from "./hold.controller"
 import type { Move } from "./places"
 import { type Charge, settleCharge } from "./settle"
-import { slot, statement } from "./statement"
 import { requireGateway, type Terms } from "./terms"
 
 export const chargeUnanswered = topic<{ paymentId: string }>("chargeUnanswered")

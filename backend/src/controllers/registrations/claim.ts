@@ -7,8 +7,8 @@ import type { Db } from "../../db/database"
 import { databaseFault, isAnyOf, onlyRow } from "../../db/queries"
 import { merchItems } from "../../db/schema/events"
 import { discountCodes, type RegistrationRow, registrations, waitingList } from "../../db/schema/registrations"
+import { slot, statement } from "../../db/statement"
 import { discountUses, peopleWaiting, placesUnpromised, stockUnpromised } from "./availability"
-import { slot, statement } from "./statement"
 
 export const soldOut = (): Refusal => conflict("sold_out", "Sold out")
 

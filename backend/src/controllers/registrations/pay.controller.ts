@@ -10,12 +10,12 @@ import { preparedOnce, subquery } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { distances, events, merchItems } from "../../db/schema/events"
 import { merchLines, registrations, waitingList } from "../../db/schema/registrations"
+import { slot } from "../../db/statement"
 import type { RateLimit } from "../../services/rateLimiter"
 import { findOpenCharge, newCharge, openCharge, requireExpectedAmount, requireToken, runCharge } from "./charges"
 import { claimExtras, claimPlace, lockEntry } from "./claim"
 import { readDiscount, requireUnexpired } from "./order"
 import { recordSale } from "./places"
-import { slot } from "./statement"
 import { holdExpiry, requireOpen, type Terms, termsColumns, userIsInLine } from "./terms"
 
 export const PAYMENTS: RateLimit = { name: "payment attempts", points: 60, seconds: 600, perInstance: true }

@@ -5,11 +5,11 @@ import { entryPaid, placesFreed } from "../../core/topics"
 import type { Db } from "../../db/database"
 import { distances } from "../../db/schema/events"
 import { merchLines, type RegistrationRow, registrations } from "../../db/schema/registrations"
+import { slot, statement } from "../../db/statement"
 import { topic } from "../../services/queue"
 import { announceEntry, type EntryKeys } from "./announce"
 import { lockDistances, lockMerch, unlessSoldOut } from "./claim"
 import { followUpTiming } from "./rush"
-import { slot, statement } from "./statement"
 
 /** An entry was switched or added by hand, so its ticket goes out by mail. */
 export const ticketIssued = topic<{ registrationId: string }>("ticketIssued")

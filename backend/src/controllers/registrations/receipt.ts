@@ -7,6 +7,7 @@ import QRCode from "qrcode"
 import sharp from "sharp"
 import type { Deps } from "../../core/deps"
 import { ICALENDAR_TYPE } from "../../services/icalendar"
+import type { Occasion } from "../../services/mailer"
 import { CASH, TEST_GATEWAY } from "../../services/payments/gateway"
 import { readEventFile } from "../calendar/calendarFiles.controller"
 import { type EntryView, readEntry } from "./views"
@@ -28,7 +29,7 @@ const howPaid = ({ paidWith, paymentRef }: EntryView): string | null => {
   return paidWith === CASH ? "Paid in cash." : paymentRef && `Payment reference: ${paymentRef}`
 }
 
-export const sendReceipt = async (deps: Deps, registrationId: string): Promise<void> => {
+export const sendReceipt = async (deps: Deps, { registrationId }: { registrationId: string }, occasion: Occasion): Promise<void> => {
   const entry = await readEntry(deps, registrationId)
   const { event, distance, eventId, email, ticketCode } = entry
   if (!email || !ticketCode || entry.status !== "paid" || event.status === "cancelled") return
@@ -52,5 +53,5 @@ export const sendReceipt = async (deps: Deps, registrationId: string): Promise<v
       { filename: "ticket.png", contentType: "image/png", base64: picture.toString("base64"), cid: "ticket" },
       { filename: "race.ics", contentType: ICALENDAR_TYPE, base64: Buffer.from(calendar).toString("base64") },
     ],
-  })
+  }, occasion)
 }

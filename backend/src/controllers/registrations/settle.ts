@@ -5,12 +5,12 @@ import type { Db } from "../../db/database"
 import { databaseFault } from "../../db/queries"
 import { type PaymentRow, payments, refunds } from "../../db/schema/payments"
 import { registrations } from "../../db/schema/registrations"
+import { slot, statement } from "../../db/statement"
 import type { GatewayOutcome } from "../../services/payments/gateway"
 import { announceEntry, type EntryKeys } from "./announce"
 import { lockEntry, soldOut } from "./claim"
 import { endEntry, moveEntry, recordSale } from "./places"
 import { oweBack, refundsOwed } from "./refunds"
-import { slot, statement } from "./statement"
 
 export type Charge = Pick<PaymentRow, "id" | "registrationId" | "eventId" | "ownerId" | "gateway" | "amountCents" | "currency" | "toDistanceId" | "toFeeCents">
 

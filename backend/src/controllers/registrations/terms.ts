@@ -8,9 +8,9 @@ import { preparedOnce } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import { type DistanceRow, distances, type EventRow, events } from "../../db/schema/events"
 import { waitingList } from "../../db/schema/registrations"
+import { slot } from "../../db/statement"
 import type { PaymentGateway } from "../../services/payments/gateway"
 import { isInLine } from "./claim"
-import { slot } from "./statement"
 
 const HOLD_LENGTH = 10 * MINUTE
 

@@ -9,8 +9,8 @@ import type { Db } from "../../db/database"
 import { preparedOnce, subquery } from "../../db/queries"
 import { distances, events } from "../../db/schema/events"
 import { registrations } from "../../db/schema/registrations"
+import { slot } from "../../db/statement"
 import { refundOnCancel, whyNoCancel, whyNoSwitch } from "./policy"
-import { slot } from "./statement"
 
 /** Where mail about the entry goes. A deleted account has no address. */
 export const entrantEmail: SQL<string | null> = subquery(sql`

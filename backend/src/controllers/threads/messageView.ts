@@ -41,7 +41,7 @@ export const toMessage = (deps: Deps, { message, sender, eventId }: MessageSourc
     id, threadId, eventId, seq, revision, senderId, clientId, kind, removed,
     sender: toWriter(deps, sender),
     text: NOTES[kind] ?? (removed ? "" : message.text),
-    photoUrls: removed ? [] : message.photoIds.map((photoId) => photoUrl(deps, photoId)),
+    photoUrls: removed ? [] : message.photoIds.map((photoId) => photoUrl(deps, photoId, "message", id)),
     mentions: removed ? [] : message.mentions,
     createdAt: message.createdAt.toISOString(),
     editedAt: message.editedAt?.toISOString() ?? null,

@@ -7,7 +7,7 @@ import { conflict, invalid, notFound } from "../../core/errors"
 import { requireDirects, requireManages, requireShift } from "../../core/permissions/shifts"
 import type { UserRow } from "../../db/schema/accounts"
 import { type AssignmentRow, assignments } from "../../db/schema/volunteers"
-import { findClashes, refuseClashes } from "./clashes"
+import { atEvent, findClashes, refuseClashes } from "./clashes"
 import { announce, changeShift, requireRecruiting, type ShiftChange } from "./crewChange"
 import { tell } from "./notices"
 import { dropOut, requireArrivalsOpen } from "./signUp.controller"
@@ -86,9 +86,7 @@ export const moveVolunteer = (deps: Deps, user: UserRow, shiftId: string, userId
     if (!serves(held.status) && held.status !== "waitlisted" && held.status !== "requested") throw conflict("not_volunteering", "This person has not said yes. Invite them to the other shift.")
     if (serves((await findAssignment(tx, to.id, userId))?.status)) throw conflict("already_on_shift", "This person is already on that shift.")
     await requireFreeSlot(tx, to)
-    // What someone does at other events is not this crew's business.
-    if (!acceptClash) refuseClashes((await findClashes(tx, [userId], [to.id])).filter((clash) => clash.eventId === event.id && clash.shiftId !== from.id))
-
+    if (!acceptClash) refuseClashes(atEvent(await findClashes(tx, [userId], [to.id]), event.id).filter((clash) => clash.shiftId !== from.id))
     await tx.delete(assignments).where(assignmentOf(from.id, userId))
     await admit(change, to, userId, isDirector)
     await tell(change, { userIds: [userId], shift: to, title: "You were moved to another shift", detail: `It replaces ${describeShift(from, event.timezone)}.`, email: true })

@@ -1,10 +1,14 @@
 import { describeShift } from "@racefinder/shared/rules/shifts"
 import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import type { CrewClash } from "@racefinder/shared/schemas/shift"
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import { conflict } from "../../core/errors"
+import { isServing } from "../../core/permissions/events"
 import type { IdOperand } from "../../core/permissions/people"
 import type { Db } from "../../db/database"
 import { isAnyOf, selectRows } from "../../db/queries"
+import { users } from "../../db/schema/accounts"
+import { assignments, shifts } from "../../db/schema/volunteers"
 import { entryEnd } from "../calendar/calendarRows"
 
 /** Rows of what keeps a user busy: shifts that they serve or lead, and races that they have entered. */
@@ -36,14 +40,35 @@ const describe = (row: ClashRow): string => row.shiftId
   ? `${describeShift({ ...row, role: row.name }, row.timezone)}${row.sameEvent ? "" : ` at ${row.title}`}`
   : `${row.name} at ${row.title}, starting ${formatDayAndTime(row.startsAt, row.timezone)}`
 
-export const findClashes = async (db: Db, userIds: string[], shiftIds: string[]): Promise<Clash[]> => {
+/** `asked` gives rows of (user_id, shift_id). */
+const selectClashes = async (db: Db, asked: SQL): Promise<Clash[]> => {
   const rows = await selectRows<ClashRow>(db, sql`
-    select target.id as "targetId", asked.id as "userId", clash.* from shifts target, unnest(${sql.param(userIds)}::uuid[]) asked(id), lateral (
+    select target.id as "targetId", asked.user_id as "userId", clash.* from (${asked}) asked join shifts target on target.id = asked.shift_id, lateral (
       select busy.shift_id as "shiftId", busy.event_id as "eventId", busy.event_id = target.event_id as "sameEvent", busy.name, host.title, host.timezone,
         to_json(busy.starts_at) as "startsAt", to_json(busy.ends_at) as "endsAt"
-      from ${clashesFrom(sql`asked.id`, sql`target`)} order by busy.starts_at) clash
-    where ${isAnyOf(sql`target.id`, shiftIds)}`)
+      from ${clashesFrom(sql`asked.user_id`, sql`target`)} order by busy.starts_at) clash`)
   return rows.map((row) => ({ ...row, description: describe(row) }))
+}
+
+/** What would keep any of these users from any of these shifts. */
+export const findClashes = (db: Db, userIds: string[], shiftIds: string[]): Promise<Clash[]> =>
+  selectClashes(db, sql`select * from unnest(${sql.param(userIds)}::uuid[]) as user_id, unnest(${sql.param(shiftIds)}::uuid[]) as shift_id`)
+
+/** What keeps those who serve or lead these shifts from them. */
+export const findClashesOfCrew = (db: Db, shiftIds: string[]): Promise<Clash[]> => selectClashes(db, sql`
+  select user_id, shift_id from ${assignments} where ${isAnyOf(assignments.shiftId, shiftIds)} and ${isServing}
+  union select lead_id, id from ${shifts} where ${isAnyOf(shifts.id, shiftIds)} and lead_id is not null`)
+
+/** What someone does at other events is not this crew's business. */
+export const atEvent = (clashes: Clash[], eventId: string): Clash[] => clashes.filter((clash) => clash.eventId === eventId)
+
+/** The clashes that an event's directors may know of, by name. */
+export const toCrewClashes = async (db: Db, clashes: Clash[], eventId: string): Promise<CrewClash[]> => {
+  const known = atEvent(clashes, eventId)
+  const people = await db.select({ userId: users.id, displayName: users.displayName }).from(users)
+    .where(isAnyOf(users.id, known.map(({ userId }) => userId))).orderBy(users.searchName)
+  return people.flatMap((person) =>
+    known.filter(({ userId }) => userId === person.userId).map(({ targetId, description }) => ({ ...person, shiftId: targetId, description })))
 }
 
 export const nameClashes = (clashes: Clash[]): string => `This clashes with ${clashes.map((clash) => clash.description).join(" and with ")}.`

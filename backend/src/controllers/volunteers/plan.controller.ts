@@ -72,7 +72,7 @@ export const copyPlan = (deps: Deps, user: UserRow, eventId: string, fromEventId
   if (fromEventId === eventId || originals.length === 0) throw invalid({ fromEventId: "Choose another race that has shifts" })
   const planned = new Set((await change.tx.select().from(shifts).where(eq(shifts.eventId, eventId))).map(roleAndHours))
   const gap = change.event.firstStartAt.getTime() - source.firstStartAt.getTime()
-  const copies = originals.map(({ id, eventId, leadId, helpAskedAt, ...shift }) =>
+  const copies = originals.map(({ id, eventId, leadId, helpAskedAt, revision, revisedAt, ...shift }) =>
     ({ ...shift, startsAt: shifted(shift.startsAt, gap), endsAt: shifted(shift.endsAt, gap) })).filter((copy) => !planned.has(roleAndHours(copy)))
   if (copies.length === 0) return 0
   await requireRoomFor(change, copies.length)

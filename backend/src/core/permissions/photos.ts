@@ -1,8 +1,9 @@
-import { and, eq } from "drizzle-orm"
+import { and, eq, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { isAnyOf } from "../../db/queries"
 import { media } from "../../db/schema/media"
 import { invalid } from "../errors"
+import type { PhotoPlace } from "../photos"
 
 /** Asked before photos are attached to anything. In a transaction it also keeps the sweep off them until the commit. */
 export const requireOwnPhotos = async (db: Db, user: { id: string }, ids: readonly string[], field = "photoIds"): Promise<void> => {
@@ -10,3 +11,18 @@ export const requireOwnPhotos = async (db: Db, user: { id: string }, ids: readon
   const owned = await db.select({ id: media.id }).from(media).where(and(eq(media.ownerId, user.id), isAnyOf(media.id, ids))).for("key share")
   if (owned.length < new Set(ids).size) throw invalid({ [field]: "Use photos that you uploaded in the last day" })
 }
+
+const ownerIsActive = sql`exists (select 1 from users where users.id = media.owner_id and users.deletion_requested_at is null)`
+
+/** For a query over `media`. */
+const IS_SHOWN_IN: Record<PhotoPlace["shownIn"], (placeId: string) => SQL> = {
+  upload: () => ownerIsActive,
+  profile: (userId) => sql`exists (select 1 from users where users.id = ${userId} and users.photo_id = media.id)`,
+  cover: (eventId) => sql`exists (select 1 from events where events.id = ${eventId} and events.cover_id = media.id)`,
+  post: (postId) => sql`${ownerIsActive} and exists (select 1 from posts where posts.id = ${postId} and not posts.hidden)`,
+  message: (messageId) => sql`${ownerIsActive} and exists (select 1 from messages where messages.id = ${messageId} and not hidden and deleted_at is null)`,
+}
+
+/** A link dies with what showed its photo, however long its signature lasts. */
+export const isStillShown = async (db: Db, mediaId: string, { shownIn, placeId }: PhotoPlace): Promise<boolean> =>
+  await db.$count(media, and(eq(media.id, mediaId), IS_SHOWN_IN[shownIn](placeId))) > 0

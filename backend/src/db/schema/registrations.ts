@@ -73,6 +73,7 @@ export const registrations = pgTable("registrations", {
   uniqueIndex("registrations_bib").on(entry.eventId, entry.bib).where(sql`${entry.bib} is not null`),
   index("registrations_by_event").on(entry.eventId, entry.searchName, entry.id),
   index("registrations_by_user").on(entry.userId),
+  index("registrations_by_email").on(entry.email).where(sql`${entry.email} is not null`),
   index("registrations_holds").on(entry.distanceId, entry.heldUntil).where(sql`${entry.heldUntil} is not null`),
   index("registrations_by_discount").on(entry.discountCodeId).where(sql`${entry.discountCodeId} is not null`),
 ])

@@ -19,6 +19,9 @@ export const shifts = pgTable("shifts", {
   leadId: pointsTo(() => users.id),
   /** While set, anyone on the crew may join, even if the shift is invite-only. */
   helpAskedAt: moment(),
+  /** How often it has been edited or moved, and when last. Calendar apps ignore a change that these do not show. */
+  revision: integer().notNull().default(0),
+  revisedAt: moment(),
 }, (shift) => [
   check("shifts_end_after_start", sql`${shift.endsAt} > ${shift.startsAt}`),
   check("shifts_have_slots", sql`${shift.slots} > 0`),
