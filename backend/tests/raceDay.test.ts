@@ -153,11 +153,14 @@ describe("results", () => {
     expect(await table(director, race)).toEqual([[5, 1, 1440, "finished"]])
   })
 
-  test("minutes that a spreadsheet turned into hours are reported", async () => {
+  test("a time that is too slow for its distance is reported with its cause, even alone, and can be entered by hand", async () => {
     const { director, race } = await raceWith(3)
-    const { errors } = await ok(upload(director, race, "bib,time\n1,25:10:00\n2,31:00:00\n3,1:02:00"))
-    expect(errors).toEqual([{ row: 2, message: expect.stringContaining("looks like 25:10 ") }, { row: 3, message: expect.stringContaining("looks like 31:00 ") }])
-    expect(await table(director, race)).toEqual([[3, 1, 3720, "finished"]])
+    for (const [time, cause] of [["25:10:00", "looks like 25:10 "], ["25:10:45", "looks like 25:10 "], ["09:25:10", "a time of day"]]) {
+      expect(await ok(upload(director, race, `bib,time\n1,${time}`))).toMatchObject({ imported: 0, errors: [{ row: 2, message: expect.stringContaining(cause) }] })
+    }
+    await ok(director.post(`/events/${race.id}/results`, { bib: 1, time: "25:10:00" }))
+    await ok(upload(director, race, "bib,time\n2,4:59:00\n3,1:02:00"))
+    expect(await table(director, race)).toEqual([[3, 1, 3720, "finished"], [2, 2, 17940, "finished"], [1, 3, 90600, "finished"]])
   })
 
   test("a disqualification in a column of another name never wins the race", async () => {

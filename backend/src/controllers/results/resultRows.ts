@@ -14,16 +14,19 @@ export interface Starter {
   onWheels: boolean
 }
 
-export type NewResult = Starter & Finish
+export interface NewResult {
+  starter: Starter
+  finish: Finish
+}
 
-export interface Typed {
+interface Typed {
   bib: string
   time: string
   /** A status or place cell, where DNF often stands. */
   status?: string
 }
 
-export interface Fault {
+interface Fault {
   field: "bib" | "time"
   message: string
 }
@@ -43,10 +46,10 @@ export const toResult = (starters: Map<number, Starter>, { bib, time, status = "
   const verdict = readVerdict(status)
   const finish = verdict ?? readFinish(time)
   if (!finish) return { field: "time", message: time === "" ? `Bib ${number} has no time` : `${quoted(time)} is not a time. Use mm:ss or h:mm:ss, or DNF, DNS or DSQ` }
-  if (finish.finishSeconds === null) return { ...starter, ...finish }
+  if (finish.finishSeconds === null) return { starter, finish }
   if (!SAYS_FINISHED.test(status)) return { field: "time", message: `The status ${quoted(status)} is not known. Use DNF, DNS or DSQ, or leave it empty` }
   return isPossibleTime(finish.finishSeconds, starter.meters, starter.onWheels)
-    ? { ...starter, ...finish }
+    ? { starter, finish }
     : { field: "time", message: `${formatDuration(finish.finishSeconds)} is not possible for bib ${number} in ${starter.distanceName}` }
 }
 
@@ -57,9 +60,17 @@ const HEADINGS = {
   statusColumn: ["status", "place", "overall place", "overall", "position", "pos", "rank", "platz", "platz/punkte", "rang"],
 }
 
-/** A spreadsheet program turns a typed 25:10 into 25:10:00. */
-const mayBeMinutes = ({ finishSeconds, meters, onWheels }: NewResult): boolean =>
-  finishSeconds !== null && finishSeconds >= 3600 && finishSeconds % 60 === 0 && isPossibleTime(finishSeconds / 60, meters, onWheels)
+const HOUR_IN_SECONDS = 3600
+
+/** Over an hour a kilometre is more likely something else: a spreadsheet program turns a typed 25:10 into 25:10:00, and a stopwatch adds hundredths. */
+const whyTooSlow = (seconds: number, { meters, onWheels, distanceName }: Starter): string | undefined => {
+  if (seconds < HOUR_IN_SECONDS * Math.max(1, meters / 1000)) return undefined
+  const minutesRead = Math.floor(seconds / 60)
+  const cause = isPossibleTime(minutesRead, meters, onWheels)
+    ? `It looks like ${formatDuration(minutesRead)} that was taken for hours. Write that as h:mm:ss`
+    : "It looks like a time of day. Choose the column of elapsed times"
+  return `${formatDuration(seconds)} is too slow for ${distanceName}. ${cause}, or enter it by hand if it is right`
+}
 
 export interface ReadResults {
   headers: string[]
@@ -84,28 +95,21 @@ export const readResults = (sheet: SheetRow[], chosen: ResultColumns, starters: 
     const bib = bibNumber(cells[bibColumn] ?? "")
     rowsByBib.set(bib, [...rowsByBib.get(bib)?.slice(0, 4) ?? [], row])
   }
-  const outcomes = rows.map(({ row, cells }) => ({
-    row, cells, outcome: toResult(starters, { bib: cells[bibColumn] ?? "", time: cells[timeColumn] ?? "", status: cells[statusColumn] }),
-  }))
-  // One such time can be chance.
-  const minutesBecameHours = outcomes.filter(({ outcome }) => "bib" in outcome && mayBeMinutes(outcome)).length > 1
 
-  const doubtAbout = (result: NewResult, cells: string[]): string | undefined => {
-    const sharing = rowsByBib.get(result.bib) ?? []
-    if (sharing.length > 1) return `Bib ${result.bib} is in more than one row: ${sharing.join(", ")}`
-    if (result.finishSeconds === null) return undefined
-    if (minutesBecameHours && mayBeMinutes(result)) {
-      const meant = formatDuration(result.finishSeconds / 60)
-      return `${formatDuration(result.finishSeconds)} looks like ${meant} that a spreadsheet took for hours. Write it as h:mm:ss, or enter it by hand`
-    }
+  const doubtAbout = ({ starter, finish }: NewResult, cells: string[]): string | undefined => {
+    const sharing = rowsByBib.get(starter.bib) ?? []
+    if (sharing.length > 1) return `Bib ${starter.bib} is in more than one row: ${sharing.join(", ")}`
+    if (finish.finishSeconds === null) return undefined
     const strayVerdict = chosen.statusColumn === undefined && cells.find(readVerdict)
-    return strayVerdict ? `Bib ${result.bib} has a time, but also ${quoted(strayVerdict)}. Choose the column that holds DNF, DNS or DSQ` : undefined
+    if (strayVerdict) return `Bib ${starter.bib} has a time, but also ${quoted(strayVerdict)}. Choose the column that holds DNF, DNS or DSQ`
+    return whyTooSlow(finish.finishSeconds, starter)
   }
 
-  for (const { row, cells, outcome } of outcomes) {
+  for (const { row, cells } of rows) {
+    const outcome = toResult(starters, { bib: cells[bibColumn] ?? "", time: cells[timeColumn] ?? "", status: cells[statusColumn] })
     const message = "message" in outcome ? outcome.message : doubtAbout(outcome, cells)
     if (message) read.errors.push({ row, message })
-    else if ("bib" in outcome) read.ready.push(outcome)
+    else if ("starter" in outcome) read.ready.push(outcome)
   }
   return read
 }
