@@ -2,6 +2,7 @@ import { foldForSearch } from "@racefinder/shared/rules/text"
 import { id, optionalText, type Page } from "@racefinder/shared/schemas/common"
 import type { Circle, FollowState, ListedPerson, peopleQuery, Profile } from "@racefinder/shared/schemas/people"
 import { and, eq, gt, isNull, like, ne, type SQL, sql } from "drizzle-orm"
+import { alias } from "drizzle-orm/pg-core"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { found } from "../../core/errors"
@@ -29,16 +30,18 @@ const membersOf = (circle: Circle, viewerId: string): SQL => ({
 
 export const listPeople = async (deps: Deps, viewer: UserRow, { q, circle, limit, cursor }: z.output<typeof peopleQuery>): Promise<Page<ListedPerson>> => {
   const after = readCursor(z.tuple([optionalText(1000), id]), cursor)
+  // `listed` needs only what the index of names holds, so a person's row and blocks are read only once their name matches.
+  const listed = alias(users, "listed")
+  const ids = deps.db.select({ id: listed.id }).from(listed).where(and(
+    ne(listed.id, viewer.id),
+    circle && sql`${listed.id} in (${membersOf(circle, viewer.id)})`,
+    // Folding has removed LIKE's own characters.
+    ...foldForSearch(q).split(" ").map((word) => like(listed.searchName, `%${word}%`)),
+    after && sql`(${listed.searchName}, ${listed.id}) > (${after[0]}, ${after[1]})`,
+    sql`(select ${circle === "blocked" ? isNull(users.deletionRequestedAt) : isVisibleTo(viewer.id)} from ${users} where ${users.id} = ${listed.id})`,
+  )).orderBy(listed.searchName, listed.id).limit(limit + 1)
   const rows = await deps.db.select({ ...personColumns, searchName: users.searchName, followState: followStateOf(viewer.id) }).from(users)
-    .where(and(
-      ne(users.id, viewer.id),
-      circle === "blocked" ? isNull(users.deletionRequestedAt) : isVisibleTo(viewer.id),
-      circle && sql`${users.id} in (${membersOf(circle, viewer.id)})`,
-      // Folding has removed LIKE's own characters.
-      ...foldForSearch(q).split(" ").map((word) => like(users.searchName, `%${word}%`)),
-      after && sql`(${users.searchName}, ${users.id}) > (${after[0]}, ${after[1]})`,
-    ))
-    .orderBy(users.searchName, users.id).limit(limit + 1)
+    .where(sql`${users.id} = any(array${ids})`).orderBy(users.searchName, users.id)
   const page = toPage(rows, limit, (row) => [row.searchName, row.id])
   return { ...page, items: page.items.map((row) => ({ ...toPerson(deps, row), followState: row.followState })) }
 }

@@ -1,6 +1,6 @@
 import { DAY, shifted } from "@racefinder/shared/rules/time"
-import type { roster, RosterEntry } from "@racefinder/shared/schemas/raceDay"
-import { and, eq, isNotNull, sql } from "drizzle-orm"
+import type { roster, RosterEntry, rosterEntry } from "@racefinder/shared/schemas/raceDay"
+import { eq, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { requireStartListPower } from "../../core/permissions/checkIn"
@@ -28,22 +28,12 @@ export const readStartList = async ({ db, clock }: Deps, user: UserRow, eventId:
   const { event, windows } = await requireStartListPower(db, user, eventId, now)
   const { mark } = onlyRow(await selectRows<{ mark: string }>(db, sql`select pg_snapshot_xmin(pg_current_snapshot())::text as mark`))
 
-  const entries = await db.select({
-    id: registrations.id,
-    name: registrations.athleteName,
-    distanceId: registrations.distanceId,
-    status: statusAtDesk,
-    bib: registrations.bib,
-    codeHash,
-    shirtSize: registrations.shirtSize,
-    merch: merchOrdered,
-    checkedInAt: registrations.checkedInAt,
-    merchCollectedAt: registrations.merchCollectedAt,
-  }).from(registrations).where(and(
-    eq(registrations.eventId, eventId),
-    isNotNull(registrations.paidAt),
-    since && BigInt(since) <= BigInt(mark) ? sql`age(registrations.xmin) <= age(${since}::text::xid8::xid)` : undefined,
-  ))
+  // Not through the query builder, whose mapping of 50,000 rows takes as long as reading them.
+  const entries = await selectRows<z.input<typeof rosterEntry>>(db, sql`
+    select id, athlete_name as name, distance_id as "distanceId", ${statusAtDesk} as status, bib, ${codeHash} as "codeHash", shirt_size as "shirtSize",
+      ${merchOrdered} as merch, checked_in_at as "checkedInAt", merch_collected_at as "merchCollectedAt"
+    from registrations where event_id = ${eventId} and paid_at is not null
+      ${since && BigInt(since) <= BigInt(mark) ? sql`and age(registrations.xmin) <= age(${since}::text::xid8::xid)` : undefined}`)
 
   const lastNeeded = windows?.filter((window) => window.rosterFrom <= now).map((window) => window.until) ?? [event.endsAt, shifted(now, DAY)]
   return {
