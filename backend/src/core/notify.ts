@@ -1,16 +1,14 @@
 import type { NotificationCategory } from "@racefinder/shared/schemas/notification"
 import type { Db } from "../db/database"
+import { inChunks } from "../services/chunks"
 import { topic } from "../services/queue"
 import type { Audience } from "./audience"
-import { inChunks } from "../services/chunks"
 import type { Deps } from "./deps"
-
-export { type Audience, countAudience } from "./audience"
 
 /** Folds a person's unread notices of the last six hours into one row. */
 export interface NoticeGroup {
   key: string
-  /** The row's title once it stands for several. `{count}` is their number, and `{others}` one fewer. */
+  /** The row's title once it stands for several. The first `{count}` is their number. */
   title: string
   /** By default, those of the latest notice. */
   body?: string

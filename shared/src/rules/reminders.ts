@@ -28,7 +28,13 @@ export interface Reminder {
 /** The subject is a distance, a shift, or for the close of entries an event. */
 export const reminderKey = (timing: ReminderTiming, subjectId: string, moment: Moment): string => `reminder:${timing}:${subjectId}:${new Date(moment).getTime()}`
 
-const remind = (item: CalendarItem, timing: ReminderTiming, subjectId: string, moment: string, words: Pick<Reminder, "title" | "body" | "link">): Reminder => ({
+type Details = Pick<Reminder, "body" | "link">
+
+/** The part of a start's reminder that differs from one entrant to the next. */
+export const entrantDetails = (placeLabel: string, distanceName: string, entryId: string, bib: number | null): Details =>
+  ({ body: `${distanceName} at ${placeLabel}.${bib === null ? "" : ` Your bib is ${bib}.`} Open your ticket.`, link: links.ticket(entryId) })
+
+const remind = (item: CalendarItem, timing: ReminderTiming, subjectId: string, moment: string, words: Details & { title: string }): Reminder => ({
   ...words,
   key: reminderKey(timing, subjectId, moment),
   at: shifted(moment, -REMINDER_TIMINGS[timing].lead),
@@ -38,7 +44,7 @@ const remind = (item: CalendarItem, timing: ReminderTiming, subjectId: string, m
 })
 
 // The day's reminder names the date and never says "tomorrow", since quiet hours may hold it past midnight.
-const startReminders = (item: CalendarItem, subjectId: string, name: string, body: string, link: string): Reminder[] => [
+const startReminders = (item: CalendarItem, subjectId: string, name: string, { body, link }: Details): Reminder[] => [
   remind(item, "day", subjectId, item.startTime, { title: `${name} starts ${formatDayAndTime(item.startTime, item.timezone)}`, body, link }),
   remind(item, "hour", subjectId, item.startTime, { title: `${name} starts in an hour, at ${timeIn(item.startTime, item.timezone)}`, body, link }),
 ]
@@ -50,13 +56,10 @@ export const ON_DUTY: readonly string[] = [...SERVING_STATUSES, "leading"]
 export const remindersFor = (item: CalendarItem): Reminder[] => {
   const { entry, shift } = item
   if (item.eventStatus !== "published" || item.onHoldSince) return []
-  if (entry) {
-    const body = `${entry.distanceName} at ${item.placeLabel}.${entry.bib === null ? "" : ` Your bib is ${entry.bib}.`} Open your ticket.`
-    return startReminders(item, entry.distanceId, item.title, body, links.ticket(item.id))
-  }
+  if (entry) return startReminders(item, entry.distanceId, item.title, entrantDetails(item.placeLabel, entry.distanceName, item.id, entry.bib))
   if (shift) {
     const body = `${item.title}. Meet at ${shift.meetingPoint || item.placeLabel}.`
-    return ON_DUTY.includes(shift.status) ? startReminders(item, item.id, `Your shift, ${shift.role},`, body, links.shift(item.id)) : []
+    return ON_DUTY.includes(shift.status) ? startReminders(item, item.id, `Your shift, ${shift.role},`, { body, link: links.shift(item.id) }) : []
   }
   return [remind(item, "closing", item.eventId, item.registrationClosesAt, {
     title: `Entries for ${item.title} close ${formatDayAndTime(item.registrationClosesAt, item.timezone)}`,

@@ -17,7 +17,8 @@ import { distances } from "../../db/schema/events"
 import { type BroadcastRow, broadcasts } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { sha256 } from "../../services/secrets"
-import { BATCH_SIZE, queueBatch, toGuests } from "../notifications/fanOut.controller"
+import { queueBatch, toGuests } from "../notifications/fanOut.controller"
+import { BATCH_SIZE } from "../notifications/topics"
 import { hasUnsubscribedFrom, settingsAllow } from "../notifications/wanted"
 
 const MESSAGES_BY_EVENT: RateLimit = { name: "messages for this race", points: 60, seconds: 24 * 3600 }

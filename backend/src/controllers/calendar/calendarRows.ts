@@ -21,25 +21,25 @@ const expectedFinish = (start: SQL, meters: SQL): SQL => sql`
 export const entryEnd = sql`greatest(${expectedFinish(sql`d.start_time`, sql`d.meters`)}, d.start_time + make_interval(secs => r.goal_seconds))`
 
 /**
- * Everyone's calendar, as rows of (user_id, kind, id, event_id, subject_id, start_time, end_time, shift_status).
+ * Everyone's calendar, as rows of (user_id, kind, id, event_id, subject_id, start_time, end_time, shift_status, bib).
  * The subject is what a start belongs to: a distance, a shift or an event. A condition on the user or the subject reaches each branch's index.
  */
 export const calendarLines = sql`(
   select r.user_id, 'registered' as kind, r.id, r.event_id, r.distance_id as subject_id,
-      d.start_time, ${entryEnd} as end_time, null::text as shift_status
+      d.start_time, ${entryEnd} as end_time, null::text as shift_status, r.bib
     from registrations r join distances d on d.id = r.distance_id join events e on e.id = r.event_id
     where r.user_id is not null and ${entryStands}
   union all
   select s.user_id, 'saved', e.id, e.id, e.id,
-      e.first_start_at, (select max(${expectedFinish(sql`d.start_time`, sql`d.meters`)}) from distances d where d.event_id = e.id), null
+      e.first_start_at, (select max(${expectedFinish(sql`d.start_time`, sql`d.meters`)}) from distances d where d.event_id = e.id), null, null
     from saves s join events e on e.id = s.event_id
     where (select bool_or(r.event_id = e.id and ${entryStands}) from registrations r where r.user_id = s.user_id) is not true
   union all
-  select a.user_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, a.status
+  select a.user_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, a.status, null
     from assignments a join shifts s on s.id = a.shift_id
     where a.status not in ('declined', 'noShow') and a.user_id is distinct from s.lead_id
   union all
-  select s.lead_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, 'leading'
+  select s.lead_id, 'shift', s.id, s.event_id, s.id, s.starts_at, s.ends_at, 'leading', null
     from shifts s where s.lead_id is not null)`
 
 /** Leaves out the shifts that someone is only invited to or waiting for. */

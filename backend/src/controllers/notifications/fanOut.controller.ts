@@ -2,10 +2,8 @@ import { candidatesInParts, listGuestEntries } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import type { Notice, NoticeRequest } from "../../core/notify"
 import type { Db } from "../../db/database"
-import { type Addressed, batchReady } from "./topics"
+import { type Addressed, BATCH_SIZE, batchReady } from "./topics"
 import { writeBatch } from "./write.controller"
-
-export const BATCH_SIZE = 2500
 
 export const queueBatch = ({ queue }: Deps, tx: Db, batch: Addressed[]): Promise<void> =>
   queue.enqueue(tx, batchReady, batch, batch.some(({ notice }) => notice.priority === "urgent") ? { lane: "urgent" } : {})

@@ -44,6 +44,7 @@ const loadPending = ({ db, clock, pushRelay }: Deps, ids: number[]): Promise<Pen
       where user_id = users.id and notifications.key <> all(local_keys) and (platform = 'web' or ${pushRelay !== null}) offset 0
     ) device on true
     where read_at is null and users.deletion_requested_at is null and ${isShown} and ${isAudible} and ${isStillTrue(clock.now())}
+      and (device.id is not null or quiet_from is not null)
     group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10
   ) alike order by first_id`)
 

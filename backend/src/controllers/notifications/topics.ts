@@ -9,6 +9,9 @@ export interface Addressed {
   guestEntryId?: string
 }
 
+/** How many people's rows are written in one statement. */
+export const BATCH_SIZE = 2500
+
 /** One part of a large audience, written in a transaction of its own. */
 export const batchReady = topic<Addressed[]>("noticeBatchReady")
 

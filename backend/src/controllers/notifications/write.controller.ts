@@ -1,12 +1,13 @@
 import { sql } from "drizzle-orm"
-import { inChunks } from "../../services/chunks"
 import type { Deps } from "../../core/deps"
 import type { Notice } from "../../core/notify"
 import { mayKnowOf } from "../../core/permissions/notifications"
 import type { Db } from "../../db/database"
 import { onlyRow, selectRows } from "../../db/queries"
+import { inChunks } from "../../services/chunks"
+import { foldGroups, lockGroups } from "./groups"
 import { hasPrunedRows, holdOffPruning, wasPruned } from "./prune.controller"
-import { applyCorrections, foldGroups, lockGroups, seriesOf } from "./series"
+import { applyCorrections, seriesOf } from "./series"
 import { type Addressed, emailsDue, noticesWritten, pushesDue } from "./topics"
 
 const IDS_PER_SIGNAL = 500
@@ -15,21 +16,22 @@ const RANKS = { urgent: 0, timely: 1, ordinary: 2, broadcast: 3 }
 const rankOf = ({ priority, broadcastId }: Notice): number => RANKS[priority ?? (broadcastId ? "broadcast" : "ordinary")]
 
 // A text that was cut in the middle of an emoji would make PostgreSQL refuse the whole batch.
-const storable = (value: string): string => Buffer.from(value).toString()
+const storable = (value: string): string => value.replace(/\p{Surrogate}/gu, "\ufffd")
 
-const toRecord = ({ notice, userIds, guestEntryId }: Addressed): object => ({
-  ...notice,
-  guestEntryId,
-  title: storable(notice.title),
-  body: storable(notice.body),
-  userIds: `{${userIds.map(String).join()}}`,
-  series: seriesOf(notice),
-  version: notice.correction?.version,
-  count: notice.group?.count ?? 1,
-  rank: rankOf(notice),
-  push: notice.push ?? true,
-  group: undefined,
-})
+// Named one by one, since spreading a notice takes ten times as long and a batch can hold thousands.
+const toRecord = ({ notice, userIds, guestEntryId }: Addressed): object => {
+  const { key, category, title, body, link, eventId, actorId, threadId, registrationId, broadcastId, priority, expiresAt, push, email, correction, group } = notice
+  return {
+    key, category, link, eventId, actorId, threadId, registrationId, broadcastId, priority, expiresAt, push, email, guestEntryId,
+    title: storable(title),
+    body: storable(body),
+    userIds: `{${userIds.map(String).join()}}`,
+    series: seriesOf(notice),
+    version: correction?.version,
+    count: group?.count,
+    rank: rankOf(notice),
+  }
+}
 
 const mayKnow = mayKnowOf({ userId: sql`person.id`, actorId: sql`notice."actorId"`, threadId: sql`notice."threadId"`, category: sql`notice.category` })
 
@@ -42,7 +44,7 @@ const insertRows = async (tx: Db, batch: Addressed[], now: Date): Promise<number
       priority text, series text, version int, count int, "expiresAt" timestamptz, rank smallint, push boolean, email text, "guestEntryId" uuid, "userIds" uuid[])
   ), wanted as materialized (
     select nextval('notifications_id_seq') as id, person.id as user_id, key, category, title, body, link, "eventId", "actorId", "threadId", "registrationId",
-      "broadcastId", priority, series, version, count, "expiresAt", "guestEntryId", rank, push, email
+      "broadcastId", priority, series, version, coalesce(count, 1) as count, "expiresAt", "guestEntryId", rank, push, email
     from notice, unnest(notice."userIds") as person(id)
     where not (notice.pruned and ${wasPruned(sql`notice.key`, sql`person.id`)})
       and (person.id is null or (person.id is distinct from notice."actorId" and ${mayKnow}
@@ -58,7 +60,7 @@ const insertRows = async (tx: Db, batch: Addressed[], now: Date): Promise<number
     insert into deliveries (notification_id, channel, rank, due_at, broadcast_id)
     select id, channel, rank, ${now.toISOString()}::timestamptz, "broadcastId" from wanted, (values ('push'), ('email')) way(channel)
     where (id in (select id from written)) is true and case
-      when channel = 'push' then push
+      when channel = 'push' then push is not false
       when email = 'entrants' then (select bool_or(entry.event_id = "eventId" and entry.status = 'paid') from registrations entry where entry.user_id = wanted.user_id)
       else email = 'true' end
   )
@@ -77,7 +79,7 @@ export const writeBatch = async (deps: Deps, addressed: Addressed[]): Promise<vo
     const ids = await insertRows(tx, batch, now)
     if (ids.length === 0) return
     await applyCorrections(tx, batch)
-    await foldGroups(tx, notices, ids, now)
+    await foldGroups(tx, batch, ids, now)
     if (notices.some(({ push }) => push !== false)) await deps.queue.enqueue(tx, pushesDue, null)
     if (notices.some(({ email }) => email)) await deps.queue.enqueue(tx, emailsDue, null)
     await deps.live.publish(tx, noticesWritten, ...inChunks(ids, IDS_PER_SIGNAL).map((part) => ({ ids: part })))

@@ -1,14 +1,16 @@
-import { REMINDER_TIMINGS, type ReminderTiming, reminderKey, remindersFor } from "@racefinder/shared/rules/reminders"
+import { entrantDetails, type Reminder, REMINDER_TIMINGS, type ReminderTiming, reminderKey, remindersFor } from "@racefinder/shared/rules/reminders"
 import { DAY, shifted } from "@racefinder/shared/rules/time"
 import { lt, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { type NoticeRequest, notifyMany } from "../../core/notify"
+import type { Notice } from "../../core/notify"
 import type { Db } from "../../db/database"
 import { isAnyOf, selectRows } from "../../db/queries"
 import { reminderTurns } from "../../db/schema/schedule"
 import { inChunks } from "../../services/chunks"
 import { topic } from "../../services/queue"
-import { calendarLines, selectCalendar } from "../calendar/calendarRows"
+import { calendarLines, type CalendarRow, isCertain, selectCalendar } from "../calendar/calendarRows"
+import { type Addressed, BATCH_SIZE } from "../notifications/topics"
+import { writeBatch } from "../notifications/write.controller"
 
 /** A distance's start, a shift's start or an event's close of entries, with one of its reminders. */
 interface Occasion {
@@ -23,7 +25,6 @@ interface ReminderBatch {
 
 export const remindersDue = topic<ReminderBatch>("remindersDue")
 
-const PEOPLE_PER_JOB = 1000
 const TURNS_KEPT = 2 * DAY
 
 const STARTS = sql`(select id, event_id, start_time as moment from distances union all select id, event_id, starts_at from shifts)`
@@ -57,20 +58,49 @@ export const sweepReminders = ({ db, clock, queue }: Deps): Promise<void> => db.
 
   const people = await selectRows<{ subjectId: string, userId: string }>(tx, sql`
     select line.subject_id as "subjectId", line.user_id as "userId" from ${calendarLines} line
-    where ${isAnyOf(sql`line.subject_id`, taken.map(({ subjectId }) => subjectId))} order by 1`)
-  await queue.enqueueMany(tx, remindersDue, inChunks(people, PEOPLE_PER_JOB).map((batch) => {
+    where ${isAnyOf(sql`line.subject_id`, taken.map(({ subjectId }) => subjectId))} order by 1, 2`)
+  await queue.enqueueMany(tx, remindersDue, inChunks(people, BATCH_SIZE).map((batch) => {
     const subjectIds = new Set(batch.map(({ subjectId }) => subjectId))
     return { occasions: taken.filter(({ subjectId }) => subjectIds.has(subjectId)), userIds: batch.map(({ userId }) => userId) }
   }))
   await tx.delete(reminderTurns).where(lt(reminderTurns.takenAt, shifted(now, -TURNS_KEPT)))
 })
 
+type Reader = [userId: string, lineId: string, bib: number | null]
+
+/** A subject as the calendar of one of its readers shows it, with all of them. */
+interface Subject {
+  row: CalendarRow
+  readers: Reader[]
+}
+
+// Both reads share a snapshot, so the reader who stands for the rest cannot be refunded between them.
+const readSubjects = (db: Db, { occasions, userIds }: ReminderBatch): Promise<Subject[]> => db.transaction(async (tx) => {
+  const linesOf = (people: string[]): SQL =>
+    sql`${isAnyOf(sql`line.user_id`, people)} and ${isAnyOf(sql`line.subject_id`, occasions.map(({ subjectId }) => subjectId))} and ${isCertain}`
+  const subjects = await selectRows<{ subjectId: string, readers: [Reader, ...Reader[]] }>(tx, sql`
+    select line.subject_id as "subjectId", json_agg(json_build_array(line.user_id, line.id, line.bib) order by line.user_id) as readers
+    from ${calendarLines} line where ${linesOf(userIds)} group by 1 order by 1`)
+  const rows = await selectCalendar(tx, linesOf(subjects.map(({ readers: [[userId]] }) => userId)))
+  const rowsBySubject = new Map(rows.map((row) => [row.subjectId, row]))
+  return subjects.flatMap(({ subjectId, readers }) => {
+    const row = rowsBySubject.get(subjectId)
+    return row ? { row, readers } : []
+  })
+}, { isolationLevel: "repeatable read" })
+
+const address = ({ row: { entry, placeLabel }, readers }: Subject, { key, title, body, link, eventId, expiresAt, timely }: Reminder): Addressed[] => {
+  const notice: Notice = {
+    category: "reminder", key, title, body, link, eventId, expiresAt: expiresAt.toISOString(), priority: timely ? "timely" : undefined, registrationId: undefined,
+  }
+  if (!entry) return [{ notice, userIds: readers.map(([userId]) => userId) }]
+  return readers.map(([userId, registrationId, bib]) =>
+    ({ notice: { ...notice, ...entrantDetails(placeLabel, entry.distanceName, registrationId, bib), registrationId }, userIds: [userId] }))
+}
+
 /** Reads the calendars again, so that a race that was moved, held or refunded meanwhile reminds nobody. */
-export const sendReminders = async (deps: Deps, { occasions, userIds }: ReminderBatch): Promise<void> => {
-  const keys = new Set(occasions.map(({ key }) => key))
-  const rows = await selectCalendar(deps.db, sql`${isAnyOf(sql`line.user_id`, userIds)} and ${isAnyOf(sql`line.subject_id`, occasions.map(({ subjectId }) => subjectId))}`)
-  await notifyMany(deps, deps.db, rows.flatMap((row) => remindersFor(row).filter(({ key }) => keys.has(key)).map(({ at, expiresAt, timely, ...words }): NoticeRequest => ({
-    audience: { kind: "users", userIds: [row.userId] },
-    notice: { ...words, category: "reminder", expiresAt: expiresAt.toISOString(), priority: timely ? "timely" : undefined, registrationId: row.entry ? row.id : undefined },
-  }))))
+export const sendReminders = async (deps: Deps, batch: ReminderBatch): Promise<void> => {
+  const keys = new Set(batch.occasions.map(({ key }) => key))
+  const subjects = await readSubjects(deps.db, batch)
+  await writeBatch(deps, subjects.flatMap((subject) => remindersFor(subject.row).filter(({ key }) => keys.has(key)).flatMap((reminder) => address(subject, reminder))))
 }
