@@ -182,6 +182,38 @@ describe("checkout", () => {
     expect((await runner.patch(`/registrations/${entry.id}`, { showToFollowers: true })).status).toBe(400)
   })
 
+  test.each([
+    ["waiver", { waiverText: "At my own risk." }],
+    ["minimum age", { minAge: 60 }],
+    ["list of sizes", { merchItems: [{ name: "Shirt", sizes: ["S"] }] }],
+  ])("a new %s leaves a live hold alone, and stops a lapsed one uncharged", async (_, change) => {
+    const { director, runners: [quick, slow], race, distanceId, books } = await stage({ merchItems: [SHIRT] })
+    const [kept, lapsed] = [await hold(quick, distanceId, shirts(race)), await hold(slow, distanceId, shirts(race))]
+    await ok(director.patch(`/events/${race.id}`, change))
+    await ok(pay(quick, kept))
+    await app.setClock("2027-03-01T12:11:00Z")
+    expect([await refusalOf(pay(slow, lapsed)), (await books()).charges]).toEqual(["terms_changed", 1])
+  })
+
+  test("the athlete corrects a contact or a shirt until check-in, and a director any detail", async () => {
+    const { director, runners: [runner], race, distanceId } = await stage()
+    const entry = await enter(runner, distanceId, { shirtSize: "M" })
+    const correct = (who, changes) => who.patch(`/registrations/${entry.id}`, changes)
+    expect(await ok(correct(runner, { emergencyContact: "Lou", shirtSize: "" }))).toMatchObject({ emergencyContact: "Lou", shirtSize: null })
+    for (const identity of [{ athleteName: "A ringer" }, { birthDate: "1950-01-01" }, { gender: "male" }]) expect((await correct(runner, identity)).status).toBe(403)
+    await ok(director.post(`/events/${race.id}/check-ins`, { scans: [{ registrationId: entry.id, at: app.now() }] }))
+    expect((await correct(runner, { shirtSize: "L" })).status).toBe(403)
+
+    expect((await correct(director, { birthDate: "2030-01-01" })).body.error.fields).toHaveProperty("birthDate")
+    await ok(correct(director, { athleteName: "Zoë Ng", birthDate: "2015-01-01", shirtSize: "L" }))
+    expect((await ok(director.get(`/events/${race.id}/entrants`, { q: "zoe" }))).items).toMatchObject([{ athleteName: "Zoë Ng", shirtSize: "L" }])
+    expect((await reread(runner, entry)).showToFollowers).toBe(false)
+
+    await ok(runner.post("/users/me/deletion"))
+    await app.travel(2 * DAY)
+    expect(await refusalOf(correct(director, { athleteName: "Zoë Ng" }))).toBe("athlete_deleted")
+  })
+
   test("a discount's use limit holds under a race, and it expires", async () => {
     const { director, runners, race, distanceId } = await stage({}, 12)
     await ok(director.post(`/events/${race.id}/discount-codes`, { code: "club", percent: 20, maxUses: 3, expiresAt: "2027-03-02T00:00:00Z" }))
@@ -287,6 +319,18 @@ describe("refunds", () => {
     expect([await states(), (await books()).kept]).toEqual([Array(3).fill("refunded"), 0])
   })
 
+  test("whoever directs the race now hears of a failed refund, and a test refund's mail says that no money moved", async () => {
+    const { director, runners: [runner, heir], race, distanceId } = await stage()
+    const entry = await enter(runner, distanceId)
+    await ok(director.patch(`/events/${race.id}`, { coDirectorIds: [heir.id] }))
+    await ok(director.post(`/events/${race.id}/handover`, { userId: heir.id }))
+    jest.spyOn(app.deps.payments, "refund").mockResolvedValueOnce({ status: "declined", reason: "The balance is too low." })
+    await ok(heir.post(`/registrations/${entry.id}/refund`))
+    await app.travel(2 * MINUTE)
+    expect((await ok(heir.get("/notifications"))).items.map((item) => item.title)).toContain("A refund has not gone through")
+    expect((await app.mailTo(runner.email)).at(-1).text).toContain("No money moved")
+  })
+
   test("a refund whose answer was lost is not paid twice", async () => {
     const { runners: [runner], distanceId, books } = await stage({ refundPercent: 40 })
     const entry = await enter(runner, distanceId)
@@ -332,6 +376,12 @@ describe("switching distance", () => {
     await ok(switchTo(runner, entry, short))
     expect(await reread(runner, entry)).toMatchObject({ status: "paid", distanceId: short.id, amountCents: 2500, ticketCode: entry.ticketCode })
     expect((await books()).kept).toBe(2500)
+  })
+
+  test("the currency stays after a paid entry has switched to a free distance", async () => {
+    const { director, runners: [runner], race, distanceId } = await stage(twoDistances({ feeCents: 0 }))
+    await ok(switchTo(runner, await enter(runner, distanceId), race.distances[1]))
+    expect((await director.patch(`/events/${race.id}`, { currency: "JPY" })).status).toBe(400)
   })
 
   test("a switch cannot jump the waiting list, and a declined card loses neither a turn nor an offer", async () => {

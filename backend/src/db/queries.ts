@@ -17,6 +17,9 @@ export const runStatement = async <Row>(db: Db, statement: Statement): Promise<R
 /** The rows of a `sql` template. Times come back as text. */
 export const selectRows = async <Row>(db: Db, query: SQL): Promise<Row[]> => (await db.execute(query) as { rows: Row[] }).rows
 
+/** Runs a query whose rows are (user_id). */
+export const userIdsIn = async (db: Db, rows: SQL): Promise<string[]> => (await selectRows<{ user_id: string }>(db, rows)).map((row) => row.user_id)
+
 /** For a correlated subquery in a select list, where Drizzle would otherwise drop the table names from its columns. */
 export const subquery = <Value>(query: SQL): SQL<Value> => sql<Value>`(${query})`
 

@@ -9,7 +9,7 @@ export const registrationsApi = {
   pay: endpoint({ method: "post", path: "/registrations/:id/pay", summary: "Pay for an entry", access: "member", body: paymentInput, reply: paymentOutcome }),
   paymentPage: endpoint({ method: "get", path: "/registrations/:id/payment-page", summary: "Find the gateway's card form", access: "member", query: paymentPageQuery, reply: paymentPage }),
   read: endpoint({ method: "get", path: "/registrations/:id", summary: "Read an entry", access: "member", reply: registration }),
-  update: endpoint({ method: "patch", path: "/registrations/:id", summary: "Set a goal, sharing or the bib", access: "member", body: registrationChanges, reply: registration }),
+  update: endpoint({ method: "patch", path: "/registrations/:id", summary: "Set a goal, sharing, the bib or details", access: "member", body: registrationChanges, reply: registration }),
   refund: endpoint({ method: "post", path: "/registrations/:id/refund", summary: "Refund an entry in full", access: "member", reply: registration }),
   retryRefund: endpoint({ method: "post", path: "/registrations/:id/refund/retry", summary: "Try a failed refund again now", access: "member", reply: registration }),
   release: endpoint({ method: "delete", path: "/registrations/:id/hold", summary: "Give up your hold, unless it has been paid", access: "member", reply: registration }),

@@ -39,7 +39,8 @@ export const switchInput = paymentInput.extend({ distanceId: id })
 export const paymentOutcome = z.union([z.object({ status: z.literal("paid") }), z.object({ status: z.literal("declined"), reason: z.string() })])
 export type PaymentOutcome = z.output<typeof paymentOutcome>
 
-export const registrationChanges = z.object({
+export const registrationChanges = athleteDetails.omit({ guardianName: true }).extend({
+  athleteName: line(60),
   goalSeconds: z.int().min(1).max(100 * 24 * 3600).nullable(),
   goalNote: optionalText(1000).nullable(),
   showToFollowers: z.boolean(),

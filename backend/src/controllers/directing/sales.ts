@@ -25,13 +25,14 @@ export const readSales = async (db: Db, eventId: string, now: Date): Promise<Sal
   const moment = now.toISOString()
   const parts = await selectRows<PartSales & { id: string, money: boolean }>(db, sql`
     with entry as (
-      select r.id, r.distance_id, r.amount_cents, coalesce(r.held_until > ${moment}, false) as is_held,
+      select r.id, r.distance_id, coalesce(r.held_until > ${moment}, false) as is_held,
+        r.amount_cents > 0 or exists (select 1 from payments p where p.registration_id = r.id and p.status = 'succeeded') as money,
         r.paid_at is not null or r.status in ('paid', 'refunded') or exists (
           select 1 from payments p where p.registration_id = r.id and p.status <> 'charging' and (p.status = 'succeeded' or p.check_at is not null)
         ) as was_bought
       from registrations r where r.event_id = ${eventId}
     ), claim as (
-      select part.id, was_bought, is_held::int * part.qty as held, amount_cents > 0 as money
+      select part.id, was_bought, is_held::int * part.qty as held, money
       from entry cross join lateral (select distance_id as id, 1 as qty union all select item_id, qty from merch_lines where registration_id = entry.id) part
       where was_bought or is_held
       union all select p.to_distance_id, false, 1, true from payments p where p.event_id = ${eventId} and p.status = 'charging' and p.to_distance_id is not null

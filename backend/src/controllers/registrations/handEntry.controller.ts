@@ -16,6 +16,7 @@ import { sha256 } from "../../services/secrets"
 import { announceEntry } from "./announce"
 import { claimPlace } from "./claim"
 import { newTicketCode } from "./hold.controller"
+import { requireBorn } from "./order"
 import { takePlace, ticketIssued } from "./places"
 import { readTerms } from "./terms"
 
@@ -35,6 +36,7 @@ export const addEntryByHand = async (deps: Deps, user: UserRow, eventId: string,
   }
 
   const now = deps.clock.now()
+  requireBorn(athlete.birthDate, now)
   const id = requestKey ? idFrom(eventId + requestKey) : randomUUID()
   const amountCents = payment === "cash" ? feeAt(distance, now) : 0
   await deps.db.transaction(async (tx) => {

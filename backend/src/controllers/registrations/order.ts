@@ -4,14 +4,24 @@ import { and, eq } from "drizzle-orm"
 import { invalid } from "../../core/errors"
 import type { Db } from "../../db/database"
 import { merchItems } from "../../db/schema/events"
-import { type DiscountCodeRow, discountCodes, type merchLines } from "../../db/schema/registrations"
+import { type DiscountCodeRow, discountCodes, type merchLines, type RegistrationRow } from "../../db/schema/registrations"
 import type { Terms } from "./terms"
 
 export type PricedLine = Omit<typeof merchLines.$inferSelect, "registrationId">
 
+export const requireBorn = (birthDate: string | null | undefined, now: Date): void => {
+  if (birthDate && new Date(birthDate) > now) throw invalid({ birthDate: "This date is in the future" })
+}
+
+const isTooYoung = ({ startDate, minAge }: Terms["event"], birthDate: string): boolean => ageOn(birthDate, startDate) < (minAge ?? 0)
+
+/** False when the waiver or the minimum age has changed since this checkout, so that it would now be refused. */
+export const stillMeetsTerms = ({ event }: Terms, { birthDate, waiverVersion }: RegistrationRow): boolean =>
+  birthDate !== null && !isTooYoung(event, birthDate) && (!event.hasWaiver || waiverVersion === event.waiverVersion)
+
 export const requireEligible = ({ event }: Terms, { birthDate, guardianName, waiverVersion }: RegistrationInput, now: Date): void => {
-  if (new Date(birthDate) > now) throw invalid({ birthDate: "This date is in the future" })
-  if (ageOn(birthDate, event.startDate) < (event.minAge ?? 0)) throw invalid({ birthDate: `Runners must be at least ${event.minAge} on race day` })
+  requireBorn(birthDate, now)
+  if (isTooYoung(event, birthDate)) throw invalid({ birthDate: `Runners must be at least ${event.minAge} on race day` })
   if (!event.hasWaiver) return
   if (waiverVersion !== event.waiverVersion) throw invalid({ waiverVersion: waiverVersion ? "The waiver has changed. Read it and accept it again" : "Accept the waiver to enter" })
   if (isMinor(birthDate, now) && !guardianName) throw invalid({ guardianName: "Name the parent or guardian who accepts the waiver" })

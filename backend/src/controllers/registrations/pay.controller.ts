@@ -14,7 +14,7 @@ import { slot } from "../../db/statement"
 import type { RateLimit } from "../../services/rateLimiter"
 import { findOpenCharge, newCharge, openCharge, requireExpectedAmount, requireToken, runCharge } from "./charges"
 import { claimExtras, claimPlace, lockEntry } from "./claim"
-import { readDiscount, requireUnexpired } from "./order"
+import { readDiscount, requireUnexpired, stillMeetsTerms } from "./order"
 import { recordSale } from "./places"
 import { holdExpiry, requireOpen, type Terms, termsColumns, userIsInLine } from "./terms"
 
@@ -38,16 +38,22 @@ const checkoutQuery = preparedOnce((db) => db
   .where(and(eq(registrations.id, slot("id")), eq(registrations.userId, slot("userId"))))
   .prepare("read_checkout"))
 
-/** Makes sure of the place under the distance's lock. A lapsed hold is taken again only at the price that the buyer saw. */
+/** Makes sure of the place under the distance's lock. A lapsed hold is taken again only at the price and on the terms that the buyer saw. */
 const renewHold = async (tx: Db, now: Date, terms: Terms, id: string): Promise<boolean> => {
   const entry = await lockEntry(tx, id)
   if (entry.status !== "pending" || entry.charging) return false
-  const lines = await tx.select({ itemId: merchItems.id, repriced: sql<boolean>`${merchItems.priceCents} <> ${merchLines.priceCents}` })
-    .from(merchLines).innerJoin(merchItems, eq(merchItems.id, merchLines.itemId)).where(eq(merchLines.registrationId, id))
+  const lines = await tx.select({
+    itemId: merchItems.id,
+    repriced: sql<boolean>`${merchItems.priceCents} <> ${merchLines.priceCents}`,
+    sizeIsSold: sql<boolean>`cardinality(${merchItems.sizes}) = 0 or ${merchLines.size} = any(${merchItems.sizes})`,
+  }).from(merchLines).innerJoin(merchItems, eq(merchItems.id, merchLines.itemId)).where(eq(merchLines.registrationId, id))
   const wasHeld = entry.heldUntil !== null && entry.heldUntil > now
   if (!wasHeld) {
     if (feeAt(terms.distance, now) !== entry.feeCents || lines.some((line) => line.repriced)) {
       throw conflict("price_changed", "Your hold ran out and the price has changed. You have not been charged. Check the new total.")
+    }
+    if (!stillMeetsTerms(terms, entry) || !lines.every((line) => line.sizeIsSold)) {
+      throw conflict("terms_changed", "Your hold ran out, and the race's waiver, age limit or sizes have changed. Check your order.")
     }
     requireUnexpired(await readDiscount(tx, entry.discountCodeId), now)
     await tx.update(registrations).set({ holdExpiresAt: holdExpiry(terms, now) }).where(eq(registrations.id, id))

@@ -5,10 +5,12 @@ import { and, eq, inArray, isNull, lte, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { sendMail } from "../../core/mail"
 import { notify } from "../../core/notify"
+import { directorsOf } from "../../core/permissions/events"
 import type { Db } from "../../db/database"
+import { userIdsIn } from "../../db/queries"
 import { type PaymentRow, payments, type RefundRow, refunds } from "../../db/schema/payments"
 import type { RegistrationRow } from "../../db/schema/registrations"
-import { CASH, type GatewayOutcome } from "../../services/payments/gateway"
+import { CASH, type GatewayOutcome, TEST_GATEWAY } from "../../services/payments/gateway"
 import { topic } from "../../services/queue"
 import { announceEntry } from "./announce"
 import { lockEntry } from "./claim"
@@ -54,7 +56,7 @@ const recordFailure = (deps: Deps, refund: RefundRow, payment: PaymentRow, reaso
     lastError: reason ?? "The payment gateway did not answer.",
     nextTryAt: shifted(now, Math.min(DAY, RETRY_AFTER * 2 ** refund.failures)),
   }).where(and(eq(refunds.id, refund.id), eq(refunds.round, refund.round), isOwed))
-  await notify(deps, tx, { kind: "users", userIds: [payment.ownerId] }, {
+  await notify(deps, tx, { kind: "users", userIds: await userIdsIn(tx, directorsOf(payment.eventId)) }, {
     category: "director",
     key: `refundFailed:${payment.eventId}:${now.toISOString().slice(0, 10)}`,
     title: "A refund has not gone through",
@@ -72,11 +74,11 @@ const recordConfirmation = (deps: Deps, refund: RefundRow, payment: PaymentRow, 
   await closeIfRepaid(deps, tx, locked)
   announceEntry(deps, tx, entry)
   if (confirmed.length === 0 || !entry.email || payment.gateway === CASH) return
-  await sendMail(deps, tx, {
-    to: entry.email,
-    subject: `Refund: ${entry.event.title}`,
-    paragraphs: [`${formatMoney(refund.amountCents, payment.currency)} has been refunded to the card that you paid with. It can take a few days to show.`],
-  })
+  const amount = formatMoney(refund.amountCents, payment.currency)
+  const words = payment.gateway === TEST_GATEWAY
+    ? `${amount} of a test payment has been refunded. No money moved.`
+    : `${amount} has been refunded to the card that you paid with. It can take a few days to show.`
+  await sendMail(deps, tx, { to: entry.email, subject: `Refund: ${entry.event.title}`, paragraphs: [words] })
 })
 
 const send = (deps: Deps, refund: RefundRow, payment: PaymentRow): Promise<GatewayOutcome | undefined> => payment.gateway === CASH

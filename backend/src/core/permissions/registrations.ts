@@ -17,3 +17,8 @@ export const roleInEntry = async (db: Db, user: UserRow, entry: Entry): Promise<
 export const requireAthlete = async (db: Db, user: UserRow, entry: Entry): Promise<void> => {
   if (await roleInEntry(db, user, entry) !== "athlete") throw forbidden("Only the athlete can do this.")
 }
+
+export const requireCorrectsEntries = async (db: Db, user: UserRow, { eventId }: Entry): Promise<void> => {
+  const { isDirector } = await requireVisibleEvent(db, user, eventId)
+  if (!isDirector) throw forbidden("Ask the race's directors to change this. Until check-in, athletes can change their emergency contact and shirt size.")
+}

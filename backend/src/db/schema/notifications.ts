@@ -59,6 +59,8 @@ export const deliveries = pgTable("deliveries", {
   deviceIds: uuid().array(),
   /** One of the person's devices has it already. */
   reached: boolean().notNull().default(false),
+  /** Waiting for the end of quiet hours, and so not with a sender. */
+  held: boolean().notNull().default(false),
   broadcastId: uuid(),
 }, (row) => [primaryKey({ columns: [row.notificationId, row.channel] }), index("deliveries_in_order").on(row.channel, row.rank, row.dueAt)])
 
