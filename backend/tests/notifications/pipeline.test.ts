@@ -202,6 +202,23 @@ describe("when a push leaves", () => {
     expect(runner.pushed()).toEqual(["Moved"])
   })
 
+  test.each(["fresh", "held earlier"])("changing quiet hours while a %s push is with the relay does not repeat it", async (history) => {
+    const runner = await phoneOwner()
+    const endQuietHours = () => ok(runner.put("/users/me/quiet-hours", { quietHours: null }))
+    await sleepUntilSix(runner)
+    await fanOut(app.deps, [{ audience: only(runner), notice: notice() }])
+    if (history === "held earlier") await app.settle()
+    await endQuietHours()
+    const send = async (pushes) => {
+      await endQuietHours()
+      await sendDuePushes(app.deps)
+      return app.deps.pushRelay.send(pushes)
+    }
+    await sendDuePushes({ ...app.deps, pushRelay: { send } })
+    await app.travel(MINUTE)
+    expect(runner.pushed()).toEqual(["Moved"])
+  })
+
   test.each(["refund", "move"])("a held reminder is dropped after a %s", async (change) => {
     const runner = await phoneOwner()
     const { director, race, entries: [entry] } = await raceWith(runner)

@@ -1,7 +1,7 @@
 import { links } from "@racefinder/shared/rules/links"
 import { TEST_KEY_PREFIX } from "@racefinder/shared/rules/noticeKeys"
 import type { notificationSettings, QuietHours, quietHoursInput } from "@racefinder/shared/schemas/push"
-import { and, desc, eq, sql } from "drizzle-orm"
+import { and, desc, eq } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { notify } from "../../core/notify"
@@ -12,7 +12,7 @@ import { events } from "../../db/schema/events"
 import { emailOptOuts, mutedEvents, pushDevices } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { randomToken } from "../../services/secrets"
-import { isOnChannel } from "./byId"
+import { releaseHeld } from "./outbox"
 
 const TESTS: RateLimit = { name: "test notifications", points: 20, seconds: 3600 }
 const MAX_LISTED = 500
@@ -40,10 +40,7 @@ export const readSettings = async ({ db, webPush, pushRelay }: Deps, user: UserR
 
 export const setQuietHours = ({ db, clock, live }: Deps, user: UserRow, { quietHours, timezone }: z.output<typeof quietHoursInput>): Promise<void> => db.transaction(async (tx) => {
   await tx.update(users).set({ quietFrom: quietHours?.from ?? null, quietUntil: quietHours?.until ?? null, timezone }).where(eq(users.id, user.id))
-  // What the old hours held back is judged again by the new ones.
-  await tx.execute(sql`
-    update deliveries set due_at = ${clock.now().toISOString()}
-    where ${isOnChannel("push")} and notification_id = any(array(select id from notifications where user_id = ${user.id} and read_at is null and not replaced))`)
+  await releaseHeld(tx, user.id, clock.now())
   live.touchUsers(tx, [user.id], "me")
 })
 
