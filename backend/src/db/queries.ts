@@ -38,12 +38,12 @@ export const databaseFault = (error: unknown): { code?: string, constraint?: str
   return Object(cause ?? error) as { code?: string, constraint?: string }
 }
 
-/** Builds a prepared query the first time that it is used on a database. Not for use inside a transaction. */
+/** Builds a prepared query the first time that it is used on the pool, or on the connection of a transaction. */
 export const preparedOnce = <Query>(prepare: (db: Db) => Query): ((db: Db) => Query) => {
-  const prepared = new WeakMap<Db, Query>()
+  const prepared = new WeakMap<object, Query>()
   return (db) => {
-    const query = prepared.get(db) ?? prepare(db)
-    prepared.set(db, query)
+    const query = prepared.get(db._.session) ?? prepare(db)
+    prepared.set(db._.session, query)
     return query
   }
 }

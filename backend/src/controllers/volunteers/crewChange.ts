@@ -1,13 +1,14 @@
-import { eq, sql } from "drizzle-orm"
+import { sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, found } from "../../core/errors"
 import { directorsOf, type EventAccess, requireDirector } from "../../core/permissions/events"
 import { requireShift, type ShiftAccess } from "../../core/permissions/shifts"
 import type { Db } from "../../db/database"
-import { isAnyOf, selectRows } from "../../db/queries"
+import { selectRows } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import type { EventRow } from "../../db/schema/events"
-import { assignments, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import type { ShiftRow } from "../../db/schema/volunteers"
+import { slot, statement } from "../../db/statement"
 
 /** A transaction that holds one event's crew lock. */
 export interface CrewChange {
@@ -34,10 +35,12 @@ export const changePlan = <Outcome>(deps: Deps, actor: UserRow, eventId: string,
     return work({ deps, tx, actor, now: deps.clock.now(), ...await requireDirector(tx, actor, eventId) })
   })
 
+const eventOfShift = statement<{ shiftId: string }, { eventId: string }>("event_of_shift", sql`select event_id as "eventId" from shifts where id = ${slot("shiftId")}`)
+
 /** Reads the shift once the lock is held. `work` must ask for the permission that it needs. */
 export const changeShift = <Outcome>(deps: Deps, actor: UserRow, shiftId: string, work: (change: ShiftChange) => Promise<Outcome>): Promise<Outcome> =>
   deps.db.transaction(async (tx) => {
-    await lockCrew(tx, found(await tx.select({ eventId: shifts.eventId }).from(shifts).where(eq(shifts.id, shiftId)), "shift").eventId)
+    await lockCrew(tx, found(await eventOfShift(tx, { shiftId }), "shift").eventId)
     return work({ deps, tx, actor, now: deps.clock.now(), ...await requireShift(tx, actor, shiftId) })
   })
 
@@ -54,11 +57,13 @@ export const requireRecruiting = ({ event, now }: Pick<CrewChange, "event" | "no
 export const directorIds = async ({ tx, event }: CrewChange): Promise<string[]> =>
   (await selectRows<{ user_id: string }>(tx, directorsOf(event.id))).map((director) => director.user_id)
 
+const involvedIn = statement<{ eventId: string, shiftIds: string[] }, { user_id: string }>("involved_in_shifts", sql`
+  select user_id from assignments where shift_id = any(${slot("shiftIds")}::uuid[]) union ${directorsOf(slot("eventId"))}`)
+
 /** Refreshes the screens of all who have to do with these shifts. `movedIds` joined or left one, so their threads changed too. */
 export const announce = async (change: CrewChange, changed: ShiftRow[], movedIds: string[] = []): Promise<void> => {
   const { deps: { live }, tx, event } = change
-  const involved = await selectRows<{ user_id: string }>(tx, sql`
-    select ${assignments.userId} from ${assignments} where ${isAnyOf(assignments.shiftId, changed.map(({ id }) => id))} union ${directorsOf(event.id)}`)
+  const involved = await involvedIn(tx, { eventId: event.id, shiftIds: changed.map(({ id }) => id) })
   live.touchEvent(tx, event.id, "shifts", "crew", "board")
   live.touchUsers(tx, [...involved.map((row) => row.user_id), ...changed.flatMap(({ leadId }) => leadId ?? [])], "myShifts", "calendar")
   live.touchUsers(tx, movedIds, "myShifts", "calendar", "threads")

@@ -4,13 +4,15 @@ import { countOf } from "@racefinder/shared/rules/text"
 import { HOUR, shifted } from "@racefinder/shared/rules/time"
 import type { JoinStatus } from "@racefinder/shared/schemas/shift"
 import type { JoinInput } from "@racefinder/shared/schemas/shiftInput"
-import { and, eq, or } from "drizzle-orm"
+import { eq, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, forbidden } from "../../core/errors"
 import { needsApproval, requireWayIn } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
+import { sendAhead } from "../../db/afterCommit"
 import type { UserRow } from "../../db/schema/accounts"
-import { crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { slot, statement } from "../../db/statement"
 import { type Clash, findClashes, refuseClashes } from "./clashes"
 import { announce, changeShift, type CrewChange, directorIds, requireNotCancelled, requireRecruiting, type ShiftChange } from "./crewChange"
 import { SIGN_UPS } from "./limits"
@@ -27,6 +29,9 @@ const askDirectors = async (change: ShiftChange): Promise<"requested"> => {
   return "requested"
 }
 
+const useUpInvitations = statement<{ shiftId: string, email: string, linkId: string | null }>("use_up_invitations", sql`
+  delete from crew_links where shift_id = ${slot("shiftId")} and (email = ${slot("email")} or id = ${slot("linkId")})`)
+
 /** Joining again changes nothing, and keeps one's place in the line. */
 const takePlace = async (change: ShiftChange, token: string | undefined, clashes: Clash[]): Promise<JoinStatus> => {
   const { tx, shift, actor, manages } = change
@@ -38,7 +43,7 @@ const takePlace = async (change: ShiftChange, token: string | undefined, clashes
   if (status === "noShow") throw conflict("marked_no_show", "You were marked as a no-show. Ask the shift's lead to mark you as arrived.")
   refuseClashes(clashes)
 
-  await tx.delete(crewLinks).where(and(eq(crewLinks.shiftId, shift.id), or(eq(crewLinks.email, actor.email), link?.email ? eq(crewLinks.id, link.id) : undefined)))
+  sendAhead(tx, useUpInvitations(tx, { shiftId: shift.id, email: actor.email, linkId: link?.email ? link.id : null }))
   return needsApproval(shift, { manages, approved, removed }) ? askDirectors(change) : admit(change, shift, actor.id, approved || change.isDirector)
 }
 

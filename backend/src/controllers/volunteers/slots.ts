@@ -4,8 +4,9 @@ import { conflict } from "../../core/errors"
 import { isServing } from "../../core/permissions/events"
 import { oneOf } from "../../db/columns"
 import type { Db } from "../../db/database"
-import { subquery } from "../../db/queries"
+import { onlyRow, subquery } from "../../db/queries"
 import { type AssignmentRow, assignments, crewRemovals, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { slot, statement } from "../../db/statement"
 import { findClashes, nameClashes } from "./clashes"
 import type { CrewChange } from "./crewChange"
 import { tell } from "./notices"
@@ -24,17 +25,23 @@ export const assignmentOf = (shiftId: string, userId: string) => and(eq(assignme
 export const findAssignment = async (db: Db, shiftId: string, userId: string): Promise<AssignmentRow | undefined> =>
   (await db.select().from(assignments).where(assignmentOf(shiftId, userId)))[0]
 
-export const freeSlots = async (db: Db, shift: ShiftRow): Promise<number> => shift.slots - await db.$count(assignments, and(eq(assignments.shiftId, shift.id), isServing))
+const countServing = statement<{ shiftId: string }, { filled: number }>("count_serving", sql`select ${filledSlots} as filled from ${shifts} where ${shifts.id} = ${slot("shiftId")}`)
+
+export const freeSlots = async (db: Db, shift: ShiftRow): Promise<number> => shift.slots - onlyRow(await countServing(db, { shiftId: shift.id })).filled
 
 export const requireFreeSlot = async (db: Db, shift: ShiftRow): Promise<void> => {
   if (await freeSlots(db, shift) < 1) throw conflict("shift_full", `That ${shift.role} shift is full. Give it another slot first.`)
 }
 
+const writeStatus = statement<{ shiftId: string, userIds: string[], status: AssignmentStatus, now: string, approved: boolean | null }>("write_assignment_status", sql`
+  insert into assignments (shift_id, user_id, status, status_since, approved)
+  select ${slot("shiftId")}, user_id, ${slot("status")}, ${slot("now")}, coalesce(${slot("approved")}, false) from unnest(${slot("userIds")}::uuid[]) user_id
+  on conflict (shift_id, user_id) do update
+  set (status, status_since, turn, approved) = (excluded.status, excluded.status_since, excluded.turn, coalesce(${slot("approved")}, assignments.approved))`)
+
 /** Adds these people to the shift, or changes their status. `approved` stays as it was unless given. */
 export const setStatus = async ({ tx, now }: CrewChange, shift: ShiftRow, userIds: string[], status: AssignmentStatus, approved?: boolean): Promise<void> => {
-  if (userIds.length === 0) return
-  await tx.insert(assignments).values(userIds.map((userId) => ({ shiftId: shift.id, userId, status, statusSince: now, approved })))
-    .onConflictDoUpdate({ target: [assignments.shiftId, assignments.userId], set: { status, statusSince: now, approved, turn: sql`excluded.turn` } })
+  await writeStatus(tx, { shiftId: shift.id, userIds, status, now: now.toISOString(), approved: approved ?? null })
 }
 
 const closeCallForHelp = async ({ tx }: CrewChange, shift: ShiftRow): Promise<void> => {

@@ -2,9 +2,10 @@ import { SERVING_STATUSES } from "@racefinder/shared/schemas/volunteerStatus"
 import { eq, type SQL, sql } from "drizzle-orm"
 import { oneOf } from "../../db/columns"
 import type { Db } from "../../db/database"
-import { subquery } from "../../db/queries"
+import { preparedOnce, subquery } from "../../db/queries"
 import { type EventRow, events } from "../../db/schema/events"
 import { assignments } from "../../db/schema/volunteers"
+import { slot } from "../../db/statement"
 import { forbidden, found, notFound } from "../errors"
 import type { IdOperand } from "./people"
 
@@ -44,17 +45,22 @@ interface AccessOptions {
   lock?: boolean
 }
 
-/** Loads an event as this user may know it. One that was never published exists only for its directors. */
-export const requireVisibleEvent = async (db: Db, user: Asker | null, eventId: string, { lock }: AccessOptions = {}): Promise<EventAccess> => {
-  const query = db.select({
-    event: events,
-    isDirector: user ? directsEvent(user.id, eventId) : sql<boolean>`false`,
-    isCrew: user ? isOnCrew(user.id, eventId) : sql<boolean>`false`,
-  }).from(events).where(eq(events.id, eventId))
-  const access = found(await (lock ? query.for("no key update") : query), "race")
-  if (!access.event.publishedAt && !access.isDirector) throw notFound("race")
-  return { ...access, isOwner: access.event.ownerId === user?.id }
+/** For a prepared query over `events` that is given `userId`, which may be null. */
+export const accessColumns = { event: events, isDirector: directsEvent(slot("userId"), events.id), isCrew: isOnCrew(slot("userId"), events.id) }
+
+/** An event that was never published exists only for its directors. */
+export const toEventAccess = ({ event, isDirector, isCrew }: Omit<EventAccess, "isOwner">, user: Asker | null): EventAccess => {
+  if (!event.publishedAt && !isDirector) throw notFound("race")
+  return { event, isDirector, isCrew, isOwner: event.ownerId === user?.id }
 }
+
+const selectAccess = (db: Db) => db.select(accessColumns).from(events).where(eq(events.id, slot("eventId")))
+const accessQuery = preparedOnce((db) => selectAccess(db).prepare("event_access"))
+const lockingAccessQuery = preparedOnce((db) => selectAccess(db).for("no key update").prepare("event_access_locked"))
+
+/** Loads an event as this user may know it. */
+export const requireVisibleEvent = async (db: Db, user: Asker | null, eventId: string, { lock }: AccessOptions = {}): Promise<EventAccess> =>
+  toEventAccess(found(await (lock ? lockingAccessQuery : accessQuery)(db).execute({ eventId, userId: user?.id ?? null }), "race"), user)
 
 const requiring = (role: "isOwner" | "isDirector" | "isCrew", refusal: string) =>
   async (db: Db, user: Asker, eventId: string, options?: AccessOptions): Promise<EventAccess> => {

@@ -1,10 +1,12 @@
-import { and, eq, isNull, not, notInArray, or, type SQL, sql } from "drizzle-orm"
+import { and, eq, isNull, not, notInArray, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
-import { isAnyOf, onlyRow, subquery } from "../../db/queries"
+import { isAnyOf, onlyRow, preparedOnce, subquery } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
+import { events } from "../../db/schema/events"
 import { type AssignmentRow, assignments, type CrewLinkRow, crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
+import { slot } from "../../db/statement"
 import { forbidden, found } from "../errors"
-import { type EventAccess, requireVisibleEvent } from "./events"
+import { accessColumns, type EventAccess, requireVisibleEvent, toEventAccess } from "./events"
 import { blockBetween, type IdOperand } from "./people"
 
 type Asker = { id: string }
@@ -15,10 +17,13 @@ export interface ShiftAccess extends EventAccess {
   manages: boolean
 }
 
+const shiftAccessQuery = preparedOnce((db) => db.select({ ...accessColumns, shift: shifts })
+  .from(shifts).innerJoin(events, eq(events.id, shifts.eventId)).where(eq(shifts.id, slot("shiftId"))).prepare("shift_access"))
+
 /** Loads a shift with what this user is to it. Whether they may see an invite-only one is `seesShift`. */
 export const requireShift = async (db: Db, user: Asker, shiftId: string): Promise<ShiftAccess> => {
-  const shift = found(await db.select().from(shifts).where(eq(shifts.id, shiftId)), "shift")
-  const access = await requireVisibleEvent(db, user, shift.eventId)
+  const { shift, ...row } = found(await shiftAccessQuery(db).execute({ shiftId, userId: user.id }), "shift")
+  const access = toEventAccess(row, user)
   return { ...access, shift, manages: access.isDirector || shift.leadId === user.id }
 }
 
@@ -40,18 +45,23 @@ export const requireManagedShifts = async (db: Db, user: Asker, eventId: string)
   return { ...access, managed }
 }
 
-/** Holds for a shift that this user may see and ask to join, without a link. */
-export const seesShift = (user: Asker | null, { isDirector, isCrew }: Pick<EventAccess, "isDirector" | "isCrew">): SQL<boolean> => subquery(sql`
+const isOpenTo = (userId: IdOperand | null, isDirector: boolean | SQL, isCrew: boolean | SQL): SQL<boolean> => subquery(sql`
   ${isDirector}::boolean or not ${shifts.inviteOnly} or (${isCrew}::boolean and ${shifts.helpAskedAt} is not null)
-  or coalesce(${shifts.leadId} = ${user?.id ?? null}, false)
-  or exists (select 1 from assignments own where own.shift_id = ${shifts.id} and own.user_id = ${user?.id ?? null})`)
+  or coalesce(${shifts.leadId} = ${userId}, false)
+  or exists (select 1 from assignments own where own.shift_id = ${shifts.id} and own.user_id = ${userId})`)
+
+/** Holds for a shift that this user may see and ask to join, without a link. */
+export const seesShift = (user: Asker | null, { isDirector, isCrew }: Pick<EventAccess, "isDirector" | "isCrew">): SQL<boolean> =>
+  isOpenTo(user?.id ?? null, isDirector, isCrew)
 
 /** The link with this token, unless it was revoked or used up. */
 export const workingLink = async (db: Db, eventId: string, token: string | undefined): Promise<CrewLinkRow | null> =>
   token === undefined ? null : (await db.select().from(crewLinks).where(and(eq(crewLinks.eventId, eventId), eq(crewLinks.token, token))))[0] ?? null
 
+const isOpenedBy = (hasLink: boolean | SQL, linkedShiftId: IdOperand | null): SQL => sql`(${hasLink}::boolean and coalesce(${shifts.id} = ${linkedShiftId}, true))`
+
 /** Holds for the shifts of the link's event that it lets its holder see and ask to join. */
-export const linkOpensShift = (link: CrewLinkRow | null): SQL => link?.shiftId ? eq(shifts.id, link.shiftId) : sql`${link !== null}::boolean`
+export const linkOpensShift = (link: CrewLinkRow | null): SQL => isOpenedBy(link !== null, link?.shiftId ?? null)
 
 export const wasRemoved = (userId: IdOperand, eventId: IdOperand): SQL<boolean> =>
   subquery(sql`exists (select 1 from crew_removals gone where gone.event_id = ${eventId} and gone.user_id = ${userId})`)
@@ -63,12 +73,17 @@ interface WayIn {
   held: AssignmentRow | null
 }
 
-export const requireWayIn = async (db: Db, user: Asker, access: ShiftAccess, token: string | undefined): Promise<WayIn> => {
-  const { id, eventId } = access.shift
-  const link = await workingLink(db, eventId, token)
-  const { opens, removed, held } = onlyRow(await db
-    .select({ opens: sql<boolean>`${or(seesShift(user, access), linkOpensShift(link))}`, removed: wasRemoved(user.id, eventId), held: assignments })
-    .from(shifts).leftJoin(assignments, and(eq(assignments.shiftId, shifts.id), eq(assignments.userId, user.id))).where(eq(shifts.id, id)))
+const wayInQuery = preparedOnce((db) => db.select({
+  opens: sql<boolean>`${isOpenTo(slot("userId"), slot("isDirector"), slot("isCrew"))} or ${isOpenedBy(slot("hasLink"), slot("linkedShiftId"))}`,
+  removed: wasRemoved(slot("userId"), shifts.eventId),
+  held: assignments,
+}).from(shifts).leftJoin(assignments, and(eq(assignments.shiftId, shifts.id), eq(assignments.userId, slot("userId"))))
+  .where(eq(shifts.id, slot("shiftId"))).prepare("way_into_shift"))
+
+export const requireWayIn = async (db: Db, user: Asker, { shift, isDirector, isCrew }: ShiftAccess, token: string | undefined): Promise<WayIn> => {
+  const link = await workingLink(db, shift.eventId, token)
+  const { opens, removed, held } = onlyRow(await wayInQuery(db)
+    .execute({ shiftId: shift.id, userId: user.id, isDirector, isCrew, hasLink: link !== null, linkedShiftId: link?.shiftId ?? null }))
   if (!opens) throw forbidden(token ? "This link no longer works. Ask the race's director for a new one." : "This shift is by invitation only.", "invite_only")
   return { link, removed, held }
 }
