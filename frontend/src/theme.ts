@@ -55,6 +55,7 @@ export type Space = keyof typeof space
 export const radius = { sm: 8, md: 12, lg: 20, pill: 999 } as const
 
 export const TOUCH_TARGET = 44
+export const HEADER_HEIGHT = 60
 export const WIDE_FROM = 900
 export const contentWidths = { narrow: 480, regular: 760, wide: 1240 } as const
 

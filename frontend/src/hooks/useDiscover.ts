@@ -1,6 +1,7 @@
 import { type Centre, type DiscoverFilters, toSearch } from "@racefinder/shared/rules/discoverFilters"
 import { dateIn, MINUTE } from "@racefinder/shared/rules/time"
 import type { SearchInput, SearchSort } from "@racefinder/shared/schemas/search"
+import type { Account } from "@racefinder/shared/schemas/user"
 import { useQuery } from "@tanstack/react-query"
 import { deviceZone } from "@/device/zone"
 import { fetchStartingPlace } from "@/services/searchService"
@@ -23,6 +24,8 @@ export interface Discover {
 
 const centreAt = (label: string, lat?: number | null, lon?: number | null): Centre | null => typeof lat === "number" && typeof lon === "number" ? { label, lat, lon } : null
 
+export const homeOf = (account?: Account): Centre | null => centreAt(account?.homeLabel ?? "Home", account?.homeLat, account?.homeLon)
+
 /** The search on the Discover screen: around the chosen place, else the profile's home, else a town with races. */
 export const useDiscover = (): Discover => {
   const [loadedFilters, change] = useDiscoverFilters()
@@ -30,7 +33,7 @@ export const useDiscover = (): Discover => {
   const today = dateIn(useNow(10 * MINUTE), deviceZone())
 
   const filters = loadedFilters ?? {}
-  const own = centreAt(filters.place ?? "This area", filters.lat, filters.lon) ?? centreAt(account?.homeLabel ?? "Home", account?.homeLat, account?.homeLon)
+  const own = centreAt(filters.place ?? "This area", filters.lat, filters.lon) ?? homeOf(account)
   const settled = loadedFilters !== undefined && (own !== null || !loadingAccount)
   const needsPlace = settled && !own && !filters.anywhere
   const suggestion = useQuery({ queryKey: ["search", "start"], queryFn: fetchStartingPlace, enabled: needsPlace, staleTime: 60 * MINUTE })

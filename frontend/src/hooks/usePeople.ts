@@ -5,9 +5,10 @@ import { useDebounce } from "use-debounce"
 import { fetchPeople, fetchProfile } from "@/services/peopleService"
 import { type Action, useAction } from "./useAction"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
+import { TYPING_PAUSE_MS } from "./usePlaces"
 
 export const usePeople = (typed: string, circle?: Circle): PagedQuery<Page<ListedPerson>> => {
-  const [q] = useDebounce(typed.trim(), 200)
+  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
   return usePagedQuery(["people", "list", circle, q], (cursor) => fetchPeople({ q, circle, cursor }), { keepsPrevious: q !== "" })
 }
 

@@ -37,4 +37,4 @@ export const useSwitchOptions = (id: string): UseQueryResult<SwitchOptions> =>
 
 /** A write to one's own entry, hold or waiting place. */
 export const useEntryAction = <Outcome, Input = void>(write: (input: Input) => Promise<Outcome>, success?: string): Action<Input, Outcome> =>
-  useAction(write, { refreshes: [["registrations"], ["event"], ["calendar"]], success })
+  useAction(write, { refreshes: [["registrations"], ["event"], ["calendar"], ["search", "races"]], success })

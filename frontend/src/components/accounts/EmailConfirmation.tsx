@@ -24,7 +24,7 @@ const EmailConfirmation = ({ token }: { token: string }) => {
     <>
       <Loaded query={confirmation}>
         {({ email }) => (
-          <EmptyState icon="checkCircle" title="Your address is confirmed" message={`${email} can now publish races and write to entrants.`}>
+          <EmptyState icon="checkCircle" title="Your address is confirmed" message={`You sign in with ${email}, and your tickets and race news go there.`}>
             <Button label="Find a race" href={links.discover} />
             <Button label="Create a race" variant="plain" href={links.dashboard} />
           </EmptyState>

@@ -7,7 +7,7 @@ import { colors, surfaces } from "@/theme"
 const COURSE = "M14 50C52 50 58 14 100 16S150 56 192 50 232 10 268 18s36 30 66 30"
 
 /** What an account is for, under a drawn course. A phone has room only for the headline. */
-const Pitch = ({ full }: { full: boolean }) => (
+const Pitch = ({ full, headline = "Your next start line is here" }: { full: boolean, headline?: string }) => (
   <Column gap={full ? "lg" : "xs"}>
     <Svg viewBox="0 0 358 64" width="100%" height={full ? 80 : 56} preserveAspectRatio="xMinYMid meet" aria-hidden>
       <Path d={COURSE} fill="none" stroke={surfaces.page.inset} strokeWidth={16} strokeLinecap="round" />
@@ -17,7 +17,7 @@ const Pitch = ({ full }: { full: boolean }) => (
       <Path d="M335 8h7v7h-7zm7 7h7v7h-7zm7-7h7v7h-7z" fill={colors.white} />
       <Path d="M342 8h7v7h-7zm-7 7h7v7h-7zm14 0h7v7h-7z" fill={colors.outline} />
     </Svg>
-    <Text variant={full ? "display" : "title"} tone="body">Your next start line is here</Text>
+    <Text variant={full ? "display" : "title"} tone="body">{headline}</Text>
     {full && (
       <Column>
         <Fact icon="discover">Find road races, trail runs, triathlons and club meetups near you.</Fact>

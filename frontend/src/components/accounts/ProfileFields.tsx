@@ -1,5 +1,5 @@
 import type { Place } from "@racefinder/shared/schemas/place"
-import { useWatch } from "react-hook-form"
+import { useController, useWatch } from "react-hook-form"
 import ChoiceField from "@/components/forms/ChoiceField"
 import FieldFrame from "@/components/forms/FieldFrame"
 import TextField from "@/components/forms/TextField"
@@ -15,16 +15,17 @@ const UNITS = [{ value: "km", label: "Kilometres" }, { value: "mi", label: "Mile
 
 /** What profile setup and Account both ask. */
 const ProfileFields = ({ form: { control, setValue } }: { form: ZodForm<ProfileValues> }) => {
-  const [homeLat, homeLabel] = useWatch({ control, name: ["homeLat", "homeLabel"] })
+  const homeLat = useWatch({ control, name: "homeLat" })
+  const { field: { value: homeLabel, onChange: setHomeLabel }, fieldState: { error } } = useController({ control, name: "homeLabel" })
   const setHome = (place: Place | null): void => {
     setValue("homeLat", place?.lat ?? null, { shouldDirty: true })
     setValue("homeLon", place?.lon ?? null, { shouldDirty: true })
-    setValue("homeLabel", place?.label ?? null, { shouldDirty: true })
+    setHomeLabel(place?.label ?? null)
   }
   return (
     <>
       <TextField control={control} name="displayName" label="Name" hint="Shown on start lists, results and posts." autoComplete="name" autoCapitalize="words" />
-      {homeLat === null ? <PlaceSearch {...HOME} value={null} onChange={setHome} /> : (
+      {homeLat === null ? <PlaceSearch {...HOME} value={null} error={error?.message} onType={(text) => setHomeLabel(text || null)} onChange={setHome} /> : (
         <FieldFrame {...HOME}>
           <ListRow icon="place" title={homeLabel ?? "A saved position"} trailing={<IconButton icon="close" label="Change or remove home" onPress={() => setHome(null)} />} />
         </FieldFrame>

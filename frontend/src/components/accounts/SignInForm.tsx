@@ -9,17 +9,24 @@ import EmailField from "./EmailField"
 import ForgotPasswordSheet from "./ForgotPasswordSheet"
 import PasswordField from "./PasswordField"
 
-const SignInForm = ({ next }: { next?: string }) => {
-  const { control, submitWith, getValues, setFocus } = useZodForm(signInInput, { email: "", password: "" })
+export interface EntranceProps {
+  next?: string
+  /** Carries the address over when the visitor changes between signing in and signing up. */
+  email: string
+  onEmail: (email: string) => void
+}
+
+const SignInForm = ({ next, email, onEmail }: EntranceProps) => {
+  const { control, submitWith, setFocus } = useZodForm(signInInput, { email, password: "" })
   const [forgot, setForgot] = useState(false)
   const submit = submitWith(async (values) => enterApp(await signIn(values), next))
   return (
     <>
-      <EmailField control={control} name="email" onSubmitEditing={() => setFocus("password")} />
+      <EmailField control={control} name="email" onChange={({ nativeEvent }) => onEmail(nativeEvent.text)} onSubmitEditing={() => setFocus("password")} />
       <PasswordField control={control} name="password" label="Password" onSubmit={submit} />
       <SubmitButton control={control} label="Sign in" onPress={submit} />
       <Button label="Forgot your password?" variant="plain" onPress={() => setForgot(true)} />
-      {forgot && <ForgotPasswordSheet email={getValues("email")} onClose={() => setForgot(false)} />}
+      {forgot && <ForgotPasswordSheet email={email} onClose={() => setForgot(false)} />}
     </>
   )
 }

@@ -17,19 +17,32 @@ import Pitch from "./Pitch"
 import SignInForm from "./SignInForm"
 import SignUpForm from "./SignUpForm"
 
+/** Why a visitor was sent here, by the first part of the page that they asked for. */
+const PURPOSES: Record<string, string> = {
+  checkout: "One step before you enter",
+  tickets: "Your ticket is in your account",
+  calendar: "Keep your races in one calendar",
+  feed: "See what your friends are running",
+  chats: "Plan your next run together",
+  manage: "Put on a race of your own",
+}
+
 const SignInScreen = ({ next }: { next?: string }) => {
   const [isNew, setIsNew] = useState(false)
+  const [email, setEmail] = useState("")
   const [arrivedSignedIn] = useState(useUserId() !== null)
   const signedIn = useUserId() !== null
   const expired = useAppSelector((state) => state.session.expired)
   const social = useSocialSignIn(next)
   const isWide = useIsWide()
+  const Form = isNew ? SignUpForm : SignInForm
+
   if (arrivedSignedIn && signedIn) return <GoTo href={nextPage(next)} />
 
   return (
     <Screen title={isNew ? "Create an account" : "Sign in"} back={links.discover} width={isWide ? "wide" : "narrow"} bare>
       <Column gap="lg" style={isWide && { flexDirection: "row", gap: 2 * space.xxl, paddingTop: space.xxl, paddingHorizontal: space.lg }}>
-        <Column fill={isWide}><Pitch full={isWide} /></Column>
+        <Column fill={isWide}><Pitch full={isWide} headline={PURPOSES[nextPage(next).split("/")[1] ?? ""]} /></Column>
         <Column fill={isWide}>
           {expired && <Notice tone="warning" message="Your session has ended. Sign in to carry on where you were." />}
           <Card>
@@ -39,7 +52,7 @@ const SignInScreen = ({ next }: { next?: string }) => {
                 <Text variant="small" tone="muted" center>or use your email address</Text>
               </>
             )}
-            {isNew ? <SignUpForm next={next} /> : <SignInForm next={next} />}
+            <Form next={next} email={email} onEmail={setEmail} />
           </Card>
           <Text tone="muted" center>{isNew ? "Been here before?" : "New here?"}</Text>
           <Button label={isNew ? "I have an account" : "Create an account"} variant="secondary" onPress={() => setIsNew(!isNew)} />

@@ -2,6 +2,7 @@ import { formatDuration } from "@racefinder/shared/rules/duration"
 import { dateIn } from "@racefinder/shared/rules/time"
 import type { CalendarItem } from "@racefinder/shared/schemas/calendar"
 import { StyleSheet } from "react-native"
+import RefundNotice from "@/components/entries/RefundNotice"
 import Badge from "@/components/ui/Badge"
 import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
@@ -18,11 +19,11 @@ import ItemActions from "./ItemActions"
 import ItemAlert from "./ItemAlert"
 import KindBadge from "./KindBadge"
 import RaceOutcome from "./RaceOutcome"
-import RefundNotice from "./RefundNotice"
 
 const CalendarCard = ({ item, past }: { item: CalendarItem, past: boolean }) => {
   const now = useNow()
   const { entry, shift } = item
+  const refund = entry?.refund
   const cancelled = item.eventStatus === "cancelled"
   const underWay = !past && isUnderWay(item, now)
   return (
@@ -44,7 +45,7 @@ const CalendarCard = ({ item, past }: { item: CalendarItem, past: boolean }) => 
         </Column>
       </Touchable>
       {!past && <ItemAlert item={item} />}
-      {entry?.refund && <RefundNotice refund={entry.refund} />}
+      {refund && <RefundNotice entry={{ refund: { ...refund, status: refund.state === "refunded" ? "done" : refund.state, error: null } }} currency={refund.currency} />}
       {past ? entry && !cancelled && <RaceOutcome item={item} entry={entry} /> : <ItemActions item={item} />}
     </Card>
   )

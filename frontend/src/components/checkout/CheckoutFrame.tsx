@@ -1,12 +1,11 @@
 import { links } from "@racefinder/shared/rules/links"
 import { formatFee } from "@racefinder/shared/rules/money"
-import type { Order } from "@racefinder/shared/rules/order"
-import { orderTotal } from "@racefinder/shared/rules/order"
+import { type Order, orderTotal } from "@racefinder/shared/rules/order"
 import { countOf } from "@racefinder/shared/rules/text"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import type { Registration } from "@racefinder/shared/schemas/registration"
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { Platform, type ViewStyle } from "react-native"
 import OrderLines from "@/components/entries/OrderLines"
 import Screen from "@/components/layout/Screen"
 import Card from "@/components/ui/Card"
@@ -15,6 +14,7 @@ import Panes from "@/components/ui/Panes"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
 import { useIsWide } from "@/hooks/useIsWide"
+import { space } from "@/theme"
 import HoldTimer from "./HoldTimer"
 
 interface Props {
@@ -28,30 +28,37 @@ interface Props {
   children: ReactNode
 }
 
-/** Both steps of the checkout. The total and the hold's timer stay in view beside the main button. */
+// Only a browser can pin a pane beside one that scrolls.
+const PINNED = { position: "sticky", top: space.xs } as unknown as ViewStyle
+
+/** Both steps of the checkout. The total, the hold's timer and the main button stay in view: beside the form on a computer, and under it elsewhere. */
 const CheckoutFrame = ({ event, distanceName, order, hold, button, orderActions, children }: Props) => {
-  const isWide = useIsWide()
+  const pinsOrder = useIsWide() && Platform.OS === "web"
   const extras = order.merchOrder.reduce((total, line) => total + line.qty, 0)
+  const timer = hold && <HoldTimer hold={hold} zone={event.timezone} />
+
   const footer = (
-    <Column gap={isWide ? "xl" : "sm"} style={isWide && { flexDirection: "row", alignItems: "flex-end" }}>
-      <Row justify="space-between" style={isWide && { flex: 3 }}>
+    <>
+      <Row justify="space-between">
         <Column gap="none" fill>
           <Text variant="label" numberOfLines={1}>{distanceName}{extras > 0 && ` + ${countOf(extras, "extra")}`}</Text>
-          {hold && <HoldTimer hold={hold} zone={event.timezone} />}
+          {timer}
         </Column>
         <Text variant="title">{formatFee(orderTotal(order.feeCents, order.discountCents, order.merchOrder), event.currency)}</Text>
       </Row>
-      <View style={isWide && { flex: 2 }}>{button}</View>
-    </Column>
+      {button}
+    </>
   )
+
   return (
-    <Screen title="Checkout" subtitle={event.title} back={links.event(event.id)} width="wide" bare footer={footer}>
+    <Screen title="Checkout" subtitle={event.title} back={links.event(event.id)} width="wide" bare footer={!pinsOrder && footer}>
       <Panes
         main={children}
         side={(
-          <Card title="Your order">
+          <Card title="Your order" style={pinsOrder && PINNED}>
             <OrderLines distanceName={distanceName} order={order} currency={event.currency} />
             {orderActions}
+            {pinsOrder && <>{timer}{button}</>}
           </Card>
         )}
       />

@@ -37,6 +37,8 @@ const DetailsStep = ({ event, state, form: { control, setValue }, onSubmit }: Pr
   const order = estimateOrder(event, hold?.feeCents ?? distance.currentFeeCents, merchOrder)
   const isFree = orderTotal(order.feeCents, 0, order.merchOrder) === 0
   const obstacle = !entriesAreOpen(event, now) ? "Entries closed" : soldOut && "Sold out"
+  const canEnter = !entryId && !obstacle
+
   const button = entryId
     ? <Button label="View ticket" icon="ticket" href={links.ticket(entryId)} />
     : <SubmitButton control={control} label={obstacle || (isFree ? "Enter for free" : "Continue to payment")} disabled={Boolean(obstacle)} onPress={onSubmit} />
@@ -48,7 +50,9 @@ const DetailsStep = ({ event, state, form: { control, setValue }, onSubmit }: Pr
       order={order}
       hold={hold}
       button={button}
-      orderActions={<TextField control={control} name="discountCode" label="Discount code" hint="Optional. It comes off in the next step." autoCapitalize="characters" autoCorrect={false} />}
+      orderActions={canEnter && (
+        <TextField control={control} name="discountCode" label="Discount code" hint="Optional. It comes off in the next step." autoCapitalize="characters" autoCorrect={false} />
+      )}
     >
       <Card title="Distance">
         <Column gap="sm" role="radiogroup" aria-label="Distance">
@@ -66,9 +70,13 @@ const DetailsStep = ({ event, state, form: { control, setValue }, onSubmit }: Pr
         </Column>
         {!entryId && entriesAreOpen(event, now) && (soldOut || waiting) && <WaitingListControl distance={distance} zone={event.timezone} waiting={waiting} />}
       </Card>
-      <AthleteFields control={control} minAge={event.minAge} />
-      <MerchFields control={control} event={event} held={hold?.merchOrder ?? []} />
-      <WaiverField control={control} event={event} />
+      {canEnter && (
+        <>
+          <AthleteFields control={control} minAge={event.minAge} />
+          <MerchFields control={control} event={event} held={hold?.merchOrder ?? []} />
+          <WaiverField control={control} event={event} />
+        </>
+      )}
     </CheckoutFrame>
   )
 }

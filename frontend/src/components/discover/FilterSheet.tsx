@@ -1,9 +1,8 @@
 import { CLEARED, type DiscoverFilters, readFilters, toSearch } from "@racefinder/shared/rules/discoverFilters"
-import { EVENT_TYPE_LABELS } from "@racefinder/shared/rules/eventTypes"
 import { countOf } from "@racefinder/shared/rules/text"
 import { METERS_PER } from "@racefinder/shared/rules/units"
 import { localDate } from "@racefinder/shared/schemas/common"
-import { EVENT_TYPES, eventType } from "@racefinder/shared/schemas/event"
+import { eventType } from "@racefinder/shared/schemas/event"
 import { checkRanges, searchMeters } from "@racefinder/shared/schemas/search"
 import { useWatch } from "react-hook-form"
 import * as z from "zod"
@@ -12,6 +11,7 @@ import DateField from "@/components/forms/DateField"
 import NumberField from "@/components/forms/NumberField"
 import SubmitButton from "@/components/forms/SubmitButton"
 import ToggleField from "@/components/forms/ToggleField"
+import { TYPE_OPTIONS } from "@/components/searchAlerts/searchWords"
 import Button from "@/components/ui/Button"
 import Column from "@/components/ui/Column"
 import Row from "@/components/ui/Row"
@@ -32,8 +32,6 @@ const filterForm = z.object({
   friends: z.boolean(),
 }).superRefine(checkRanges)
 type FilterValues = z.input<typeof filterForm>
-
-const TYPE_OPTIONS = [{ value: null, label: "Any" }, ...EVENT_TYPES.map((type) => ({ value: type, label: EVENT_TYPE_LABELS[type], icon: type }))]
 
 const FilterSheet = ({ discover: { filters, search, centre, today, change }, onClose }: { discover: Discover, onClose: () => void }) => {
   const units = useUnits()

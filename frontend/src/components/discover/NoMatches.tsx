@@ -17,7 +17,7 @@ const PHRASES = {
   type: "of other types",
   entry: "at any price, open or not",
   friends: "without friends going",
-  text: "by other names",
+  text: "without these words",
 }
 
 /** The empty state, with each change that would find something. */
@@ -31,13 +31,17 @@ const NoMatches = ({ discover, search }: { discover: Discover, search: SearchInp
     return [PHRASES[kind], kind === "anywhere" ? { anywhere: true } : CLEARED[kind]]
   }
 
+  const offers = widenings.map((widening) => {
+    const [phrase, changes] = offerOf(widening)
+    return { label: `${countOf(widening.total, "race")} ${phrase}`, changes }
+  })
+  // A town that was typed is a better guess than dropping what was typed.
+  const dropsText = widenings.findIndex(({ kind }) => kind === "text")
+  if (town) offers.splice(dropsText < 0 ? offers.length : dropsText, 0, { label: `Look around ${town.label.replace(/,.*,/, ",")}`, changes: { ...aroundCentre(town), ...CLEARED.text } })
+
   return (
     <EmptyState icon="search" title={NO_MATCHES}>
-      {widenings.map((widening, index) => {
-        const [phrase, changes] = offerOf(widening)
-        return <Button key={widening.kind} label={`${countOf(widening.total, "race")} ${phrase}`} variant={index === 0 ? "primary" : "secondary"} onPress={() => discover.change(changes)} />
-      })}
-      {town && <Button label={`Look around ${town.label.replace(/,.*,/, ",")}`} icon="place" variant="secondary" onPress={() => discover.change({ ...aroundCentre(town), ...CLEARED.text })} />}
+      {offers.map(({ label, changes }, index) => <Button key={label} label={label} variant={index === 0 ? "primary" : "secondary"} onPress={() => discover.change(changes)} />)}
       <SearchAlert discover={discover} />
     </EmptyState>
   )

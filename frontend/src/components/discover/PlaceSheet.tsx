@@ -1,24 +1,41 @@
-import { aroundCentre } from "@racefinder/shared/rules/discoverFilters"
+import { aroundCentre, type Centre, shortPlace } from "@racefinder/shared/rules/discoverFilters"
 import { DEFAULT_RADIUS_KM, radiusSteps } from "@racefinder/shared/rules/searchPresets"
+import { useState } from "react"
 import FieldFrame from "@/components/forms/FieldFrame"
 import PlaceSearch from "@/components/places/PlaceSearch"
 import Button from "@/components/ui/Button"
 import ChipChoice from "@/components/ui/ChipChoice"
+import Column from "@/components/ui/Column"
+import Row from "@/components/ui/Row"
 import Sheet from "@/components/ui/Sheet"
-import type { Discover } from "@/hooks/useDiscover"
-import { useUnits } from "@/hooks/useSession"
+import { type Discover, homeOf } from "@/hooks/useDiscover"
+import { useAccount, useUnits } from "@/hooks/useSession"
 import { formatReach } from "./words"
+
+const AROUND_HOME = { place: undefined, lat: undefined, lon: undefined, anywhere: undefined }
 
 const PlaceSheet = ({ discover: { centre, filters, needsPlace, change }, onClose }: { discover: Discover, onClose: () => void }) => {
   const units = useUnits()
+  const home = homeOf(useAccount().data)
+  const [isTyping, setIsTyping] = useState(false)
   const { radiusKm = DEFAULT_RADIUS_KM } = filters
   // The radius in use is listed too when it is no round step, as after "Search this area".
   const radii = new Map([...radiusSteps(units), radiusKm].map((km) => [formatReach(km, units), km]))
   const options = [...radii].map(([label, value]) => ({ label, value })).sort((one, other) => one.value - other.value)
 
+  const moveTo = (place: Centre): void => {
+    setIsTyping(false)
+    change(aroundCentre(place))
+  }
+
   return (
-    <Sheet title="Where" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <PlaceSearch label="Around" value={needsPlace ? null : centre} autoFocus={needsPlace} onChange={(place) => change(aroundCentre(place))} />
+    <Sheet title="Where" onClose={onClose} footer={<Button label={isTyping ? "Choose a place from the list" : "Done"} disabled={isTyping} onPress={onClose} />}>
+      <Column gap="none">
+        <PlaceSearch label="Around" value={needsPlace ? null : centre} autoFocus={needsPlace} onType={(text) => setIsTyping(text !== "")} onChange={moveTo} />
+        {home && !isTyping && (home.lat !== centre?.lat || home.lon !== centre.lon) && (
+          <Row><Button label={`Back to ${shortPlace(home.label)}`} icon="place" variant="plain" onPress={() => change(AROUND_HOME)} /></Row>
+        )}
+      </Column>
       <FieldFrame label="Within">
         <ChipChoice<number | null>
           label="Within"

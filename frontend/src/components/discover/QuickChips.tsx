@@ -1,15 +1,13 @@
 import { CLEARED } from "@racefinder/shared/rules/discoverFilters"
 import { LENGTH_PRESETS, monthAfter } from "@racefinder/shared/rules/searchPresets"
 import { useState } from "react"
-import { ScrollView } from "react-native"
 import Chip from "@/components/ui/Chip"
 import ChipChoice from "@/components/ui/ChipChoice"
-import Row from "@/components/ui/Row"
+import ChipStrip from "@/components/ui/ChipStrip"
 import Sheet from "@/components/ui/Sheet"
 import type { Discover } from "@/hooks/useDiscover"
-import { useIsWide } from "@/hooks/useIsWide"
 import { useUserId } from "@/hooks/useSession"
-import { space } from "@/theme"
+import SheetFilterChips from "./SheetFilterChips"
 import { formatMonth } from "./words"
 
 const MONTHS_OFFERED = 15
@@ -18,13 +16,13 @@ const DATE_CHIPS = [{ label: "This weekend", when: "weekend" }, { label: "Next 3
 /** One tap sets a filter, and a second clears it. */
 const QuickChips = ({ discover: { filters, change, today } }: { discover: Discover }) => {
   const [pickingMonth, setPickingMonth] = useState(false)
-  const isWide = useIsWide()
   const signedIn = useUserId() !== null
   const month = DATE_CHIPS.some(({ when }) => when === filters.when) ? undefined : filters.when
   const months = Array.from({ length: MONTHS_OFFERED }, (_, ahead) => monthAfter(today.slice(0, 7), ahead))
 
   const chips = (
-    <>
+    <ChipStrip>
+      <SheetFilterChips filters={filters} change={change} />
       {LENGTH_PRESETS.map(({ label, minMeters, maxMeters }) => {
         const selected = filters.minMeters === minMeters && filters.maxMeters === maxMeters
         return <Chip key={label} label={label} selected={selected} onPress={() => change(selected ? CLEARED.length : { minMeters, maxMeters })} />
@@ -36,15 +34,12 @@ const QuickChips = ({ discover: { filters, change, today } }: { discover: Discov
       <Chip label="Open for entry" selected={!!filters.open} onPress={() => change({ open: !filters.open })} />
       <Chip label="Free" selected={!!filters.free} onPress={() => change({ free: !filters.free })} />
       {(signedIn || filters.friends) && <Chip label="Friends going" selected={!!filters.friends} onPress={() => change({ friends: !filters.friends })} />}
-    </>
+    </ChipStrip>
   )
 
   return (
     <>
-      {isWide ? <Row wrap style={{ columnGap: 6, rowGap: 0 }}>{chips}</Row> : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled"
-          style={{ marginHorizontal: -space.lg }} contentContainerStyle={{ gap: 6, paddingHorizontal: space.lg }}>{chips}</ScrollView>
-      )}
+      {chips}
       {pickingMonth && (
         <Sheet title="Which month?" onClose={() => setPickingMonth(false)}>
           <ChipChoice label="Month" options={months.map((value) => ({ value, label: formatMonth(value) }))} value={month} onChange={(when) => {

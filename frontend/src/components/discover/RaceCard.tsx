@@ -1,5 +1,5 @@
 import { EVENT_TYPE_LABELS } from "@racefinder/shared/rules/eventTypes"
-import { greatCircleKm, type Point } from "@racefinder/shared/rules/geo"
+import { type Point } from "@racefinder/shared/rules/geo"
 import { links } from "@racefinder/shared/rules/links"
 import { formatLength } from "@racefinder/shared/rules/units"
 import type { RaceSummary } from "@racefinder/shared/schemas/search"
@@ -16,8 +16,7 @@ import Text from "@/components/ui/Text"
 import { useUnits } from "@/hooks/useSession"
 import { layout } from "@/styles/layout"
 import { space } from "@/theme"
-import { availabilityOf, friendsGoing, priceOf } from "./raceFacts"
-import { formatReach } from "./words"
+import { availabilityOf, friendsGoing, priceOf, whereOf } from "./raceFacts"
 
 const LENGTHS_SHOWN = 4
 
@@ -35,10 +34,7 @@ const RaceCard = ({ race, centre }: { race: RaceSummary, centre: Point | null })
         </Column>
         <Column gap="xs" fill>
           <Text variant="heading" numberOfLines={2} style={styles.title}>{race.title}</Text>
-          <Row gap="none">
-            <Text variant="small" tone="muted" numberOfLines={1}>{centre ? race.placeLabel.split(",").slice(0, 2).join(",") : race.placeLabel}</Text>
-            {centre && <Text variant="small" tone="muted" style={styles.whole}>{`\u00a0· ${formatReach(greatCircleKm(centre, race), units)} away`}</Text>}
-          </Row>
+          <Text variant="small" tone="muted" numberOfLines={1}>{whereOf(race, centre, units)}</Text>
           <Row gap="xs" wrap>
             <Badge icon={race.type} tone="strong" label={EVENT_TYPE_LABELS[race.type]} />
             {lengths.slice(0, LENGTHS_SHOWN).map((length) => <Badge key={length} label={length} />)}
@@ -64,7 +60,6 @@ const RaceCard = ({ race, centre }: { race: RaceSummary, centre: Point | null })
 const styles = StyleSheet.create({
   card: { flexDirection: "row", padding: space.md },
   title: { paddingRight: space.xxl, marginTop: -2, marginBottom: -2 },
-  whole: { flexShrink: 0 },
   terms: { paddingTop: 2 },
   save: { position: "absolute", top: 2, right: 2 },
 })

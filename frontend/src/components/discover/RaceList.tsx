@@ -4,6 +4,7 @@ import type { Discover } from "@/hooks/useDiscover"
 import type { PagedQuery } from "@/hooks/usePagedQuery"
 import LocationPrompt from "./LocationPrompt"
 import NoMatches from "./NoMatches"
+import OfflineWayOut from "./OfflineWayOut"
 import RaceCard from "./RaceCard"
 import ResultsBar from "./ResultsBar"
 
@@ -11,6 +12,7 @@ const RaceList = ({ discover, races }: { discover: Discover, races: PagedQuery<S
   // Offline, the last search's races would pass for this one's.
   const query = races.isPlaceholderData && races.isPaused ? { ...races, data: undefined, hasNextPage: false } as unknown as typeof races : races
   const total = query.data?.total ?? 0
+  const asksForPlace = discover.needsPlace && !discover.filters.q
   return (
     <PagedList
       // A new search starts at the top.
@@ -18,12 +20,13 @@ const RaceList = ({ discover, races }: { discover: Discover, races: PagedQuery<S
       query={query}
       keyOf={(race) => race.id}
       renderItem={(race) => <RaceCard race={race} centre={discover.centre} />}
-      header={(discover.needsPlace || total > 0) && (
+      header={(asksForPlace || total > 0) && (
         <>
-          {discover.needsPlace && <LocationPrompt discover={discover} />}
+          {asksForPlace && <LocationPrompt discover={discover} />}
           {total > 0 && <ResultsBar discover={discover} total={total} />}
         </>
       )}
+      offline={<OfflineWayOut />}
       empty={discover.search && <NoMatches discover={discover} search={discover.search} />}
     />
   )

@@ -1,6 +1,9 @@
+import { greatCircleKm, type Point } from "@racefinder/shared/rules/geo"
 import { formatFee, formatMoney } from "@racefinder/shared/rules/money"
 import type { RaceSummary } from "@racefinder/shared/schemas/search"
-import { type PlacesNote, placesNote } from "@/components/events/placesNote"
+import type { Units } from "@racefinder/shared/schemas/user"
+import { ENTERED, placesNote, type PlacesNote } from "@/components/events/placesNote"
+import { formatReach } from "./words"
 
 // With a filter on, a card speaks of the distances that were asked for.
 const fitting = (race: RaceSummary): RaceSummary["distances"] => race.distances.filter((distance) => distance.fitsSearch)
@@ -13,8 +16,12 @@ export const priceOf = (race: RaceSummary): string => {
   return lowest === 0 ? `Free to ${formatMoney(highest, race.currency)}` : `From ${formatMoney(lowest, race.currency)}`
 }
 
+/** How far away comes first, because a long place name is cut off. Near a centre the country goes without saying. */
+export const whereOf = (race: RaceSummary, centre: Point | null, units: Units): string =>
+  centre ? `${formatReach(greatCircleKm(centre, race), units)} away · ${race.placeLabel.split(",").slice(0, 2).join(",")}` : race.placeLabel
+
 export const availabilityOf = (race: RaceSummary): PlacesNote | null => {
-  if (race.entered) return { label: "You're in", tone: "success" }
+  if (race.entered) return ENTERED
   if (new Date(race.registrationClosesAt) <= new Date()) return { label: "Entries closed", tone: "neutral" }
   const note = placesNote(fitting(race).reduce<number | null>((sum, { placesLeft }) => sum === null || placesLeft === null ? null : sum + placesLeft, 0))
   return note?.tone === "neutral" ? null : note

@@ -1,7 +1,7 @@
-import { countOf } from "@racefinder/shared/rules/text"
 import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
 import { View } from "react-native"
+import { placesNote } from "@/components/events/placesNote"
 import Column from "@/components/ui/Column"
 import Row from "@/components/ui/Row"
 import { useSurface } from "@/components/ui/surface"
@@ -20,11 +20,11 @@ interface Props {
   onPress: () => void
 }
 
-const FEW_PLACES = 20
-
 const availability = ({ placesLeft }: Distance, { entryId, soldOut }: Standing): string | false => {
   if (entryId) return "Entered"
-  return soldOut ? "Sold out" : placesLeft !== null && placesLeft > 0 && placesLeft <= FEW_PLACES && `${countOf(placesLeft, "place")} left`
+  if (soldOut) return "Sold out"
+  const note = placesNote(placesLeft)
+  return note?.tone === "warning" && note.label
 }
 
 const DistanceOption = ({ event, distance, standing, price, selected, ...props }: Props) => {

@@ -1,4 +1,5 @@
 import { links } from "@racefinder/shared/rules/links"
+import { refundPolicy } from "@racefinder/shared/rules/refundPolicy"
 import type { Registration } from "@racefinder/shared/schemas/registration"
 import Screen from "@/components/layout/Screen"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
@@ -13,6 +14,7 @@ import { useEvent } from "@/hooks/useEvent"
 import { useUserId } from "@/hooks/useSession"
 import OrderLines from "./OrderLines"
 import RefundNotice from "./RefundNotice"
+import { isValidTicket } from "./standing"
 import TicketActions from "./TicketActions"
 import TicketCard from "./TicketCard"
 
@@ -21,11 +23,10 @@ const PAYMENT_NOTES: Record<string, string> = { test: "Test payment: no money mo
 const Ticket = ({ entry }: { entry: Registration }) => {
   const event = useEvent(entry.eventId).data
   const isOwn = useUserId() === entry.userId
-  const { title, currency, status } = entry.event
-  const isActive = entry.status === "paid" && status !== "cancelled" && !entry.refundRequestedAt
+  const { title, currency } = entry.event
   const paymentNote = PAYMENT_NOTES[entry.paidWith ?? ""] ?? (entry.paymentRef && `Payment reference ${entry.paymentRef}`)
   return (
-    <Screen title="Ticket" subtitle={title} back={links.calendar} width="wide" offlineMessage="You are offline. Your ticket still works.">
+    <Screen title="Ticket" back={links.calendar} width="wide" offlineMessage="You are offline. Your ticket still works.">
       {event && <RaceAlertBanner event={event} />}
       {entry.charging && <Notice tone="warning" icon="clock" message="We are waiting for your bank's answer. This page updates by itself." />}
       {entry.status === "pending" ? (
@@ -36,14 +37,15 @@ const Ticket = ({ entry }: { entry: Registration }) => {
         <Panes
           main={<>
             <RefundNotice entry={entry} currency={currency} />
-            <TicketCard entry={entry} onHold={Boolean(event?.onHoldSince)} />
+            <TicketCard entry={entry} race={event} />
           </>}
           side={<>
-            {isActive && isOwn && <TicketActions entry={entry} event={event} />}
+            {isValidTicket(entry) && isOwn && <TicketActions entry={entry} event={event} />}
             <Card title="Your order">
               <OrderLines distanceName={entry.distance.name} order={entry} currency={currency} />
               {entry.merchCollectedAt && <Fact small icon="shirt">Merchandise collected</Fact>}
               {paymentNote && <Fact small icon="card">{paymentNote}</Fact>}
+              {event && isValidTicket(entry) && entry.amountCents > 0 && <Fact small icon="refund">{refundPolicy(event)}</Fact>}
             </Card>
             <ListRow icon="flag" title="Race page" detail={title} href={links.event(entry.eventId)} />
           </>}

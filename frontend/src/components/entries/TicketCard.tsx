@@ -1,49 +1,73 @@
 import { ticketText } from "@racefinder/shared/rules/ticket"
 import { formatDayAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
 import type { Registration } from "@racefinder/shared/schemas/registration"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import QRCode from "react-qr-code"
 import Countdown from "@/components/calendar/Countdown"
+import TrackLanes from "@/components/calendar/TrackLanes"
+import DirectionsButton from "@/components/events/DirectionsButton"
 import Badge from "@/components/ui/Badge"
-import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
 import Fact from "@/components/ui/Fact"
 import Row from "@/components/ui/Row"
+import { SurfaceContext } from "@/components/ui/surface"
 import Text from "@/components/ui/Text"
 import { colors, radius, space } from "@/theme"
+import { isValidTicket } from "./standing"
 
 const QR_SIZE = 216
 
-/** The part that is shown at the desk. */
-const TicketCard = ({ entry, onHold }: { entry: Registration, onHold: boolean }) => {
+/** The part that is shown at the desk. Offline, `race` is missing unless its page has been opened. */
+const TicketCard = ({ entry, race }: { entry: Registration, race?: EventDetail }) => {
   const { event, distance, ticketCode, checkedInAt } = entry
-  const isValid = entry.status === "paid" && event.status !== "cancelled" && !entry.refundRequestedAt
+  const isValid = isValidTicket(entry)
+
   return (
-    <Card>
-      <Row justify="space-between" align="flex-start">
-        <Column gap="none" fill>
-          <Text variant="title">{distance.name}</Text>
-          <Text variant="strong">{entry.athleteName}</Text>
+    <SurfaceContext value="sheet">
+      <View style={styles.ticket}>
+        <Column gap="xs" style={[styles.part, styles.head, { backgroundColor: isValid ? colors.yellow : colors.paleBlue }]}>
+          <TrackLanes />
+          <Text variant="title" role="heading" aria-level={2}>{event.title}</Text>
+          <Row justify="space-between">
+            <Column gap="none" fill>
+              <Text variant="strong">{entry.athleteName}</Text>
+              <Text>{distance.name}</Text>
+            </Column>
+            {isValid && entry.bib !== null && <Text variant="display" aria-label={`Bib ${entry.bib}`} style={{ flexShrink: 0 }}>#{entry.bib}</Text>}
+          </Row>
         </Column>
-        {isValid && entry.bib !== null && <Text variant="display" aria-label={`Bib ${entry.bib}`} style={{ flexShrink: 0 }}>#{entry.bib}</Text>}
-      </Row>
-      <Row wrap>
-        {isValid ? <Badge icon="checkCircle" tone="success" label={checkedInAt ? `Checked in at ${timeIn(checkedInAt, event.timezone)}` : "Registered"} />
-          : <Badge icon="block" tone="danger" label={event.status === "cancelled" ? "Race cancelled" : entry.status === "refunded" ? "Refunded" : "Cancelled"} />}
-        {isValid && <Countdown start={distance.startTime} zone={event.timezone} paused={onHold} />}
-      </Row>
-      {isValid && ticketCode && (
-        <Column gap="sm" align="center">
-          <View accessible role="img" aria-label="Ticket QR code" style={{ padding: space.xl, borderRadius: radius.md, backgroundColor: colors.white }}>
-            <QRCode size={QR_SIZE} level="M" value={ticketText({ eventId: entry.eventId, registrationId: entry.id, code: ticketCode })} />
-          </View>
-          <Text variant="small" tone="muted" center>Show this at check-in. It works without a signal.</Text>
+        <Column gap="none" align="center" style={styles.part}>
+          <Row wrap justify="center">
+            {isValid ? <Badge icon="checkCircle" tone="success" label={checkedInAt ? `Checked in at ${timeIn(checkedInAt, event.timezone)}` : "Registered"} />
+              : <Badge icon="block" tone="danger" label={event.status === "cancelled" ? "Race cancelled" : entry.status === "refunded" ? "Refunded" : "Cancelled"} />}
+            {isValid && <Countdown start={distance.startTime} zone={event.timezone} paused={Boolean(race?.onHoldSince)} />}
+          </Row>
+          {isValid && ticketCode && (
+            <>
+              <View accessible role="img" aria-label="Ticket QR code" style={styles.quietZone}>
+                <QRCode size={QR_SIZE} level="M" value={ticketText({ eventId: entry.eventId, registrationId: entry.id, code: ticketCode })} />
+              </View>
+              <Text variant="small" tone="muted" center>Show this at check-in. It works without a signal.</Text>
+            </>
+          )}
         </Column>
-      )}
-      <Fact icon="clock">{formatDayAndTime(distance.startTime, event.timezone)} ({zoneName(event.timezone)})</Fact>
-      <Fact icon="place">{event.placeLabel}</Fact>
-    </Card>
+        <Column gap="sm" style={[styles.part, styles.stub]}>
+          <Fact icon="clock">{formatDayAndTime(distance.startTime, event.timezone)} ({zoneName(event.timezone)})</Fact>
+          <Fact icon="place">{event.placeLabel}</Fact>
+          {isValid && race && <DirectionsButton to={race} />}
+        </Column>
+      </View>
+    </SurfaceContext>
   )
 }
+
+const styles = StyleSheet.create({
+  ticket: { overflow: "hidden", borderRadius: radius.lg, backgroundColor: colors.white },
+  part: { padding: space.lg },
+  head: { overflow: "hidden" },
+  quietZone: { padding: space.xl, backgroundColor: colors.white },
+  stub: { backgroundColor: colors.mist },
+})
 
 export default TicketCard

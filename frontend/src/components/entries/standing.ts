@@ -3,6 +3,8 @@ import type { CheckoutState, Registration, WaitingPlace } from "@racefinder/shar
 
 export const isLiveHold = ({ charging, holdExpiresAt }: Registration, now: Date): boolean => charging || new Date(holdExpiresAt ?? 0) > now
 
+export const isValidTicket = (entry: Registration): boolean => entry.status === "paid" && entry.event.status !== "cancelled" && !entry.refundRequestedAt
+
 export const entriesAreOpen = (event: EventDetail, now: Date): boolean => event.status === "published" && now < new Date(event.registrationClosesAt)
 
 export interface Standing {

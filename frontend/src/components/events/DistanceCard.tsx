@@ -10,25 +10,27 @@ import Fact from "@/components/ui/Fact"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
 import { useUnits } from "@/hooks/useSession"
+import { layout } from "@/styles/layout"
 import { space } from "@/theme"
-import { placesNote } from "./placesNote"
+import { ENTERED, placesNote } from "./placesNote"
 
 const DistanceCard = ({ event, distance, selling }: { event: EventDetail, distance: Distance, selling: boolean }) => {
   const { nextPrice, currentFeeCents, placesLeft } = distance
+  const isEntered = event.viewer.entries.some(({ distanceId }) => distanceId === distance.id)
   // The button says when it is sold out.
-  const places = selling && placesLeft !== 0 && placesNote(placesLeft)
+  const places = isEntered ? ENTERED : selling && placesLeft !== 0 && placesNote(placesLeft)
   return (
     <Card style={{ gap: space.sm }}>
-      <Row align="flex-start">
-        <Column gap="none" fill>
-          <Text variant="heading" role="heading" aria-level={3}>{distance.name}</Text>
-          <Text variant="small" tone="muted">{formatLength(distance.meters, useUnits())} · {formatDayAndTime(distance.startTime, event.timezone)}</Text>
-        </Column>
-        <Column gap="none" align="flex-end">
+      <Column gap="none">
+        <Row align="flex-start">
+          <Text variant="heading" role="heading" aria-level={3} style={layout.fill}>{distance.name}</Text>
           <Text variant="heading">{formatFee(currentFeeCents, event.currency)}</Text>
+        </Row>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="small" tone="muted">{formatLength(distance.meters, useUnits())} · {formatDayAndTime(distance.startTime, event.timezone)}</Text>
           {places && <Badge {...places} />}
-        </Column>
-      </Row>
+        </Row>
+      </Column>
       {selling && nextPrice && nextPrice.from < event.registrationClosesAt && (
         <Fact icon="clock" small>
           {nextPrice.feeCents > currentFeeCents ? "Rises" : "Changes"} to {formatFee(nextPrice.feeCents, event.currency)} on {formatDayAndTime(nextPrice.from, event.timezone)}

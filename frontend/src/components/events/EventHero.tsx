@@ -29,14 +29,17 @@ const EventHero = ({ event }: { event: EventDetail }) => {
           {event.status === "published" && start && <Countdown start={start} zone={event.timezone} paused={event.onHoldSince !== null} />}
         </Row>
       </View>
-      <Row gap="md" style={styles.facts}>
-        <DateBlock date={event.startDate} />
-        <Column gap="xs" fill>
-          <Text variant="heading">{formatDate(event.startDate)}</Text>
-          <Fact icon="place" small>{event.placeLabel}</Fact>
-          <Fact icon="flag" small>Organised by {event.owner.displayName}</Fact>
-        </Column>
-      </Row>
+      <Column style={styles.facts}>
+        <Text variant={isWide ? "display" : "title"} role="heading" aria-level={1}>{event.title}</Text>
+        <Row gap="md">
+          <DateBlock date={event.startDate} />
+          <Column gap="xs" fill>
+            <Text variant="strong">{formatDate(event.startDate)}</Text>
+            <Fact icon="place" small>{event.placeLabel}</Fact>
+            <Fact icon="flag" small>Organised by {event.owner.displayName}</Fact>
+          </Column>
+        </Row>
+      </Column>
     </Card>
   )
 }
@@ -44,7 +47,7 @@ const EventHero = ({ event }: { event: EventDetail }) => {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
   badges: { position: "absolute", left: space.md, top: space.md, right: space.md },
-  facts: { padding: space.md },
+  facts: { padding: space.lg, paddingTop: space.md },
 })
 
 export default EventHero

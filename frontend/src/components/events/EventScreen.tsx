@@ -30,7 +30,7 @@ const EventScreen = ({ event }: { event: EventDetail }) => {
   const talking = isPublic && <EventComments event={event} />
 
   return (
-    <Screen title={event.title} back={links.discover} width="wide" actions={actions}>
+    <Screen title={event.title} back={links.discover} width="wide" actions={actions} titleInContent>
       <EventStatusNotice event={event} />
       <RaceAlertBanner event={event} />
       {isWide

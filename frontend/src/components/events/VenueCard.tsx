@@ -2,23 +2,20 @@ import type { EventDetail } from "@racefinder/shared/schemas/event"
 import { useMemo } from "react"
 import MapView from "@/components/maps/MapView"
 import AddToCalendarButton from "@/components/schedule/AddToCalendarButton"
-import Button from "@/components/ui/Button"
 import Card from "@/components/ui/Card"
 import Row from "@/components/ui/Row"
-import { openDirections } from "@/device/directions"
-import { useAction } from "@/hooks/useAction"
+import DirectionsButton from "./DirectionsButton"
 
 const SHOWN_RADIUS_KM = 9
 
 const VenueCard = ({ event }: { event: EventDetail }) => {
   const { lat, lon, placeLabel, type } = event
   const focus = useMemo(() => ({ lat, lon, radiusKm: SHOWN_RADIUS_KM }), [lat, lon])
-  const directions = useAction(() => openDirections(event))
   return (
     <Card title="Getting there">
       <MapView label="Map of the start" focus={focus} markers={[{ lat, lon, label: placeLabel, face: type, selected: true }]} still style={{ height: 200 }} />
       <Row wrap>
-        <Button label="Directions" icon="directions" variant="secondary" onPress={() => directions.run()} style={{ flexGrow: 1 }} />
+        <DirectionsButton to={event} style={{ flexGrow: 1 }} />
         {event.status === "published" && <AddToCalendarButton event={event} style={{ flexGrow: 1 }} />}
       </Row>
     </Card>

@@ -8,6 +8,8 @@ export interface PlacesNote {
 
 const FEW_PLACES = 50
 
+export const ENTERED: PlacesNote = { label: "You're in", tone: "success" }
+
 /** Null for a distance without a cap. */
 export const placesNote = (placesLeft: number | null): PlacesNote | null => {
   if (placesLeft === null) return null

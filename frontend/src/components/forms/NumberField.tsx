@@ -4,7 +4,7 @@ import type { TextInputProps } from "react-native"
 import FieldFrame, { type FieldProps } from "./FieldFrame"
 import TextBox from "./TextBox"
 
-export interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values>, Pick<TextInputProps, "placeholder" | "inputMode" | "readOnly" | "autoFocus"> {
+export interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values>, Omit<TextInputProps, "value" | "onChangeText" | "onBlur"> {
   fill?: boolean
   /** For a number typed in another form than it is stored in. Null means that the text cannot be read. */
   parse?: (typed: string) => number | null

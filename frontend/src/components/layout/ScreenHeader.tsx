@@ -8,7 +8,7 @@ import IconButton from "@/components/ui/IconButton"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
 import { useUserId } from "@/hooks/useSession"
-import { space } from "@/theme"
+import { HEADER_HEIGHT, space } from "@/theme"
 
 export interface HeaderProps {
   title: string
@@ -27,7 +27,7 @@ const ScreenHeader = ({ title, subtitle, back, actions, bare, oneLine }: HeaderP
   const signedIn = useUserId() !== null
   const pathname = usePathname()
   return (
-    <Row gap="none" style={{ minHeight: 60, paddingVertical: space.xs, marginLeft: back ? -space.md : 0, marginRight: -space.sm }}>
+    <Row gap="none" style={{ minHeight: HEADER_HEIGHT, paddingVertical: space.xs, marginLeft: back ? -space.md : 0, marginRight: -space.sm }}>
       {back && <IconButton icon="back" label="Back" onPress={() => goBack(back)} />}
       <Column gap="none" fill>
         {title !== "" && <Text variant={back ? "heading" : "title"} role="heading" aria-level={1} numberOfLines={oneLine ? 1 : 2}>{title}</Text>}

@@ -10,8 +10,11 @@ import Section from "@/components/ui/Section"
 import Text from "@/components/ui/Text"
 import { deviceZone } from "@/device/zone"
 import { useMarkRead, useNotifications, useUnreadCount } from "@/hooks/useNotifications"
+import { useNotificationSettings } from "@/hooks/useNotificationSettings"
 import { useNow } from "@/hooks/useNow"
+import { usePushPermission } from "@/hooks/usePush"
 import NotificationRow from "./NotificationRow"
+import PermissionPrompt from "./PermissionPrompt"
 
 const dayName = (date: string, today: string): string => ["Today", "Yesterday"][daysBetween(date, today)] ?? formatDate(date)
 
@@ -23,17 +26,24 @@ const NotificationList = () => {
   const today = dateIn(useNow(), zone)
   const items = query.data?.items ?? []
   const [newest] = items
+  const settings = useNotificationSettings().data
+  const isUndecided = usePushPermission() === "undetermined"
 
   return (
     <PagedList
       query={query}
       keyOf={({ id }) => id}
       extraData={today}
-      header={newest && !!unread && (
-        <Row justify="space-between" wrap>
-          <Text tone="muted">{formatCount(unread)} unread</Text>
-          <Button label="Mark all read" icon="check" variant="secondary" writes busy={markRead.isPending} onPress={() => markRead.run({ upToId: newest.id })} />
-        </Row>
+      header={newest && (isUndecided || !!unread) && (
+        <>
+          {isUndecided && settings && <PermissionPrompt settings={settings} />}
+          {!!unread && (
+            <Row justify="space-between" wrap>
+              <Text tone="muted">{formatCount(unread)} unread</Text>
+              <Button label="Mark all read" icon="check" variant="secondary" writes busy={markRead.isPending} onPress={() => markRead.run({ upToId: newest.id })} />
+            </Row>
+          )}
+        </>
       )}
       renderItem={(item, index) => {
         const date = dateIn(item.createdAt, zone)

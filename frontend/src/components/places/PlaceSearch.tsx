@@ -10,11 +10,13 @@ import PlaceMatches from "./PlaceMatches"
 interface Props extends FrameProps {
   value: Pick<Place, "label"> | null
   onChange: (place: Place) => void
+  /** Text that is not a place yet, so that the form can refuse to go on without it. */
+  onType?: (text: string) => void
   autoFocus?: boolean
 }
 
 /** Chooses a town, a postal code or the device's position. */
-const PlaceSearch = ({ value, onChange, autoFocus, error, ...frame }: Props) => {
+const PlaceSearch = ({ value, onChange, onType, autoFocus, error, ...frame }: Props) => {
   // Null while the field shows the chosen place.
   const [typed, setTyped] = useState<string | null>(null)
   const matches = usePlaceMatches(typed ?? "")
@@ -34,6 +36,7 @@ const PlaceSearch = ({ value, onChange, autoFocus, error, ...frame }: Props) => 
         onChangeText={(text) => {
           locate.reset()
           setTyped(text)
+          onType?.(text.trim())
         }}
         onSubmitEditing={() => best && choose(best)}
         invalid={!!error}

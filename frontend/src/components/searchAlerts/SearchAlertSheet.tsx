@@ -1,7 +1,5 @@
-import { EVENT_TYPE_LABELS } from "@racefinder/shared/rules/eventTypes"
 import { DEFAULT_RADIUS_KM, LENGTH_PRESETS, radiusSteps } from "@racefinder/shared/rules/searchPresets"
 import { formatLength } from "@racefinder/shared/rules/units"
-import { EVENT_TYPES } from "@racefinder/shared/schemas/event"
 import { type SavedSearch, type SearchAlert, searchAlertInput } from "@racefinder/shared/schemas/searchAlert"
 import { useFormState, useWatch } from "react-hook-form"
 import ChoiceField from "@/components/forms/ChoiceField"
@@ -9,14 +7,12 @@ import DateField from "@/components/forms/DateField"
 import FieldFrame from "@/components/forms/FieldFrame"
 import FormSheet from "@/components/forms/FormSheet"
 import PlaceSearch from "@/components/places/PlaceSearch"
-import Chip from "@/components/ui/Chip"
-import Row from "@/components/ui/Row"
+import ChipChoice from "@/components/ui/ChipChoice"
 import { useSaveSearchAlert } from "@/hooks/useSearchAlerts"
 import { useAccount, useUnits } from "@/hooks/useSession"
 import { useZodForm } from "@/hooks/useZodForm"
-import { lengthsInWords, sameLengths } from "./searchWords"
+import { lengthsInWords, sameLengths, TYPE_OPTIONS } from "./searchWords"
 
-const TYPES = [{ value: null, label: "Any" }, ...EVENT_TYPES.map((type) => ({ value: type, label: EVENT_TYPE_LABELS[type], icon: type }))]
 const LENGTHS: readonly (Pick<SavedSearch, "minMeters" | "maxMeters"> & { label: string })[] = [{ label: "Any" }, ...LENGTH_PRESETS]
 
 /** Without an alert it makes a new one, around home. */
@@ -51,16 +47,18 @@ const SearchAlertSheet = ({ alert, onClose }: { alert?: SearchAlert, onClose: ()
         label="Near"
         value={{ label: draft.placeLabel ?? "" }}
         error={errors.placeLabel || errors.lat ? "Choose a place from the list" : undefined}
+        onType={() => form.setValue("placeLabel", "", { shouldDirty: true })}
         onChange={({ label, lat, lon }) => change({ placeLabel: label, lat, lon })}
       />
       <ChoiceField control={control} name="radiusKm" label="Within" options={radii.map((value) => ({ value, label: formatLength(value * 1000, units) }))} />
-      <ChoiceField control={control} name="type" label="Type" options={TYPES} />
+      <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
       <FieldFrame label="Distance">
-        <Row wrap role="radiogroup" aria-label="Distance" style={{ rowGap: 0 }}>
-          {lengths.map(({ label, minMeters = null, maxMeters = null }) => (
-            <Chip key={label} role="radio" label={label} selected={sameLengths(draft, { minMeters, maxMeters })} onPress={() => change({ minMeters, maxMeters })} />
-          ))}
-        </Row>
+        <ChipChoice
+          label="Distance"
+          options={lengths.map((length) => ({ value: length, label: length.label }))}
+          value={lengths.find((length) => sameLengths(draft, length))}
+          onChange={({ minMeters = null, maxMeters = null }) => change({ minMeters, maxMeters })}
+        />
       </FieldFrame>
       <DateField control={control} name="from" label="First date (optional)" nullable />
       <DateField control={control} name="to" label="Last date (optional)" nullable />

@@ -26,7 +26,7 @@ const Notice = ({ tone = "neutral", icon = DEFAULT_ICONS[tone], title, message, 
       <Column gap="xs" fill>
         {title && <Text variant="strong" color={tones[tone].text}>{title}</Text>}
         <Text variant="small" color={tones[tone].text}>{message}</Text>
-        {children ? <Row wrap>{children}</Row> : null}
+        {children ? <Row wrap style={{ paddingTop: space.xs }}>{children}</Row> : null}
       </Column>
     </Row>
   </SurfaceContext>

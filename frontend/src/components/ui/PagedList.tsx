@@ -14,12 +14,14 @@ interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"
   keyOf: (item: Item) => string
   renderItem: (item: Item, index: number) => ReactElement
   empty: ReactNode
+  /** What to do meanwhile, when the list cannot load offline. */
+  offline?: ReactNode
   /** Scrolls with the list. */
   header?: ReactNode
 }
 
 /** A virtual list that loads pages as it scrolls. Use it in a Screen with `scroll={false}`. */
-const PagedList = <Item,>({ query, keyOf, renderItem, empty, header, ...props }: Props<Item>) => {
+const PagedList = <Item,>({ query, keyOf, renderItem, empty, offline, header, ...props }: Props<Item>) => {
   const [pulled, setPulled] = useState(false)
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
@@ -34,7 +36,7 @@ const PagedList = <Item,>({ query, keyOf, renderItem, empty, header, ...props }:
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={{ paddingBottom: space.sm }}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null}
-      ListEmptyComponent={<View><Loaded query={query}>{() => empty}</Loaded></View>}
+      ListEmptyComponent={<View><Loaded query={query} offline={offline}>{() => empty}</Loaded></View>}
       ListFooterComponent={<View><ShowMore query={query} /></View>}
       onEndReached={() => !query.isError && loadMore()}
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.yellow} />}

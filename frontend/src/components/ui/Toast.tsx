@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { toastDismissed } from "@/reducers/toastSlice"
 import { useAppDispatch, useAppSelector } from "@/store/store"
-import { colors, contentWidths, radius, space } from "@/theme"
+import { colors, contentWidths, HEADER_HEIGHT, radius, space } from "@/theme"
 import Notice from "./Notice"
 import TopLayer from "./TopLayer"
 import Touchable from "./Touchable"
@@ -24,7 +24,7 @@ const Toast = () => {
 
   return (
     <TopLayer>
-      <View role="status" style={[styles.lane, { top: top + space.sm }]}>
+      <View role="status" style={[styles.lane, { top: top + HEADER_HEIGHT }]}>
         {toast && (
           <Touchable href={toast.link} onPress={() => dispatch(toastDismissed())} style={styles.toast}>
             <Notice tone={toast.tone} title={toast.title} message={toast.message} />
@@ -36,8 +36,7 @@ const Toast = () => {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the header's buttons on both sides.
-  lane: { position: "absolute", left: 56, right: 56, zIndex: 10_000, alignItems: "center", pointerEvents: "box-none" },
+  lane: { position: "absolute", left: space.lg, right: space.lg, zIndex: 10_000, alignItems: "center", pointerEvents: "box-none" },
   toast: { width: "100%", maxWidth: contentWidths.narrow, borderRadius: radius.md, boxShadow: `0 4px 16px ${colors.scrim}` },
 })
 

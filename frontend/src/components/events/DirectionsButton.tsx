@@ -1,0 +1,11 @@
+import type { Point } from "@racefinder/shared/rules/geo"
+import Button, { type ButtonProps } from "@/components/ui/Button"
+import { openDirections } from "@/device/directions"
+import { useAction } from "@/hooks/useAction"
+
+const DirectionsButton = ({ to, style }: { to: Point } & Pick<ButtonProps, "style">) => {
+  const directions = useAction(() => openDirections(to))
+  return <Button label="Directions" icon="directions" variant="secondary" onPress={() => directions.run()} style={style} />
+}
+
+export default DirectionsButton
