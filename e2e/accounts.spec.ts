@@ -46,6 +46,8 @@ test("profile setup keeps the home, units, zone and an alert, and returns to the
   const page = await open(site, null, "/more/alerts", { timezoneId: "Europe/Oslo" })
   await signUp(page, "noor@example.com")
   await field(page, "Home location").fill("Tromso")
+  await button(page, "Continue").click()
+  await expect(page.getByText("Choose a place from the list")).toBeInViewport()
   await page.getByText(/^Tromsø/).first().click()
   await page.getByRole("radio", { name: "Miles" }).click()
   await page.getByRole("switch", { name: "Approve new followers" }).click()
@@ -126,7 +128,7 @@ test("a provider's answer for the phone app is offered to the app", async ({ ope
   await expect(button(page, "Return to the app")).toBeVisible()
 })
 
-test("Account edits the profile, the photo and the password, and downloads the data", async ({ open }) => {
+test("Account edits the profile, the photo, the address and the password, and downloads the data", async ({ open }) => {
   const runner = await site.member("Noor")
   const page = await open(site, runner, "/more/account")
   await field(page, "Phone number").fill("+47 555 01 234")
@@ -136,6 +138,13 @@ test("Account edits the profile, the photo and the password, and downloads the d
   await expect(page.locator("img[src*='/api/media/']")).toHaveJSProperty("naturalWidth", 60)
   await button(page, "Save profile").click()
   await expect(page.getByText("Your profile is saved.")).toBeVisible()
+
+  await button(page, "Change email").click()
+  await field(page, "New email").fill("Noor.Moved@example.com")
+  await field(page, "Your password").fill(PASSWORD)
+  await button(page, "Save address").click()
+  await expect(page.getByText("You now sign in with noor.moved@example.com.")).toBeVisible()
+  expect((await accountOf("noor.moved@example.com")).user.id).toBe(runner.id)
 
   await button(page, "Change password").click()
   await field(page, "Current password").fill(PASSWORD)

@@ -24,6 +24,7 @@ test("an empty server asks where to look, and a refused location leads to a type
   await expect(page.getByText(/Type a town or postal code instead/)).toBeVisible()
   await button(page, "Type a place").click()
   await page.getByRole("textbox", { name: "Around" }).fill("munchen")
+  await expect(button(page, "Choose a place from the list")).toBeDisabled()
   await button(page, "Munich, Bavaria, Germany").click()
   await expect(button(page, "Where: Munich, 50 km")).toBeVisible()
   await expect(page.getByText("Where do you run?")).toBeHidden()
@@ -60,6 +61,8 @@ test("a 10 km road race 20 km away is found at 50 km, not at 10, and the empty s
   await button(page, "Widen the search").click()
   await button(page, "1 race within 25 km").click()
   await expect(card(page, "Lakeside 10K")).toBeVisible()
+  await chip(page, "Road").click()
+  await expect(card(page, "Forest Ten")).toBeVisible()
 })
 
 test("a saved race is in My calendar with its day count", async ({ open }) => {
@@ -105,6 +108,8 @@ test("filters live in the address and are remembered, and Back keeps the scroll 
   await expect(page).toHaveURL(/minMeters=9600/)
   await expect(page.getByText("32 races", { exact: true })).toBeVisible()
 
+  // A busy browser is never idle, and the list must still grow.
+  await page.addInitScript(() => Object.assign(window, { requestIdleCallback: () => 1 }))
   await page.goto("/")
   await expect(chip(page, "10K")).toBeChecked()
   await expect(page).toHaveURL(/minMeters=9600/)
@@ -114,13 +119,19 @@ test("filters live in the address and are remembered, and Back keeps the scroll 
   await expect(async () => {
     await page.mouse.wheel(0, 500)
     await expect(late).toBeInViewport({ ratio: 1, timeout: 200 })
-  }).toPass({ intervals: [50] })
+  }).toPass({ intervals: [50], timeout: 40_000 })
   const { y } = await late.boundingBox()
   await late.click()
   await expect(page.getByRole("heading", { name: "Distances" })).toBeVisible()
   await page.goBack()
   await expect.poll(async () => (await late.boundingBox())?.y).toBeCloseTo(y, -1)
   await expect(page).toHaveURL(/minMeters=9600/)
+
+  await button(page, "Filters").click()
+  await expect(page.getByRole("dialog")).toBeVisible()
+  await page.goForward()
+  await expect(page.getByRole("heading", { name: "Week 25 Dash" })).toBeVisible()
+  await expect(page.getByRole("dialog")).toBeHidden()
 })
 
 test("beside the list, the map shows every match, previews a race and searches where it is dragged", async ({ open }) => {

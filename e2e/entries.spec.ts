@@ -34,7 +34,9 @@ test.describe("with test cards", () => {
   }
 
   test("a decline keeps the checkout, which resumes, pays with a discount and shows in the calendar", async ({ open }) => {
-    const { director, runner, race } = await stage({ title: "Canal 10K", merchItems: [{ name: "Shirt", priceCents: 1500, sizes: ["S", "M"], stock: 5 }] })
+    const { director, runner, race } = await stage({
+      title: "Canal 10K", waiverText: "I run at my own risk. ".repeat(40), merchItems: [{ name: "Shirt", priceCents: 1500, sizes: ["S", "M"], stock: 5 }],
+    })
     const desk = await open(site, director, `/manage/${race.id}/discounts`)
     await button(desk, "New discount code").click()
     await desk.getByRole("textbox", { name: "Code", exact: true }).fill("club20")
@@ -47,9 +49,13 @@ test.describe("with test cards", () => {
     page.on("request", (request) => sent.push(request.postData() ?? ""))
     await fillAthlete(page)
     await page.getByRole("radiogroup", { name: "Shirt size" }).last().getByRole("radio", { name: "M" }).click()
-    await page.getByRole("textbox", { name: "Discount code" }).fill("wrong")
     await button(page, "Continue to payment").click()
-    await expect(page.getByText("This race has no such code")).toBeVisible()
+    await expect(page.getByText("Accept the waiver to enter")).toBeInViewport()
+    await page.getByRole("switch", { name: "I accept the waiver" }).click()
+    await page.getByRole("textbox", { name: "Discount code" }).fill("wrong")
+    await page.getByRole("heading", { name: "Distance" }).scrollIntoViewIfNeeded()
+    await button(page, "Continue to payment").click()
+    await expect(page.getByText("This race has no such code")).toBeInViewport()
     await page.getByRole("textbox", { name: "Discount code" }).fill("club20")
     await button(page, "Continue to payment").click()
     await expect(page.getByText(/Your place is held for (9|10):/)).toBeInViewport()
@@ -98,7 +104,9 @@ test.describe("with test cards", () => {
     await expect(ticketCode(page)).toBeVisible()
 
     await page.route("**/api/**", (route) => route.abort())
-    await page.reload()
+    await page.goto("/")
+    await page.getByRole("link", { name: "Open my calendar and tickets" }).click()
+    await page.getByRole("link", { name: "Ticket for Tiergarten Dash" }).click()
     await expect(ticketCode(page)).toBeVisible()
   })
 
@@ -126,13 +134,18 @@ test.describe("with test cards", () => {
     await expect(ticketCode(page)).toBeVisible()
   })
 
-  test("a runner switches distance, hides the entry and cancels it", async ({ open }) => {
+  test("a runner switches distance, corrects their details, hides the entry and cancels it", async ({ open }) => {
     const { runner, distanceId } = await stage({ distances: TWO_DISTANCES, refundPercent: 50 })
     const page = await open(site, runner, `/tickets/${(await enter(runner, distanceId)).id}`)
     await button(page, "Switch distance").click()
     await page.getByRole("radio", { name: /Half.*€15 more/ }).click()
     await payWith(page, "4242 4242 4242 4242")
     await expect(page.getByText("Half entry")).toBeVisible()
+
+    await button(page, "Edit your details").click()
+    await page.getByRole("textbox", { name: "Emergency contact" }).fill("Ola, 030 7654321")
+    await button(page, "Save details").click()
+    await expect(page.getByText("Emergency contact: Ola, 030 7654321")).toBeVisible()
 
     const sharing = page.getByRole("switch", { name: "Show my followers that I'm going" })
     await sharing.click()

@@ -1,14 +1,13 @@
 import type { Page } from "@racefinder/shared/schemas/common"
 import type { Circle, ListedPerson, Profile } from "@racefinder/shared/schemas/people"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { useDebounce } from "use-debounce"
 import { fetchPeople, fetchProfile } from "@/services/peopleService"
 import { type Action, useAction } from "./useAction"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
-import { TYPING_PAUSE_MS } from "./usePlaces"
+import { useSettledText } from "./useSettledText"
 
 export const usePeople = (typed: string, circle?: Circle): PagedQuery<Page<ListedPerson>> => {
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
+  const q = useSettledText(typed)
   return usePagedQuery(["people", "list", circle, q], (cursor) => fetchPeople({ q, circle, cursor }), { keepsPrevious: q !== "" })
 }
 

@@ -15,6 +15,8 @@ export const confirmEmail = (token: string) => request(accountsApi.confirmEmail,
 
 export const fetchAccount = () => request(accountsApi.me)
 export const updateAccount = (body: BodyOf<typeof accountsApi.updateMe>) => request(accountsApi.updateMe, { body })
+export const changeEmail = (body: BodyOf<typeof accountsApi.changeEmail>) => request(accountsApi.changeEmail, { body })
+
 export const changePassword = (body: BodyOf<typeof accountsApi.changePassword>) => request(accountsApi.changePassword, { body })
 export const recordPurchase = (body: BodyOf<typeof accountsApi.recordPurchase>) => request(accountsApi.recordPurchase, { body })
 export const fetchOwnData = () => request(accountsApi.downloadData)

@@ -11,10 +11,11 @@ import { useAction } from "@/hooks/useAction"
 import { useSignOut } from "@/hooks/useSession"
 import { fetchOwnData } from "@/services/accountService"
 import AskForFeesButton from "./AskForFeesButton"
+import ChangeEmailSheet from "./ChangeEmailSheet"
 import ChangePasswordSheet from "./ChangePasswordSheet"
 
 const AccountSettings = ({ account }: { account: Account }) => {
-  const [changingPassword, setChangingPassword] = useState(false)
+  const [changing, setChanging] = useState<"email" | "password">()
   const download = useAction(async () => saveFile("my-data.json", await fetchOwnData(), "application/json"))
   const signOut = useSignOut()
   const passwordLabel = account.hasPassword ? "Change password" : "Set a password"
@@ -22,7 +23,10 @@ const AccountSettings = ({ account }: { account: Account }) => {
     <>
       <Card title="Signing in">
         <Fact icon="mail">{account.email}</Fact>
-        <Button label={passwordLabel} icon="lock" variant="secondary" writes onPress={() => setChangingPassword(true)} />
+        {account.hasPassword
+          ? <Button label="Change email" icon="edit" variant="secondary" writes onPress={() => setChanging("email")} />
+          : <Text variant="small" tone="muted">To change this address, set a password first.</Text>}
+        <Button label={passwordLabel} icon="lock" variant="secondary" writes onPress={() => setChanging("password")} />
         <Button label="Sign out" icon="signOut" variant="secondary" onPress={signOut} />
       </Card>
       {account.feeApproval && (
@@ -36,7 +40,8 @@ const AccountSettings = ({ account }: { account: Account }) => {
         <Button label="Download my data" icon="download" variant="secondary" writes busy={download.isPending} onPress={() => download.run()} />
         <Button label="Delete my account" icon="delete" variant="danger" href={links.deleteAccount} />
       </Card>
-      {changingPassword && <ChangePasswordSheet title={passwordLabel} hasPassword={account.hasPassword} onClose={() => setChangingPassword(false)} />}
+      {changing === "email" && <ChangeEmailSheet onClose={() => setChanging(undefined)} />}
+      {changing === "password" && <ChangePasswordSheet title={passwordLabel} hasPassword={account.hasPassword} onClose={() => setChanging(undefined)} />}
     </>
   )
 }

@@ -1,5 +1,5 @@
 import { type Control, useWatch } from "react-hook-form"
-import { GENDERS, SHIRT_SIZES } from "@/components/entries/athleteOptions"
+import { EMERGENCY_CONTACT, GENDERS, SHIRT_SIZES } from "@/components/entries/athleteOptions"
 import { SHARING_LABEL } from "@/components/entries/SharingSwitch"
 import ChoiceField from "@/components/forms/ChoiceField"
 import DateField from "@/components/forms/DateField"
@@ -17,7 +17,7 @@ const AthleteFields = ({ control, minAge }: { control: Control<CheckoutValues>, 
       <DateField control={control} name="birthDate" label="Birth date" hint={`Year first, such as 1990-04-25.${ageRule}`} typedOnly />
       {isUnderAge(birthDate) && <TextField control={control} name="guardianName" label="Parent or guardian" hint="The adult who agrees to this entry." nullable />}
       <ChoiceField control={control} name="gender" label="Gender" options={genders} />
-      <TextField control={control} name="emergencyContact" label="Emergency contact" hint="A name and a phone number. Only the race's directors see it." />
+      <TextField control={control} name="emergencyContact" {...EMERGENCY_CONTACT} />
       <ChoiceField control={control} name="shirtSize" label="Shirt size" options={SHIRT_SIZES} />
       {!isUnderAge(birthDate) && <ToggleField control={control} name="showToFollowers" label={SHARING_LABEL} />}
     </Card>

@@ -27,7 +27,7 @@ interface Props {
 
 /** The order cannot be paid as it stands, however often Pay is pressed. */
 const needsNewOrder = (error: unknown): error is ApiError =>
-  error instanceof ApiError && (["price_changed", "out_of_stock", "sold_out"].includes(error.code) || "discountCode" in error.fields)
+  error instanceof ApiError && (["price_changed", "out_of_stock", "sold_out", "terms_changed"].includes(error.code) || "discountCode" in error.fields)
 
 const PaymentStep = ({ event, hold: firstCopy, onChangeOrder, onPaid }: Props) => {
   const hold = useRegistration(firstCopy.id).data ?? firstCopy

@@ -2,7 +2,7 @@ import { greatCircleKm, type Point } from "@racefinder/shared/rules/geo"
 import { formatFee, formatMoney } from "@racefinder/shared/rules/money"
 import type { RaceSummary } from "@racefinder/shared/schemas/search"
 import type { Units } from "@racefinder/shared/schemas/user"
-import { ENTERED, placesNote, type PlacesNote } from "@/components/events/placesNote"
+import { ENTERED, type PlacesNote, scarcityNote } from "@/components/events/placesNote"
 import { formatReach } from "./words"
 
 // With a filter on, a card speaks of the distances that were asked for.
@@ -23,8 +23,7 @@ export const whereOf = (race: RaceSummary, centre: Point | null, units: Units): 
 export const availabilityOf = (race: RaceSummary): PlacesNote | null => {
   if (race.entered) return ENTERED
   if (new Date(race.registrationClosesAt) <= new Date()) return { label: "Entries closed", tone: "neutral" }
-  const note = placesNote(fitting(race).reduce<number | null>((sum, { placesLeft }) => sum === null || placesLeft === null ? null : sum + placesLeft, 0))
-  return note?.tone === "neutral" ? null : note
+  return scarcityNote(fitting(race).reduce<number | null>((sum, { placesLeft }) => sum === null || placesLeft === null ? null : sum + placesLeft, 0))
 }
 
 export const friendsGoing = ({ friends: [first], friendCount }: RaceSummary): string =>

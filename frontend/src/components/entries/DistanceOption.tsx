@@ -1,7 +1,8 @@
 import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
 import { View } from "react-native"
-import { placesNote } from "@/components/events/placesNote"
+import { ENTERED, type PlacesNote, scarcityNote } from "@/components/events/placesNote"
+import Badge from "@/components/ui/Badge"
 import Column from "@/components/ui/Column"
 import Row from "@/components/ui/Row"
 import { useSurface } from "@/components/ui/surface"
@@ -20,15 +21,15 @@ interface Props {
   onPress: () => void
 }
 
-const availability = ({ placesLeft }: Distance, { entryId, soldOut }: Standing): string | false => {
-  if (entryId) return "Entered"
-  if (soldOut) return "Sold out"
-  const note = placesNote(placesLeft)
-  return note?.tone === "warning" && note.label
+const availability = ({ placesLeft }: Distance, { entryId, soldOut }: Standing): PlacesNote | null => {
+  if (entryId) return ENTERED
+  // The last place may be held for this very runner.
+  return placesLeft === 0 && !soldOut ? null : scarcityNote(placesLeft)
 }
 
 const DistanceOption = ({ event, distance, standing, price, selected, ...props }: Props) => {
   const surface = useSurface()
+  const note = availability(distance, standing)
   return (
     <Touchable
       role="radio"
@@ -40,7 +41,8 @@ const DistanceOption = ({ event, distance, standing, price, selected, ...props }
         <View style={{ width: 20, height: 20, borderRadius: radius.pill, borderWidth: selected ? 6 : 2, borderColor: selected ? surface.button : colors.outline }} />
         <Column gap="none" fill>
           <Text variant="strong">{distance.name}</Text>
-          <Text variant="small" tone="muted">{[formatDayAndTime(distance.startTime, event.timezone), availability(distance, standing)].filter(Boolean).join(" · ")}</Text>
+          <Text variant="small" tone="muted">{formatDayAndTime(distance.startTime, event.timezone)}</Text>
+          {note && <Row><Badge {...note} /></Row>}
         </Column>
         <Text variant="heading">{price}</Text>
       </Row>

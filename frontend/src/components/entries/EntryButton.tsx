@@ -14,7 +14,8 @@ const EntryButton = ({ event, distance }: { event: EventDetail, distance: Distan
   const checkout = links.checkout(event.id, distance.id)
 
   if (entryId) return <Button label="View ticket" icon="ticket" variant="secondary" href={links.ticket(entryId)} />
-  if (!entriesAreOpen(event, now)) return <Button label={event.status === "draft" ? "Opens when published" : "Entries closed"} variant="secondary" disabled />
+  if (event.status === "cancelled" || event.status === "completed") return null
+  if (!entriesAreOpen(event, now)) return <Button label={event.status === "draft" ? "Opens when published" : "Entries closed"} disabled />
   if (hold) return <Button label="Resume checkout" icon="clock" writes href={checkout} />
   return (
     <Column gap="sm">

@@ -23,7 +23,7 @@ const PAYMENT_NOTES: Record<string, string> = { test: "Test payment: no money mo
 const Ticket = ({ entry }: { entry: Registration }) => {
   const event = useEvent(entry.eventId).data
   const isOwn = useUserId() === entry.userId
-  const { title, currency } = entry.event
+  const { currency } = entry.event
   const paymentNote = PAYMENT_NOTES[entry.paidWith ?? ""] ?? (entry.paymentRef && `Payment reference ${entry.paymentRef}`)
   return (
     <Screen title="Ticket" back={links.calendar} width="wide" offlineMessage="You are offline. Your ticket still works.">
@@ -47,7 +47,7 @@ const Ticket = ({ entry }: { entry: Registration }) => {
               {paymentNote && <Fact small icon="card">{paymentNote}</Fact>}
               {event && isValidTicket(entry) && entry.amountCents > 0 && <Fact small icon="refund">{refundPolicy(event)}</Fact>}
             </Card>
-            <ListRow icon="flag" title="Race page" detail={title} href={links.event(entry.eventId)} />
+            <ListRow icon="flag" title="Race page" href={links.event(entry.eventId)} />
           </>}
         />
       )}

@@ -6,15 +6,19 @@ import { useState } from "react"
 import AddToCalendarButton from "@/components/schedule/AddToCalendarButton"
 import Button from "@/components/ui/Button"
 import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import IconButton from "@/components/ui/IconButton"
 import ListRow from "@/components/ui/ListRow"
 import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
 import { cancelRegistration } from "@/services/registrationService"
 import { askToConfirm } from "@/store/confirmation"
+import AthleteSheet from "./AthleteSheet"
 import SharingSwitch from "./SharingSwitch"
 import SwitchSheet from "./SwitchSheet"
 
 const TicketActions = ({ entry, event }: { entry: Registration, event?: EventDetail }) => {
   const [switching, setSwitching] = useState(false)
+  const [correcting, setCorrecting] = useState(false)
   const cancel = useEntryAction(async () => rememberRegistration(await cancelRegistration(entry.id)), "Your entry has been cancelled.")
   const { cancelRefundCents, amountCents, event: { currency, title } } = entry
 
@@ -27,10 +31,19 @@ const TicketActions = ({ entry, event }: { entry: Registration, event?: EventDet
   return (
     <Card>
       <SharingSwitch entry={entry} />
-      <ListRow icon="goal" title={entry.goalSeconds || entry.goalNote ? "Edit your goal" : "Set a goal"} href={links.goal(entry.id)} />
+      <Column gap="none">
+        <ListRow icon="goal" title={entry.goalSeconds || entry.goalNote ? "Edit your goal" : "Set a goal"} href={links.goal(entry.id)} />
+        <ListRow
+          icon="person"
+          title="Your details"
+          detail={[`Emergency contact: ${entry.emergencyContact ?? "none"}`, entry.shirtSize && `Shirt size: ${entry.shirtSize}`].filter(Boolean).join("\n")}
+          trailing={!entry.checkedInAt && <IconButton icon="edit" label="Edit your details" writes onPress={() => setCorrecting(true)} />}
+        />
+      </Column>
       <AddToCalendarButton event={{ id: entry.eventId, title }} distanceId={entry.distanceId} />
       {entry.canSwitch && event && event.distances.length > 1 && <Button label="Switch distance" icon="swap" variant="secondary" writes onPress={() => setSwitching(true)} />}
       {cancelRefundCents !== null && <Button label="Cancel entry" variant="danger" writes busy={cancel.isPending} onPress={() => confirmCancel(cancelRefundCents)} />}
+      {correcting && <AthleteSheet entry={entry} onClose={() => setCorrecting(false)} />}
       {switching && event && <SwitchSheet entry={entry} event={event} onClose={() => setSwitching(false)} />}
     </Card>
   )

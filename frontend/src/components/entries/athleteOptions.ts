@@ -6,3 +6,5 @@ export const GENDERS = [
 ]
 
 export const SHIRT_SIZES = [{ value: null, label: "None" }, ...["XS", "S", "M", "L", "XL", "XXL"].map((size) => ({ value: size, label: size }))]
+
+export const EMERGENCY_CONTACT = { label: "Emergency contact", hint: "A name and a phone number. Only the race's directors see it." }

@@ -15,3 +15,6 @@ export const placesNote = (placesLeft: number | null): PlacesNote | null => {
   if (placesLeft === null) return null
   return placesLeft === 0 ? { label: "Sold out", tone: "danger" } : { label: `${countOf(placesLeft, "place")} left`, tone: placesLeft <= FEW_PLACES ? "warning" : "neutral" }
 }
+
+/** The note only when places are few or gone. */
+export const scarcityNote = (placesLeft: number | null): PlacesNote | null => placesLeft !== null && placesLeft <= FEW_PLACES ? placesNote(placesLeft) : null

@@ -3,11 +3,12 @@ import { useState } from "react"
 import FieldFrame, { type FrameProps } from "@/components/forms/FieldFrame"
 import TextBox from "@/components/forms/TextBox"
 import Button from "@/components/ui/Button"
+import Column from "@/components/ui/Column"
 import Row from "@/components/ui/Row"
 import { useLocate, usePlaceMatches } from "@/hooks/usePlaces"
 import PlaceMatches from "./PlaceMatches"
 
-interface Props extends FrameProps {
+interface Props extends Omit<FrameProps, "fill"> {
   value: Pick<Place, "label"> | null
   onChange: (place: Place) => void
   /** Text that is not a place yet, so that the form can refuse to go on without it. */
@@ -28,29 +29,31 @@ const PlaceSearch = ({ value, onChange, onType, autoFocus, error, ...frame }: Pr
   const [best] = typed && !matches.isPlaceholderData ? matches.data?.items ?? [] : []
 
   return (
-    <FieldFrame {...frame} error={locate.error?.message ?? error}>
-      <TextBox
-        label={frame.label}
-        placeholder="Town or postal code"
-        value={typed ?? value?.label ?? ""}
-        onChangeText={(text) => {
-          locate.reset()
-          setTyped(text)
-          onType?.(text.trim())
-        }}
-        onSubmitEditing={() => best && choose(best)}
-        invalid={!!error}
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        autoComplete="off"
-        selectTextOnFocus
-        enterKeyHint="search"
-        maxLength={200}
-      />
+    <Column gap="xs">
+      <FieldFrame {...frame} error={locate.error?.message ?? error}>
+        <TextBox
+          label={frame.label}
+          placeholder="Town or postal code"
+          value={typed ?? value?.label ?? ""}
+          onChangeText={(text) => {
+            locate.reset()
+            setTyped(text)
+            onType?.(text.trim())
+          }}
+          onSubmitEditing={() => best && choose(best)}
+          invalid={!!error}
+          autoFocus={autoFocus}
+          autoCorrect={false}
+          autoComplete="off"
+          selectTextOnFocus
+          enterKeyHint="search"
+          maxLength={200}
+        />
+      </FieldFrame>
       {typed?.trim()
         ? <PlaceMatches query={matches} onChoose={choose} />
         : <Row><Button label="Use my location" icon="locate" variant="plain" writes busy={locate.isPending} onPress={() => locate.mutate()} /></Row>}
-    </FieldFrame>
+    </Column>
   )
 }
 
