@@ -104,9 +104,11 @@ test.describe("with test cards", () => {
     await expect(ticketCode(page)).toBeVisible()
 
     await page.route("**/api/**", (route) => route.abort())
+    await page.reload()
+    await expect(ticketCode(page)).toBeVisible()
     await page.goto("/")
     await page.getByRole("link", { name: "Open my calendar and tickets" }).click()
-    await page.getByRole("link", { name: "Ticket for Tiergarten Dash" }).click()
+    await page.getByRole("link", { name: "Ticket for Spree 10K" }).click()
     await expect(ticketCode(page)).toBeVisible()
   })
 

@@ -29,7 +29,9 @@ const FeeApprovalsScreen = () => {
               : "Approvals take effect once this site runs in production with a payment gateway."}
           />
         )}
-        empty={<EmptyState icon="card" title={approved ? "Nobody is approved yet" : "Nobody is waiting"} message="Directors ask from their race's editor, and you get an email when one does." />}
+        empty={(
+          <EmptyState icon="card" title={approved ? "Nobody is approved yet" : "Nobody is waiting"} message="Directors ask from their race's editor, and you get an email." />
+        )}
       />
     </Screen>
   )

@@ -32,7 +32,13 @@ const PasswordField = <Values extends FieldValues>({ control, name, label, isNew
           autoCorrect={false}
           style={styles.box}
         />
-        <IconButton icon={shown ? "hidden" : "visible"} label={shown ? "Hide what I typed" : "Show what I typed"} color={colors.slate} onPress={() => setShown(!shown)} style={styles.eye} />
+        <IconButton
+          icon={shown ? "hidden" : "visible"}
+          label={shown ? "Hide what I typed" : "Show what I typed"}
+          color={colors.slate}
+          onPress={() => setShown(!shown)}
+          style={styles.eye}
+        />
       </View>
     </FieldFrame>
   )

@@ -14,7 +14,9 @@ const SupporterOffer = () => {
   return (
     <>
       <Loaded query={products}>
-        {(offered) => offered.length === 0 ? <EmptyState icon="star" title="Nothing is on sale" message="The store has no offer for you at the moment." /> : offered.map((product) => (
+        {(offered) => offered.length === 0 ? (
+          <EmptyState icon="star" title="Nothing is on sale" message="The store has no offer for you at the moment." />
+        ) : offered.map((product) => (
           <Card key={product.id}>
             <EmptyState icon="star" title={product.title} message={product.description}>
               <Button label={`Get it · ${product.price}`} writes busy={buy.isPending} onPress={() => buy.run(product.id)} />

@@ -16,7 +16,11 @@ const ItemActions = ({ item, prominent }: { item: CalendarItem, prominent?: bool
   const foot = !prominent && styles.cardFoot
   if (!isLive(item)) return null
   if (kind === "saved" && now < new Date(item.registrationClosesAt)) {
-    return <Row justify="flex-end" style={foot}><Button label="Register" aria-label={`Register for ${title}`} icon="ticket" variant={main} style={style} href={links.checkout(eventId)} writes /></Row>
+    return (
+      <Row justify="flex-end" style={foot}>
+        <Button label="Register" aria-label={`Register for ${title}`} icon="ticket" variant={main} style={style} href={links.checkout(eventId)} writes />
+      </Row>
+    )
   }
   const goal = entry?.goalSeconds || entry?.goalNote ? "Edit goal" : "Set a goal"
   return entry && (

@@ -9,7 +9,8 @@ const KindBadge = ({ item: { eventStatus, entry, shift } }: { item: CalendarItem
   if (entry) return <Badge icon="checkCircle" tone="success" label={entry.checkedIn ? "Checked in" : "Registered"} />
   if (!shift) return <Badge icon="bookmark" label="Saved" />
   if (shift.status === "leading") return <Badge icon="volunteer" tone="success" label="Shift lead" />
-  return ON_DUTY.includes(shift.status) ? <Badge icon="volunteer" tone="success" label="Volunteering" /> : <Badge icon="volunteer" tone="warning" label={STATUS_LABELS[shift.status]} />
+  if (ON_DUTY.includes(shift.status)) return <Badge icon="volunteer" tone="success" label="Volunteering" />
+  return <Badge icon="volunteer" tone="warning" label={STATUS_LABELS[shift.status]} />
 }
 
 export default KindBadge

@@ -31,7 +31,13 @@ const DiscoverToolbar = ({ discover }: { discover: Discover }) => {
       <Row>
         <View style={layout.fill}><NameSearch value={filters.q ?? ""} onChange={(q) => change({ q })} /></View>
         {isWide && <View style={{ width: 300 }}>{place}</View>}
-        <IconButton icon="filter" label="Filters" count={countInUse(filters)} onPress={() => setFiltering(true)} style={{ width: 48, height: 48, backgroundColor: colors.navyRaised }} />
+        <IconButton
+          icon="filter"
+          label="Filters"
+          count={countInUse(filters)}
+          onPress={() => setFiltering(true)}
+          style={{ width: 48, height: 48, backgroundColor: colors.navyRaised }}
+        />
       </Row>
       {!isWide && (
         <Row style={{ paddingTop: 4 }}>

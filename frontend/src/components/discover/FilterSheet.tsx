@@ -67,7 +67,12 @@ const FilterSheet = ({ discover: { filters, search, centre, today, change }, onC
       <Row align="flex-end">
         <Button label="Clear all" variant="plain" onPress={() => apply(Object.assign({}, ...Object.values(CLEARED)) as DiscoverFilters)} />
         <Column fill>
-          <SubmitButton control={control} writes={false} label={`Show ${count === undefined ? "races" : countOf(count, "race")}`} onPress={form.submitWith((values) => apply(toChanges(values)))} />
+          <SubmitButton
+            control={control}
+            writes={false}
+            label={`Show ${count === undefined ? "races" : countOf(count, "race")}`}
+            onPress={form.submitWith((values) => apply(toChanges(values)))}
+          />
         </Column>
       </Row>
     )}>

@@ -37,7 +37,10 @@ const NoMatches = ({ discover, search }: { discover: Discover, search: SearchInp
   })
   // A town that was typed is a better guess than dropping what was typed.
   const dropsText = widenings.findIndex(({ kind }) => kind === "text")
-  if (town) offers.splice(dropsText < 0 ? offers.length : dropsText, 0, { label: `Look around ${town.label.replace(/,.*,/, ",")}`, changes: { ...aroundCentre(town), ...CLEARED.text } })
+  if (town) {
+    const aroundTown = { label: `Look around ${town.label.replace(/,.*,/, ",")}`, changes: { ...aroundCentre(town), ...CLEARED.text } }
+    offers.splice(dropsText < 0 ? offers.length : dropsText, 0, aroundTown)
+  }
 
   return (
     <EmptyState icon="search" title={NO_MATCHES}>

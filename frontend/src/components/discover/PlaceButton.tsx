@@ -32,7 +32,8 @@ const PlaceButton = ({ discover }: { discover: Discover }) => {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: space.xs + 2, paddingHorizontal: space.md, borderRadius: radius.md, backgroundColor: colors.navyRaised,
+    minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: space.xs + 2,
+    paddingHorizontal: space.md, borderRadius: radius.md, backgroundColor: colors.navyRaised,
   },
   reach: { flexGrow: 1, flexShrink: 0 },
 })

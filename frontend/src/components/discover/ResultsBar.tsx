@@ -20,7 +20,14 @@ const ResultsBar = ({ discover, total }: { discover: Discover, total: number }) 
     <Row gap="none" wrap style={{ marginTop: -space.xs, marginBottom: -space.sm, marginRight: -space.sm }}>
       <Text variant="heading" tone="body" role="status" style={{ flexGrow: 1 }}>{countOf(total, "race")}</Text>
       <SearchAlert discover={discover} />
-      <Button label={SORT_LABELS[sort]} aria-label={`Sort: ${SORT_LABELS[sort]}`} icon="expand" variant="plain" onPress={() => setSorting(true)} style={{ flexDirection: "row-reverse" }} />
+      <Button
+        label={SORT_LABELS[sort]}
+        aria-label={`Sort: ${SORT_LABELS[sort]}`}
+        icon="expand"
+        variant="plain"
+        onPress={() => setSorting(true)}
+        style={{ flexDirection: "row-reverse" }}
+      />
       {sorting && (
         <Sheet title="Sort by" onClose={() => setSorting(false)}>
           <ChipChoice label="Sort by" options={options} value={sort} onChange={(chosen) => {

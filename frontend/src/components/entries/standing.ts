@@ -1,7 +1,7 @@
 import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
 import type { CheckoutState, Registration, WaitingPlace } from "@racefinder/shared/schemas/registration"
 
-export const isLiveHold = ({ charging, holdExpiresAt }: Registration, now: Date): boolean => charging || new Date(holdExpiresAt ?? 0) > now
+const isLiveHold = ({ charging, holdExpiresAt }: Registration, now: Date): boolean => charging || new Date(holdExpiresAt ?? 0) > now
 
 export const isValidTicket = (entry: Registration): boolean => entry.status === "paid" && entry.event.status !== "cancelled" && !entry.refundRequestedAt
 

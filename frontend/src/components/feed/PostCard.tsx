@@ -18,7 +18,13 @@ const PostCard = ({ post, on }: { post: Post, on?: "event" | "post" }) => (
     {post.photoUrls.length > 0 && <PhotoGrid urls={post.photoUrls} />}
     <Row wrap justify="space-between" style={{ rowGap: 0, minHeight: space.xs }}>
       {on !== "post" && (
-        <Button variant="plain" icon="comment" label={post.commentCount > 0 ? countOf(post.commentCount, "comment") : "Comment"} href={links.post(post.id)} style={{ marginLeft: -space.sm }} />
+        <Button
+          variant="plain"
+          icon="comment"
+          label={post.commentCount > 0 ? countOf(post.commentCount, "comment") : "Comment"}
+          href={links.post(post.id)}
+          style={{ marginLeft: -space.sm }}
+        />
       )}
       {on !== "event" && post.eventId && post.eventTitle && <Chip icon="finish" label={post.eventTitle} href={links.event(post.eventId)} />}
     </Row>

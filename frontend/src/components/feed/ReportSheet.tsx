@@ -9,7 +9,13 @@ const ReportSheet = ({ content, onClose }: { content: ContentRef, onClose: () =>
   const form = useZodForm(reportReason, { reason: "" })
   const report = useFeedChange(reportContent, "Reported. Thank you.")
   return (
-    <FormSheet title={`Report this ${content.contentType}`} form={form} submitLabel="Send report" onSubmit={({ reason }) => report.submit({ ...content, reason })} onClose={onClose}>
+    <FormSheet
+      title={`Report this ${content.contentType}`}
+      form={form}
+      submitLabel="Send report"
+      onSubmit={({ reason }) => report.submit({ ...content, reason })}
+      onClose={onClose}
+    >
       <TextField control={form.control} name="reason" label="What is wrong with it?" hint="Moderators read this without your name." multiline />
     </FormSheet>
   )

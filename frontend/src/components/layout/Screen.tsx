@@ -48,7 +48,9 @@ const Screen = ({ width = "regular", scroll = true, toolbar, footer, floating, o
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <OfflineBanner message={offlineMessage} />
-      <View style={[column, isWide && { paddingTop: space.md }]}><ScreenHeader {...header} title={titleInContent && !scrolled ? "" : header.title} oneLine={titleInContent} /></View>
+      <View style={[column, isWide && { paddingTop: space.md }]}>
+        <ScreenHeader {...header} title={titleInContent && !scrolled ? "" : header.title} oneLine={titleInContent} />
+      </View>
       {toolbar ? <Column gap="sm" style={[column, { paddingBottom: space.sm }]}>{toolbar}</Column> : null}
       <View style={layout.fill}>
         <ContentInsetsContext value={content}>

@@ -23,6 +23,7 @@ const PeopleScreen = ({ initialCircle }: { initialCircle?: string }) => {
   const [circle, setCircle] = useState(VIEWS.find((view) => view.value === initialCircle)?.value)
   const people = usePeople(typed, circle)
   const userId = useUserId()
+  const advice = typed ? "Check the spelling, or try part of the name." : VIEWS.find((view) => view.value === circle)?.empty
   const toolbar = (
     <>
       <SearchField label="Search people" value={typed} onChangeText={setTyped} />
@@ -36,7 +37,7 @@ const PeopleScreen = ({ initialCircle }: { initialCircle?: string }) => {
         keyOf={(person) => person.id}
         header={typed === "" && <FollowRequests />}
         renderItem={(person) => <PersonRow person={person} circle={circle} />}
-        empty={<EmptyState icon="people" title="Nobody here" message={typed ? "Check the spelling, or try part of the name." : VIEWS.find((view) => view.value === circle)?.empty} />}
+        empty={<EmptyState icon="people" title="Nobody here" message={advice} />}
       />
     </Screen>
   )

@@ -34,7 +34,13 @@ const PersonPicker = ({ label, chosen, onChange }: Props) => {
       <SearchField label={label} value={typed} onChangeText={setTyped} />
       <Row wrap style={{ rowGap: 0 }}>
         {chosen.map((person) => (
-          <Chip key={person.id} icon="close" label={person.displayName} aria-label={`Remove ${person.displayName}`} onPress={() => onChange(chosen.filter((other) => other !== person))} />
+          <Chip
+            key={person.id}
+            icon="close"
+            label={person.displayName}
+            aria-label={`Remove ${person.displayName}`}
+            onPress={() => onChange(chosen.filter((other) => other !== person))}
+          />
         ))}
       </Row>
       {(searching || people.data) && (

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import Constants from "expo-constants"
 import * as Location from "expo-location"
-import { Share } from "react-native"
+import { BackHandler, Share } from "react-native"
 import { fetchEventDetail } from "@/services/eventService"
 import { fetchRaces } from "@/services/searchService"
 import { openApp, signInAs } from "../../../../tests/support/openApp"
@@ -52,6 +52,25 @@ test("a member finds a race by name, saves it, opens it and shares it", async ()
   await screen.findByText("Family mile")
   fireEvent.press(screen.getByLabelText("Share"))
   expect(JSON.stringify(share.mock.calls)).toContain(`/events/${id}`)
+})
+
+test("Android's Back closes the sheet on top, also after the one under it has changed", async () => {
+  const listeners = []
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_name, listener) => {
+    listeners.push(listener)
+    return { remove: () => void listeners.splice(listeners.indexOf(listener), 1) }
+  })
+  await signInAs("runner")
+  openApp("/feed")
+  fireEvent.press(await screen.findByLabelText("New post"))
+  fireEvent.changeText(await screen.findByLabelText("What's new?"), "Half a thought")
+  act(() => void listeners.at(-1)())
+  await screen.findByText("Discard changes?")
+
+  fireEvent.changeText(screen.getByLabelText("What's new?"), "")
+  await act(async () => void listeners.at(-1)())
+  expect(screen.queryByText("Discard changes?")).toBeNull()
+  expect(screen.getByLabelText("What's new?")).toBeTruthy()
 })
 
 test("a build without a key draws its own map", async () => {
