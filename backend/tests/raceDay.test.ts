@@ -126,7 +126,7 @@ describe("results", () => {
     const duration = (seconds) => ({ type: Number, value: seconds / 86400, format: "[h]:mm:ss" })
     const files = [
       "bib,time\n1,25:10\n2,1:02:03\n3,DNF",
-      "bib,time\n1.0,25:10\n2.0,1:02:03\n3.0,DNF",
+      "place,bib,time\n1.0,1.0,25:10\n\"1,002\",2.0,1:02:03\n,3.0,DNF",
       "\ufeffSpring 5K results\r\n\r\nTIME;BIB\r\n0:25:09,4;001\r\n;\r\n01:02:03;2\r\nd.n.f.;3\r\n",
       "Platz\tStartNr\tZielzeit\tLaufzeit\n1.\t1\t09:25:10\t25:10\n2.\t2\t10:02:03\t62:03\nDNF\t3\tfehlt\tfehlt",
       await writeXlsx([["Bib", "Time"], [1, duration(1510)], [2, duration(3723)], [3, "DNF"]]).toBuffer(),
@@ -135,6 +135,14 @@ describe("results", () => {
       expect(await ok(upload(director, race, file))).toMatchObject({ imported: 3, errors: [] })
       expect(await table(director, race)).toEqual([[1, 1, 1510, "finished"], [2, 2, 3723, "finished"], [3, null, null, "dnf"]])
       for (const { id } of entries) await ok(director.delete(`/events/${race.id}/results/${id}`))
+    }
+  })
+
+  test("a bib may have a thousands separator, unless it could be a decimal point", async () => {
+    const { director, race, entries } = await raceWith(2)
+    await ok(director.patch(`/registrations/${entries[1].id}`, { bib: 1204 }))
+    for (const bib of ["1,204", "1.204", "1\u00a0204"]) {
+      expect(await ok(upload(director, race, `bib;time\n${bib};25:10\n1.000;26:00`, "preview"))).toMatchObject({ sample: [{ bib: 1204 }], errors: [{ row: 3 }] })
     }
   })
 

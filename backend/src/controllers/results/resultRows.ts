@@ -31,11 +31,15 @@ interface Fault {
   message: string
 }
 
-// Some exports write 101 as 101.0. Three zeros could be a thousand.
-const bibNumber = (typed: string): number | null => /^\d{1,9}(\.00?)?$/.test(typed) ? Number(typed) : null
+// Exports write 101 as 101.0, and 1204 as 1,204. But 1.000 could be either bib 1 or bib 1000.
+const bibNumber = (typed: string): number | null => {
+  if (/^\d{1,9}(\.00?)?$/.test(typed)) return Number(typed)
+  return /^[1-9]\d{0,2}([,.\s]\d{3}){1,2}$/.test(typed) && !/^\d+[,.]000$/.test(typed) ? Number(typed.replace(/\D/g, "")) : null
+}
+
 const quoted = (typed: string): string => `“${typed.slice(0, 40)}”`
-// Nothing, a place such as 3, 3rd or =3, or a word for having finished.
-const SAYS_FINISHED = /^(|-|[=t]?\d+\W*(st|nd|rd|th)?|ok|f|fin|finish(ed|er)?|completed?)$/i
+// Nothing, a place such as 3, 3rd, =3, 3.0 or 1,203, or a word for having finished.
+const SAYS_FINISHED = /^(|-|[=t]?\d[\d\W]*(st|nd|rd|th)?|ok|f|fin|finish(ed|er)?|completed?)$/i
 
 export const toResult = (starters: Map<number, Starter>, { bib, time, status = "" }: Typed): NewResult | Fault => {
   const number = bibNumber(bib)
@@ -56,7 +60,9 @@ export const toResult = (starters: Map<number, Starter>, { bib, time, status = "
 // Best first. "Zielzeit" is left out on purpose: it is often the time of day.
 const HEADINGS = {
   bibColumn: ["bib", "bib number", "bib no", "bib nr", "race number", "race no", "start number", "start no", "startnr", "startnummer", "stnr", "dossard", "dorsal", "number"],
-  timeColumn: ["time", "official time", "elapsed time", "elapsed", "laufzeit", "chip time", "net time", "nettozeit", "finish time", "gun time", "result", "zeit", "temps", "tiempo"],
+  timeColumn: [
+    "time", "official time", "elapsed time", "elapsed", "laufzeit", "chip time", "net time", "nettozeit", "finish time", "gun time", "result", "zeit", "temps", "tiempo",
+  ],
   statusColumn: ["status", "place", "overall place", "overall", "position", "pos", "rank", "platz", "platz/punkte", "rang"],
 }
 
