@@ -258,12 +258,15 @@ describe("reminders", () => {
     const { director, runner, race, entry } = await stage()
     const { volunteer, shiftId } = await volunteerAt(director, race, { startsAt: "2027-03-27T21:00:00Z", endsAt: "2027-03-28T04:00:00Z", meetingPoint: "Gate 2" })
     await ok(director.patch(`/registrations/${entry.id}`, { bib: 128 }))
+    const rival = await app.signUp()
+    const rivalsEntry = await enter(rival, race.distances[0].id)
     await travelThrough("2027-03-26T21:00Z", "2027-03-27T06:59Z", "2027-03-27T07:00Z", "2027-03-27T07:01Z", "2027-03-27T20:00Z", "2027-03-28T06:00Z", "2027-03-28T06:01Z")
 
     expect(await remindedAt(runner)).toEqual(["2027-03-27T07:00", "2027-03-28T06:00"])
     expect((await noticesOf(runner, "reminder"))[1]).toMatchObject({
       title: "Spree 10K starts in an hour, at 09:00", body: "10K at Berlin. Your bib is 128. Open your ticket.", link: `/tickets/${entry.id}`,
     })
+    expect((await noticesOf(rival, "reminder"))[1]).toMatchObject({ body: "10K at Berlin. Open your ticket.", link: `/tickets/${rivalsEntry.id}` })
     expect(await remindedAt(volunteer)).toEqual(["2027-03-26T21:00", "2027-03-27T20:00"])
     expect((await noticesOf(volunteer, "reminder"))[0]).toMatchObject({ body: "Spree 10K. Meet at Gate 2.", link: `/shifts/${shiftId}` })
     const [shift] = await calendarOf(volunteer)
@@ -373,6 +376,7 @@ describe("new-race alerts", () => {
   test("match on place, type, distance and dates, and never a draft, one's own race or a second publish", async () => {
     const director = await watching(OSLO)
     const fits = await watching({ ...OSLO, type: "road", minMeters: 5000, maxMeters: 10000, from: "2031-05-04", to: "2031-05-04" })
+    const neighbour = await watching({ ...OSLO, placeLabel: "Home" })
     const misses = await Promise.all([{ type: "trail" }, { minMeters: 10001 }, { maxMeters: 9999 }, { from: "2031-05-05" }, { to: "2031-05-03" }, { lat: 60.1, radiusKm: 20 }]
       .map((filter) => watching({ ...OSLO, ...filter })))
     const race = await draftRace(director, OSLO)
@@ -384,7 +388,8 @@ describe("new-race alerts", () => {
     for (const actor of [director, ...misses]) expect(await bodiesOf(actor, "newRace")).toEqual([])
 
     await publishedRace(director, OSLO)
-    expect(await noticesOf(fits, "newRace")).toMatchObject([{ title: "2 new races match your alerts", link: expect.stringContaining("type=road") }])
+    expect(await noticesOf(fits, "newRace")).toMatchObject([{ title: "2 new races match your alerts", link: expect.stringMatching(/place=Oslo.*type=road/) }])
+    expect(await noticesOf(neighbour, "newRace")).toMatchObject([{ link: expect.stringContaining("place=Home") }])
   })
 
   test("an import of 2,965 races is one notification for a runner with two alerts", async () => {
@@ -410,7 +415,7 @@ describe("new-race alerts", () => {
       const race = await publishedRace(director, spot)
       await announceNewRaces(app.deps, [race.id])
       await app.settle()
-      const told = (await app.rows`select user_id from notifications where key like ${`newRace:${race.id}%`}`).map((row) => row.user_id)
+      const told = (await app.rows`select user_id from notifications where key = ${`newRace:${race.id}`}`).map((row) => row.user_id)
       const expected = searches.map((search) => greatCircleKm(search, spot) <= search.radiusKm)
       expect(runners.map(({ id }) => told.includes(id))).toEqual(expected)
       expected.forEach((outcome) => outcomes.add(outcome))

@@ -59,7 +59,8 @@ export const foldGroups = async (tx: Db, batch: Addressed[], freshIds: number[],
   })
   await tx.execute(sql`
     with folded as (
-      select * from json_to_recordset(${JSON.stringify(reworded)}::text::json) as given(id bigint, count int, title text, body text, link text, "dueAt" timestamptz, "dueBy" timestamptz)
+      select * from json_to_recordset(${JSON.stringify(reworded)}::text::json)
+        as given(id bigint, count int, title text, body text, link text, "dueAt" timestamptz, "dueBy" timestamptz)
     ), hidden as (
       update notifications set replaced = true where id = any(${idList(folds.flatMap(({ earlierIds }) => earlierIds))})
     ), gathered as (

@@ -2,7 +2,7 @@ import { links } from "@racefinder/shared/rules/links"
 import { formatDate } from "@racefinder/shared/rules/time"
 import { and, eq, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { type Notice, notify, notifyMany } from "../../core/notify"
+import { type Notice, type NoticeGroup, notify, notifyMany } from "../../core/notify"
 import type { Db } from "../../db/database"
 import { isAnyOf } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -12,18 +12,17 @@ import { registrations } from "../../db/schema/registrations"
 import { results } from "../../db/schema/results"
 
 const FOLLOWERS = `${links.people}?circle=followers`
+const NEW_FOLLOWERS: NoticeGroup = { key: "followers", title: "{count} new followers", link: FOLLOWERS }
+const FOLLOW_REQUESTS: NoticeGroup = { key: "followRequests", title: "{count} people ask to follow you", link: FOLLOWERS }
 
 // The keys name the two people and no time, so following again and again cannot be used to pester.
 
-export const tellOfFollower = (deps: Deps, tx: Db, follower: UserRow, followeeId: string, approved: boolean): Promise<void> =>
-  notify(deps, tx, { kind: "users", userIds: [followeeId] }, {
-    category: "friend",
-    key: `follow:${follower.id}`,
-    actorId: follower.id,
-    ...approved
-      ? { title: `${follower.displayName} follows you`, body: "They will see the races that you share.", link: links.person(follower.id), group: { key: "followers", title: "{count} new followers", link: FOLLOWERS } }
-      : { title: `${follower.displayName} asks to follow you`, body: "Approve or decline the request.", link: FOLLOWERS, group: { key: "followRequests", title: "{count} people ask to follow you", link: FOLLOWERS } },
-  })
+export const tellOfFollower = (deps: Deps, tx: Db, { id, displayName }: UserRow, followeeId: string, approved: boolean): Promise<void> => {
+  const words = approved
+    ? { title: `${displayName} follows you`, body: "They will see the races that you share.", link: links.person(id), group: NEW_FOLLOWERS }
+    : { title: `${displayName} asks to follow you`, body: "Approve or decline the request.", link: FOLLOWERS, group: FOLLOW_REQUESTS }
+  return notify(deps, tx, { kind: "users", userIds: [followeeId] }, { ...words, category: "friend", key: `follow:${id}`, actorId: id })
+}
 
 export const tellOfApproval = (deps: Deps, tx: Db, followee: UserRow, followerId: string): Promise<void> =>
   notify(deps, tx, { kind: "users", userIds: [followerId] }, {

@@ -1,6 +1,6 @@
 import { foldForSearch } from "@racefinder/shared/rules/text"
 import type { resultsPage, resultsQuery } from "@racefinder/shared/schemas/results"
-import { and, eq, getTableColumns, like, or, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, inArray, like, or, sql, type SQLWrapper } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { readCursor, toPage } from "../../core/paging"
@@ -21,14 +21,13 @@ export const listResults = async (
 
   const after = readCursor(z.tuple([z.int32(), z.int32(), z.int32()]), cursor)
   const words = foldForSearch(q).split(" ").filter(Boolean)
+  const entriesNamed = (word: string): SQLWrapper =>
+    db.select({ id: registrations.id }).from(registrations).where(and(eq(registrations.eventId, eventId), like(registrations.searchName, `%${word}%`)))
   const matching = db.select({ registrationId: results.registrationId, bib: results.bib, standing: standing.as("standing") }).from(results).where(and(
     eq(results.eventId, eventId),
     eq(results.distanceId, distances.id),
     after && sql`(${distances.position}, ${standing}, ${results.bib}) > (${after[0]}, ${after[1]}, ${after[2]})`,
-    ...words.map((word) => or(
-      sql`${results.bib}::text = ${word}`,
-      sql`${results.registrationId} in (select ${registrations.id} from ${registrations} where ${eq(registrations.eventId, eventId)} and ${like(registrations.searchName, `%${word}%`)})`,
-    )),
+    ...words.map((word) => or(sql`${results.bib}::text = ${word}`, inArray(results.registrationId, entriesNamed(word)))),
   )).orderBy(standing, results.bib).limit(limit + 1).as("matching")
 
   // Each distance gives at most a page, from its index, before any name is looked up.

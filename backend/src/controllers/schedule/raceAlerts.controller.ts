@@ -99,7 +99,8 @@ export const sendRaceAlert = async (deps: Deps, user: UserRow, eventId: string, 
     const recipientCount = await countAudience(tx, minutes > 0 ? scheduleAudience(eventId) : alertAudience(eventId), user.id)
     const { id } = onlyRow(await tx.insert(raceAlerts).values({ id: input.id, eventId, senderId: user.id, kind, message, recipientCount, createdAt: now }).returning())
     const notice: Omit<Notice, "key"> = {
-      category: "schedule", title: `${RACE_ALERT_HEADINGS[kind]}: ${event.title}`, body: message, link: links.event(eventId), eventId, actorId: user.id, priority: "urgent", email: true,
+      category: "schedule", title: `${RACE_ALERT_HEADINGS[kind]}: ${event.title}`, body: message, link: links.event(eventId),
+      eventId, actorId: user.id, priority: "urgent", email: true,
     }
     await (minutes > 0 ? resumeLater(deps, tx, user, eventId, minutes, notice) : notify(deps, tx, alertAudience(eventId), { ...notice, key: `raceAlert:${id}` }))
 

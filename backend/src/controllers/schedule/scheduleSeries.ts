@@ -17,7 +17,7 @@ const seriesOf = (eventId: string): string => `schedule:${eventId}`
 export const placeInSeries = (eventId: string, sequence: number): Pick<Notice, "key" | "correction"> =>
   ({ key: `${seriesOf(eventId)}:${sequence}`, correction: { series: seriesOf(eventId), version: sequence } })
 
-export type EarlierNotice = typeof scheduleNotices.$inferSelect
+type EarlierNotice = typeof scheduleNotices.$inferSelect
 
 /** Oldest first. Call it with the event locked. */
 export const earlierNotices = (tx: Db, eventId: string): Promise<EarlierNotice[]> =>

@@ -25,7 +25,8 @@ export const assignmentOf = (shiftId: string, userId: string) => and(eq(assignme
 export const findAssignment = async (db: Db, shiftId: string, userId: string): Promise<AssignmentRow | undefined> =>
   (await db.select().from(assignments).where(assignmentOf(shiftId, userId)))[0]
 
-const countServing = statement<{ shiftId: string }, { filled: number }>("count_serving", sql`select ${filledSlots} as filled from ${shifts} where ${shifts.id} = ${slot("shiftId")}`)
+const countServing = statement<{ shiftId: string }, { filled: number }>("count_serving", sql`
+  select ${filledSlots} as filled from ${shifts} where ${shifts.id} = ${slot("shiftId")}`)
 
 export const freeSlots = async (db: Db, shift: ShiftRow): Promise<number> => shift.slots - onlyRow(await countServing(db, { shiftId: shift.id })).filled
 
