@@ -6,7 +6,7 @@ import { onlyRow, selectRows } from "../db/queries"
 const JOBS = "pgboss.job"
 const TRANSIENT = ["public.rate_limits", "public.sweep_turns"]
 
-export const tableName = (table: string): SQL => sql.join(table.split(".").map((part) => sql.identifier(part)), sql`.`)
+const tableName = (table: string): SQL => sql.join(table.split(".").map((part) => sql.identifier(part)), sql`.`)
 
 export const tableExists = async (db: Db, table: string): Promise<boolean> =>
   onlyRow(await selectRows<{ exists: boolean }>(db, sql`select to_regclass(${table}) is not null as exists`)).exists

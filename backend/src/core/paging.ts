@@ -1,5 +1,5 @@
 import type { Page } from "@racefinder/shared/schemas/common"
-import type * as z from "zod"
+import * as z from "zod"
 import { invalid } from "./errors"
 
 /** Cuts a page from `limit + 1` rows. The cursor holds the sort key of the page's last row. */
@@ -8,6 +8,9 @@ export const toPage = <Row>(rows: Row[], limit: number, sortKeyOf: (row: Row) =>
   const last = rows.length > limit ? items.at(-1) : undefined
   return { items, nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(sortKeyOf(last))).toString("base64url") }
 }
+
+/** Text in a sort key, exactly as it was stored. PostgreSQL refuses NUL. */
+export const sortText = z.string().regex(/^[^\0]*$/)
 
 export const readCursor = <Schema extends z.ZodType>(sortKey: Schema, cursor: string | undefined): z.output<Schema> | undefined => {
   if (!cursor) return undefined

@@ -1,5 +1,3 @@
-import type { Person } from "@racefinder/shared/schemas/user"
-import { users } from "../db/schema/accounts"
 import type { Deps } from "./deps"
 
 const HOUR_SECONDS = 60 * 60
@@ -15,10 +13,3 @@ export const photoUrl = ({ signer, clock }: Deps, mediaId: string, shownIn: Phot
   const secondsIntoHour = Math.floor(clock.now().getTime() / 1000) % HOUR_SECONDS
   return `/api/media/${mediaId}?token=${signer.sign("shownPhoto", { mediaId, shownIn, placeId }, 2 * HOUR_SECONDS - secondsIntoHour)}`
 }
-
-export const DELETED_NAME = "Deleted user"
-
-export const personColumns = { id: users.id, displayName: users.displayName, photoId: users.photoId }
-
-export const toPerson = (deps: Deps, user: { id: string, displayName: string, photoId: string | null }): Person =>
-  ({ id: user.id, displayName: user.displayName, photoUrl: user.photoId && photoUrl(deps, user.photoId, "profile", user.id) })

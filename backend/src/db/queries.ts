@@ -20,6 +20,11 @@ export const selectRows = async <Row>(db: Db, query: SQL): Promise<Row[]> => (aw
 /** Runs a query whose rows are (user_id). */
 export const userIdsIn = async (db: Db, rows: SQL): Promise<string[]> => (await selectRows<{ user_id: string }>(db, rows)).map((row) => row.user_id)
 
+/** Transactions that lock the same name take turns. */
+export const lockName = async (tx: Db, name: string): Promise<void> => {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`)
+}
+
 /** For a correlated subquery in a select list, where Drizzle would otherwise drop the table names from its columns. */
 export const subquery = <Value>(query: SQL): SQL<Value> => sql<Value>`(${query})`
 

@@ -8,12 +8,12 @@ import { batchReady, emailsDue, pushesDue } from "../controllers/notifications/t
 import { writeBatch } from "../controllers/notifications/write.controller"
 import { noticesRequested } from "../core/notify"
 import { eventCancelled } from "../core/topics"
-import { every, type Job, onTopic } from "./job"
+import { every, onTopic } from "./job"
 
 // Short, so that a killed server's work is soon taken up again. Running twice does no harm.
 const WRITE_TIMEOUT_SECONDS = 15
 
-export const notificationJobs: Job[] = [
+export const notificationJobs = [
   onTopic(noticesRequested, "fanOutNotices", fanOut, { timeoutSeconds: WRITE_TIMEOUT_SECONDS }),
   onTopic(batchReady, "writeNoticeBatch", writeBatch, { lane: "bulk", timeoutSeconds: WRITE_TIMEOUT_SECONDS }),
   onTopic(pushesDue, "sendPushes", sendDuePushes, { lane: "push", timeoutSeconds: CHANNELS.push.leaseSeconds }),

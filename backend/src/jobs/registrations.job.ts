@@ -6,9 +6,9 @@ import { payRefunds, refundsOwed, retryRefunds } from "../controllers/registrati
 import { advanceWaitingLists, offerPlaces } from "../controllers/registrations/waitingList.controller"
 import { refundCancelledEvent } from "../controllers/registrations/withdraw.controller"
 import { entryPaid, eventCancelled, placesFreed } from "../core/topics"
-import { every, type Job, onTopic } from "./job"
+import { every, onTopic } from "./job"
 
-export const registrationJobs: Job[] = [
+export const registrationJobs = [
   onTopic(entryPaid, "sendReceipt", sendReceipt, { lane: "mail" }),
   onTopic(ticketIssued, "sendNewTicket", sendReceipt, { lane: "mail" }),
   onTopic(chargeUnanswered, "reconcileCharge", (deps, { paymentId }) => reconcileCharge(deps, paymentId), { lane: "payments" }),

@@ -4,9 +4,9 @@ import { remindersDue, sendReminders, sweepReminders } from "../controllers/sche
 import { announceCancellation, announceScheduleChange } from "../controllers/schedule/scheduleNotices.controller"
 import { announceNewRaces } from "../controllers/searchAlerts/newRaces.controller"
 import { eventCancelled, eventsPublished, scheduleChanged } from "../core/topics"
-import { every, type Job, onTopic } from "./job"
+import { every, onTopic } from "./job"
 
-export const scheduleJobs: Job[] = [
+export const scheduleJobs = [
   onTopic(scheduleChanged, "announceScheduleChange", announceScheduleChange, { lane: "urgent" }),
   onTopic(eventCancelled, "announceCancellation", announceCancellation, { lane: "urgent" }),
   onTopic(bannerChanged, "refreshCalendars", (deps, { eventId }) => refreshCalendars(deps, eventId), { lane: "urgent" }),

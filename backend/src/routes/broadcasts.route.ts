@@ -1,6 +1,7 @@
 import { broadcastsApi } from "@racefinder/shared/api/broadcasts"
+import { previewBroadcast } from "../controllers/broadcasts/preview.controller"
 import { listBroadcasts, withReport } from "../controllers/broadcasts/report.controller"
-import { cancelBroadcast, createBroadcast, previewBroadcast } from "../controllers/broadcasts/send.controller"
+import { cancelBroadcast, createBroadcast } from "../controllers/broadcasts/send.controller"
 import { askToUnsubscribe, resubscribe, unsubscribe } from "../controllers/notifications/unsubscribe.controller"
 import { route } from "./route"
 

@@ -17,10 +17,22 @@ export const directingRoutes = [
   route(directingApi.setup, ({ deps, user, params }) => readEventSetup(deps, user, params.id)),
   route(directingApi.create, async ({ deps, user, body }) => readEvent(deps, user, await createEvent(deps, user, body))),
   route(directingApi.duplicate, async ({ deps, user, params, body }) => readEvent(deps, user, await duplicateEvent(deps, user, params.id, body.startDate))),
-  route(directingApi.update, ({ deps, user, params, body }) => editEvent(deps, user, params.id, body).then(() => readEvent(deps, user, params.id))),
-  route(directingApi.publish, ({ deps, user, params }) => publishEvent(deps, user, params.id).then(() => readEvent(deps, user, params.id))),
-  route(directingApi.cancel, ({ deps, user, params, body }) => cancelEvent(deps, user, params.id, body.reason).then(() => readEvent(deps, user, params.id))),
-  route(directingApi.handOver, ({ deps, user, params, body }) => handOver(deps, user, params.id, body.userId).then(() => readEvent(deps, user, params.id))),
+  route(directingApi.update, async ({ deps, user, params, body }) => {
+    await editEvent(deps, user, params.id, body)
+    return readEvent(deps, user, params.id)
+  }),
+  route(directingApi.publish, async ({ deps, user, params }) => {
+    await publishEvent(deps, user, params.id)
+    return readEvent(deps, user, params.id)
+  }),
+  route(directingApi.cancel, async ({ deps, user, params, body }) => {
+    await cancelEvent(deps, user, params.id, body.reason)
+    return readEvent(deps, user, params.id)
+  }),
+  route(directingApi.handOver, async ({ deps, user, params, body }) => {
+    await handOver(deps, user, params.id, body.userId)
+    return readEvent(deps, user, params.id)
+  }),
   route(directingApi.updateDistance, async ({ deps, user, params, body }) => {
     const { distances } = await readEvent(deps, user, await editDistance(deps, user, params.id, body))
     return found(distances.filter(({ id }) => id === params.id), "distance")

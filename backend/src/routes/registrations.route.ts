@@ -14,11 +14,26 @@ export const registrationRoutes = [
   route(registrationsApi.pay, ({ deps, user, params, body }) => payForEntry(deps, user, params.id, body)),
   route(registrationsApi.paymentPage, ({ deps, user, params, query }) => findPaymentPage(deps, user, params.id, query)),
   route(registrationsApi.read, ({ deps, user, params }) => showEntry(deps, user, params.id)),
-  route(registrationsApi.update, ({ deps, user, params, body }) => updateEntry(deps, user, params.id, body).then(() => showEntry(deps, user, params.id))),
-  route(registrationsApi.refund, ({ deps, user, params }) => refundEntry(deps, user, params.id).then(() => showEntry(deps, user, params.id))),
-  route(registrationsApi.retryRefund, ({ deps, user, params }) => retryRefund(deps, user, params.id).then(() => showEntry(deps, user, params.id))),
-  route(registrationsApi.release, ({ deps, user, params }) => cancelEntry(deps, user, params.id, { holdOnly: true }).then(() => showEntry(deps, user, params.id))),
-  route(registrationsApi.cancel, ({ deps, user, params }) => cancelEntry(deps, user, params.id).then(() => showEntry(deps, user, params.id))),
+  route(registrationsApi.update, async ({ deps, user, params, body }) => {
+    await updateEntry(deps, user, params.id, body)
+    return showEntry(deps, user, params.id)
+  }),
+  route(registrationsApi.refund, async ({ deps, user, params }) => {
+    await refundEntry(deps, user, params.id)
+    return showEntry(deps, user, params.id)
+  }),
+  route(registrationsApi.retryRefund, async ({ deps, user, params }) => {
+    await retryRefund(deps, user, params.id)
+    return showEntry(deps, user, params.id)
+  }),
+  route(registrationsApi.release, async ({ deps, user, params }) => {
+    await cancelEntry(deps, user, params.id, { holdOnly: true })
+    return showEntry(deps, user, params.id)
+  }),
+  route(registrationsApi.cancel, async ({ deps, user, params }) => {
+    await cancelEntry(deps, user, params.id)
+    return showEntry(deps, user, params.id)
+  }),
   route(registrationsApi.switchOptions, ({ deps, user, params }) => listSwitchOptions(deps, user, params.id)),
   route(registrationsApi.switchDistance, ({ deps, user, params, body }) => switchDistance(deps, user, params.id, body)),
   route(registrationsApi.listOwn, ({ deps, user, query }) => listOwnRegistrations(deps, user.id, query)),

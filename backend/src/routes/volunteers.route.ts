@@ -1,10 +1,11 @@
-import { volunteersApi as api } from "@racefinder/shared/api/volunteers"
+import { volunteersApi } from "@racefinder/shared/api/volunteers"
 import { leaveShift, markAssignment, moveVolunteer } from "../controllers/volunteers/assignments.controller"
 import { removeFromCrew } from "../controllers/volunteers/departures.controller"
-import { cancelShift, moveShifts, updateShift } from "../controllers/volunteers/edit.controller"
+import { cancelShift, updateShift } from "../controllers/volunteers/edit.controller"
 import { askForHelp, describeFreeCrew } from "../controllers/volunteers/help.controller"
 import { invite } from "../controllers/volunteers/invitations.controller"
 import { createLink, listLinks, revokeLink } from "../controllers/volunteers/links.controller"
+import { moveShifts } from "../controllers/volunteers/moveShifts.controller"
 import { copyPlan, createShifts, listEarlierPlans } from "../controllers/volunteers/plan.controller"
 import { readCoverage, searchRoster } from "../controllers/volunteers/roster.controller"
 import { rosterCsv } from "../controllers/volunteers/rosterExport.controller"
@@ -14,37 +15,41 @@ import { onlyRow } from "../db/queries"
 import { route } from "./route"
 
 export const volunteerRoutes = [
-  route(api.listShifts, ({ deps, user, params, query }) => listShifts(deps, user, params.id, query)),
-  route(api.readShift, ({ deps, user, params }) => readShift(deps, user, params.id)),
-  route(api.myShifts, ({ deps, user, query }) => listMyShifts(deps, user, query)),
+  route(volunteersApi.listShifts, ({ deps, user, params, query }) => listShifts(deps, user, params.id, query)),
+  route(volunteersApi.readShift, ({ deps, user, params }) => readShift(deps, user, params.id)),
+  route(volunteersApi.myShifts, ({ deps, user, query }) => listMyShifts(deps, user, query)),
 
-  route(api.createShift, async ({ deps, user, params, body }) => readShift(deps, user, onlyRow(await createShifts(deps, user, params.id, body)).id)),
-  route(api.createSeries, async ({ deps, user, params, body }) => ({ count: (await createShifts(deps, user, params.id, body)).length })),
-  route(api.earlierPlans, ({ deps, user, params, query }) => listEarlierPlans(deps, user, params.id, query)),
-  route(api.copyPlan, async ({ deps, user, params, body }) => ({ count: await copyPlan(deps, user, params.id, body.fromEventId) })),
-  route(api.moveShifts, ({ deps, user, params, body }) => moveShifts(deps, user, params.id, body)),
-  route(api.updateShift, async ({ deps, user, params, body }) => {
+  route(volunteersApi.createShift, async ({ deps, user, params, body }) => {
+    const { id } = onlyRow(await createShifts(deps, user, params.id, body))
+    return readShift(deps, user, id)
+  }),
+  route(volunteersApi.createSeries, async ({ deps, user, params, body }) => ({ count: (await createShifts(deps, user, params.id, body)).length })),
+  route(volunteersApi.earlierPlans, ({ deps, user, params, query }) => listEarlierPlans(deps, user, params.id, query)),
+  route(volunteersApi.copyPlan, async ({ deps, user, params, body }) => ({ count: await copyPlan(deps, user, params.id, body.fromEventId) })),
+  route(volunteersApi.moveShifts, ({ deps, user, params, body }) => moveShifts(deps, user, params.id, body)),
+  route(volunteersApi.updateShift, async ({ deps, user, params, body }) => {
     const clashes = await updateShift(deps, user, params.id, body)
     return { ...await readShift(deps, user, params.id), clashes }
   }),
-  route(api.cancelShift, ({ deps, user, params }) => cancelShift(deps, user, params.id)),
+  route(volunteersApi.cancelShift, ({ deps, user, params }) => cancelShift(deps, user, params.id)),
 
-  route(api.join, async ({ deps, user, params, body }) => ({ status: await joinShift(deps, user, params.id, body) })),
-  route(api.arrive, ({ deps, user, params }) => arrive(deps, user, params.id)),
-  route(api.leave, ({ deps, user, params }) => leaveShift(deps, user, params.id, params.userId)),
-  route(api.stepDown, ({ deps, user, params }) => stepDown(deps, user, params.id)),
-  route(api.mark, async ({ deps, user, params, body }) => ({ status: await markAssignment(deps, user, params.id, params.userId, body.status) })),
-  route(api.moveVolunteer, ({ deps, user, params, body }) => moveVolunteer(deps, user, params.id, params.userId, body)),
-  route(api.removeFromCrew, ({ deps, user, params }) => removeFromCrew(deps, user, params.id, params.userId)),
+  route(volunteersApi.join, async ({ deps, user, params, body }) => ({ status: await joinShift(deps, user, params.id, body) })),
+  route(volunteersApi.arrive, ({ deps, user, params }) => arrive(deps, user, params.id)),
+  route(volunteersApi.leave, ({ deps, user, params }) => leaveShift(deps, user, params.id, params.userId)),
+  route(volunteersApi.stepDown, ({ deps, user, params }) => stepDown(deps, user, params.id)),
+  route(volunteersApi.mark, async ({ deps, user, params, body }) => ({ status: await markAssignment(deps, user, params.id, params.userId, body.status) })),
+  route(volunteersApi.moveVolunteer, ({ deps, user, params, body }) => moveVolunteer(deps, user, params.id, params.userId, body)),
+  route(volunteersApi.removeFromCrew, ({ deps, user, params }) => removeFromCrew(deps, user, params.id, params.userId)),
 
-  route(api.invite, ({ deps, user, params, body }) => invite(deps, user, params.id, body)),
-  route(api.freeCrew, ({ deps, user, params }) => describeFreeCrew(deps, user, params.id)),
-  route(api.askForHelp, async ({ deps, user, params }) => ({ count: await askForHelp(deps, user, params.id) })),
-  route(api.listLinks, ({ deps, user, params, query }) => listLinks(deps, user, params.id, query)),
-  route(api.createLink, ({ deps, user, params, body }) => createLink(deps, user, params.id, body.shiftId)),
-  route(api.revokeLink, ({ deps, user, params }) => revokeLink(deps, user, params.id)),
+  route(volunteersApi.invite, ({ deps, user, params, body }) => invite(deps, user, params.id, body)),
+  route(volunteersApi.freeCrew, ({ deps, user, params }) => describeFreeCrew(deps, user, params.id)),
+  route(volunteersApi.askForHelp, async ({ deps, user, params }) => ({ count: await askForHelp(deps, user, params.id) })),
+  route(volunteersApi.listLinks, ({ deps, user, params, query }) => listLinks(deps, user, params.id, query)),
+  route(volunteersApi.createLink, ({ deps, user, params, body }) => createLink(deps, user, params.id, body.shiftId)),
+  route(volunteersApi.revokeLink, ({ deps, user, params }) => revokeLink(deps, user, params.id)),
 
-  route(api.coverage, ({ deps, user, params }) => readCoverage(deps, user, params.id)),
-  route(api.roster, ({ deps, user, params, query }) => searchRoster(deps, user, params.id, query)),
-  route(api.exportRoster, async ({ deps, user, params }) => ({ content: await rosterCsv(deps, user, params.id), contentType: "text/csv", fileName: "roster.csv" })),
+  route(volunteersApi.coverage, ({ deps, user, params }) => readCoverage(deps, user, params.id)),
+  route(volunteersApi.roster, ({ deps, user, params, query }) => searchRoster(deps, user, params.id, query)),
+  route(volunteersApi.exportRoster, async ({ deps, user, params }) =>
+    ({ content: await rosterCsv(deps, user, params.id), contentType: "text/csv", fileName: "roster.csv" })),
 ]

@@ -4,6 +4,7 @@ import type { EventSubject, UserSubject } from "@racefinder/shared/schemas/frame
 import { sql } from "drizzle-orm"
 import { afterCommit } from "../db/afterCommit"
 import type { Db } from "../db/database"
+import { inChunks } from "./chunks"
 import type { Log } from "./log"
 
 export const LIVE_CHANNEL = "live"
@@ -53,11 +54,8 @@ export const createLive = (db: Db, log: Log): Live => {
   const flush = async (): Promise<void> => {
     clearTimeout(timer)
     timer = undefined
-    const notices = [...gathered.values()].flatMap(({ name, subject, ids }) => {
-      const list = [...ids]
-      return Array.from({ length: Math.ceil(list.length / IDS_PER_SIGNAL) }, (_, part): [string, unknown] =>
-        [name, { subject, ids: list.slice(part * IDS_PER_SIGNAL, (part + 1) * IDS_PER_SIGNAL) }])
-    })
+    const notices = [...gathered.values()].flatMap(({ name, subject, ids }) =>
+      inChunks([...ids], IDS_PER_SIGNAL).map((part): [string, unknown] => [name, { subject, ids: part }]))
     gathered = new Map()
     if (notices.length > 0) await send(db, notices).catch((err: unknown) => log.warn({ err }, "could not announce changes"))
   }

@@ -2,7 +2,7 @@ import { CREW_EVENT_SUBJECTS, type EventSubject, pingFrame, SESSION_ENDED_CLOSE_
 import { eq } from "drizzle-orm"
 import { conflict } from "../core/errors"
 import { crewOf, requireVisibleEvent } from "../core/permissions/events"
-import { selectRows } from "../db/queries"
+import { userIdsIn } from "../db/queries"
 import { sessions } from "../db/schema/accounts"
 import { eventsChanged, sessionsEnded, usersChanged } from "../services/live"
 import { onFrame, onSignal, type SocketContext } from "./handler"
@@ -12,7 +12,7 @@ const MAX_WATCHED_EVENTS = 100
 const tellWatchers = async ({ deps, hub }: SocketContext, eventId: string, subject: EventSubject): Promise<void> => {
   let watchers = [...hub.watchersOf(eventId)]
   if (watchers.length > 0 && CREW_EVENT_SUBJECTS.some((crewOnly) => crewOnly === subject)) {
-    const crew = new Set((await selectRows<{ user_id: string }>(deps.db, crewOf(eventId))).map((member) => member.user_id))
+    const crew = new Set(await userIdsIn(deps.db, crewOf(eventId)))
     watchers = watchers.filter((watcher) => crew.has(watcher.user.id))
   }
   hub.send<StaleFrame>(watchers, { type: "stale", subject, eventId })

@@ -13,11 +13,10 @@ export const accountsApi = {
   signIn: endpoint({ method: "post", path: "/auth/login", summary: "Sign in", access: "public", body: signInInput, reply: signedIn }),
   signOut: endpoint({ method: "post", path: "/auth/logout", summary: "End this session", access: "member", reply: acknowledgement }),
   endSession: endpoint({
-    method: "post", path: "/auth/end-session", summary: "End a session whose token is gone", access: "public", body: z.object({ sessionId: id }), reply: acknowledgement,
+    method: "post", path: "/auth/end-session", summary: "End a session whose token is gone", access: "public",
+    body: z.object({ sessionId: id }), reply: acknowledgement,
   }),
-  provider: endpoint({
-    method: "get", path: "/auth/social", summary: "Describe the sign-in provider", access: "public", reply: z.object({ provider: signInProvider.nullable() }),
-  }),
+  provider: endpoint({ method: "get", path: "/auth/social", summary: "Describe the sign-in provider", access: "public", reply: z.object({ provider: signInProvider.nullable() }) }),
   socialSignIn: endpoint({ method: "post", path: "/auth/social", summary: "Exchange a provider's code for a session", access: "public", body: providerCode, reply: signedIn }),
   requestReset: endpoint({ method: "post", path: "/auth/forgot-password", summary: "Mail a reset link", access: "public", body: resetRequest, reply: acknowledgement }),
   resetPassword: endpoint({ method: "post", path: "/auth/reset-password", summary: "Set a password by a reset link", access: "public", body: passwordReset, reply: signedIn }),
@@ -35,7 +34,8 @@ export const accountsApi = {
 
   askForFees: endpoint({ method: "post", path: "/users/me/fee-request", summary: "Ask to be approved for entry fees", access: "member", reply: account }),
   feeApplicants: endpoint({
-    method: "get", path: "/fee-approvals", summary: "List directors who wait or are approved", access: "member", query: feeApplicantQuery, reply: pageOf(feeApplicant),
+    method: "get", path: "/fee-approvals", summary: "List directors who wait or are approved", access: "member",
+    query: feeApplicantQuery, reply: pageOf(feeApplicant),
   }),
   approveFees: endpoint({ method: "put", path: "/fee-approvals/:userId", summary: "Approve a director for fees", access: "member", reply: acknowledgement }),
   refuseFees: endpoint({ method: "delete", path: "/fee-approvals/:userId", summary: "Decline a request or withdraw an approval", access: "member", reply: acknowledgement }),

@@ -12,6 +12,7 @@ export const calendarApi = {
   revokeFeed: endpoint({ method: "delete", path: "/users/me/calendar-feed", summary: "End your feed's address for good", access: "member", reply: calendarFeed }),
   feedFile: endpoint({ method: "get", path: "/calendar.ics", summary: "Read a private iCalendar feed", access: "public", query: feedQuery, reply: "file" }),
   eventFile: endpoint({
-    method: "get", path: "/events/:id/calendar.ics", summary: "Download a race as iCalendar", access: "public", query: z.object({ distanceId: id.optional() }), reply: "file",
+    method: "get", path: "/events/:id/calendar.ics", summary: "Download a race as iCalendar", access: "public",
+    query: z.object({ distanceId: id.optional() }), reply: "file",
   }),
 }

@@ -8,6 +8,9 @@ export const entrantsApi = {
   exportCsv: endpoint({ method: "get", path: "/events/:id/entrants.csv", summary: "Export entrants", access: "member", query: entrantFilter, reply: "file" }),
   totals: endpoint({ method: "get", path: "/events/:id/entry-totals", summary: "Total the money, sizes and entries by day", access: "member", reply: entryTotals }),
   listCodes: endpoint({ method: "get", path: "/events/:id/discount-codes", summary: "List discount codes", access: "member", query: pageQuery, reply: pageOf(discountCode) }),
-  createCode: endpoint({ method: "post", path: "/events/:id/discount-codes", summary: "Create a discount code", access: "member", body: discountCodeInput, reply: discountCode, status: 201 }),
+  createCode: endpoint({
+    method: "post", path: "/events/:id/discount-codes", summary: "Create a discount code", access: "member",
+    body: discountCodeInput, reply: discountCode, status: 201,
+  }),
   endCode: endpoint({ method: "delete", path: "/events/:id/discount-codes/:codeId", summary: "End a discount code", access: "member", reply: acknowledgement }),
 }

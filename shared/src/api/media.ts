@@ -1,7 +1,7 @@
 import * as z from "zod"
 import { endpoint } from "./endpoint"
 
-export const MAX_PHOTO_BYTES = 15 * 1024 * 1024
+const MAX_PHOTO_BYTES = 15 * 1024 * 1024
 
 /** `url` is relative to the origin, and works for one to two hours. */
 export const uploadedPhoto = z.object({ id: z.string(), url: z.string() })
@@ -10,6 +10,7 @@ export type UploadedPhoto = z.output<typeof uploadedPhoto>
 export const mediaApi = {
   upload: endpoint({ method: "post", path: "/media", summary: "Upload a photo", access: "member", upload: { maxBytes: MAX_PHOTO_BYTES }, reply: uploadedPhoto, status: 201 }),
   read: endpoint({
-    method: "get", path: "/media/:id", summary: "Read a photo through its signed link", access: "public", query: z.object({ token: z.string().max(1000) }), reply: "file",
+    method: "get", path: "/media/:id", summary: "Read a photo through its signed link", access: "public",
+    query: z.object({ token: z.string().max(1000) }), reply: "file",
   }),
 }

@@ -4,7 +4,6 @@ import { notification, readReceipt } from "../schemas/notification"
 import { deviceInput, notificationSettings, quietHoursInput } from "../schemas/push"
 import { endpoint } from "./endpoint"
 
-const write = { access: "member", reply: acknowledgement } as const
 const unread = z.object({ unreadCount: z.int() })
 
 export const notificationsApi = {
@@ -15,11 +14,20 @@ export const notificationsApi = {
     reply: unread.extend({ items: z.array(notification) }),
   }),
   markRead: endpoint({ method: "post", path: "/notifications/read", summary: "Mark some or all as read", access: "member", body: readReceipt, reply: unread }),
-  sendTest: endpoint({ method: "post", path: "/notifications/test", summary: "Send yourself a test", ...write }),
-  registerDevice: endpoint({ method: "post", path: "/users/me/push-token", summary: "Have pushes sent to this device until its session ends", body: deviceInput, ...write }),
-  removeDevice: endpoint({ method: "delete", path: "/users/me/devices/:id", summary: "Stop pushes to a device", ...write }),
-  settings: endpoint({ method: "get", path: "/users/me/notification-settings", summary: "Read quiet hours, devices and muted races", access: "member", reply: notificationSettings }),
-  setQuietHours: endpoint({ method: "put", path: "/users/me/quiet-hours", summary: "Set or clear your quiet hours", body: quietHoursInput, ...write }),
-  mute: endpoint({ method: "put", path: "/events/:id/mute", summary: "Silence a race, except for urgent alerts", ...write }),
-  unmute: endpoint({ method: "delete", path: "/events/:id/mute", summary: "Hear from a race again", ...write }),
+  sendTest: endpoint({ method: "post", path: "/notifications/test", summary: "Send yourself a test", access: "member", reply: acknowledgement }),
+  registerDevice: endpoint({
+    method: "post", path: "/users/me/push-token", summary: "Have pushes sent to this device until its session ends", access: "member",
+    body: deviceInput, reply: acknowledgement,
+  }),
+  removeDevice: endpoint({ method: "delete", path: "/users/me/devices/:id", summary: "Stop pushes to a device", access: "member", reply: acknowledgement }),
+  settings: endpoint({
+    method: "get", path: "/users/me/notification-settings", summary: "Read quiet hours, devices and muted races", access: "member",
+    reply: notificationSettings,
+  }),
+  setQuietHours: endpoint({
+    method: "put", path: "/users/me/quiet-hours", summary: "Set or clear your quiet hours", access: "member",
+    body: quietHoursInput, reply: acknowledgement,
+  }),
+  mute: endpoint({ method: "put", path: "/events/:id/mute", summary: "Silence a race, except for urgent alerts", access: "member", reply: acknowledgement }),
+  unmute: endpoint({ method: "delete", path: "/events/:id/mute", summary: "Hear from a race again", access: "member", reply: acknowledgement }),
 }

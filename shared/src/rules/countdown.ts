@@ -1,4 +1,7 @@
-import { dateIn, DAY, daysBetween, HOUR, MINUTE, type Moment } from "./time"
+import { differenceInHours } from "date-fns/differenceInHours"
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds"
+import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import { dateIn, DAY, daysBetween, HOUR, type Moment } from "./time"
 
 export interface Countdown {
   value: number
@@ -7,9 +10,9 @@ export interface Countdown {
 
 /** Calendar days at the venue, hours under 24 h and minutes under one. Null once it has started. */
 export const countdownTo = (start: Moment, now: Moment, zone: string): Countdown | null => {
-  const left = new Date(start).getTime() - new Date(now).getTime()
+  const left = differenceInMilliseconds(start, now)
   if (left <= 0) return null
-  if (left < HOUR) return { value: Math.ceil(left / MINUTE), unit: "minute" }
-  if (left < DAY) return { value: Math.floor(left / HOUR), unit: "hour" }
+  if (left < HOUR) return { value: differenceInMinutes(start, now, { roundingMethod: "ceil" }), unit: "minute" }
+  if (left < DAY) return { value: differenceInHours(start, now), unit: "hour" }
   return { value: Math.max(1, daysBetween(dateIn(now, zone), dateIn(start, zone))), unit: "day" }
 }

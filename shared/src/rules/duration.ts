@@ -1,3 +1,5 @@
+import { twoDigits } from "./text"
+
 const DURATION = /^(?:(\d{1,4}):([0-5]?\d)|(\d{1,4})):([0-5]\d)$/
 
 /** Reads "25:10" or "29:53:28" as seconds. Hours may pass 24, and minutes may pass 59 when no hours are given. */
@@ -15,8 +17,6 @@ export const parseGoal = (typed: string, meters: number): number | null => {
   const seconds = parseDuration(time)
   return seconds !== null && seconds < meters * FASTEST_SECONDS_PER_METER ? parseDuration(`${time}:00`) ?? seconds : seconds
 }
-
-const twoDigits = (value: number): string => String(value).padStart(2, "0")
 
 /** "25:10", "1:45:00", "29:53:28". */
 export const formatDuration = (totalSeconds: number): string => {

@@ -1,11 +1,7 @@
-import { addDaysToDate, dateIn, DAY, HOUR, instantAt, type Moment, shifted, timeIn } from "./time"
+import { addDaysToDate, dateIn, HOUR, instantNear, type Moment, timeIn } from "./time"
 
 /** How long after its last start an event ends, unless its director says otherwise. */
 export const DEFAULT_EVENT_DURATION = 48 * HOUR
-
-/** Like instantAt, but a time that the clocks skip becomes the one an hour later. */
-const instantNear = (date: string, time: string, zone: string): Date =>
-  instantAt(date, time, zone) ?? shifted(instantAt(addDaysToDate(date, -1), time, zone) ?? NaN, DAY)
 
 /** The same time of day at the venue, some days later and perhaps in another zone. */
 export const sameTimeOfDay = (moment: Moment, zone: string, { days = 0, toZone = zone }: { days?: number, toZone?: string }): Date =>

@@ -11,6 +11,8 @@ export const foldForSearch = (value: string): string =>
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
     .trim()
 
+export const twoDigits = (value: number | string): string => String(value).padStart(2, "0")
+
 export const formatCount = (count: number): string => count.toLocaleString("en-US")
 
 /** "1 place", "1,200 places". */

@@ -20,6 +20,9 @@ export const dateIn = (moment: Moment, zone: string): string => wallClock(moment
 /** "07:00" at the venue. */
 export const timeIn = (moment: Moment, zone: string): string => wallClock(moment, zone).slice(11)
 
+/** "2027-03-25 07:00" at the venue, which a spreadsheet reads as a time. */
+export const dateAndTimeIn = (moment: Moment, zone: string): string => wallClock(moment, zone).replace("T", " ")
+
 /**
  * The moment at which the venue's clocks show this date and time: the first of the two when clocks go back,
  * and null when they skip it.
@@ -33,6 +36,10 @@ export const instantAt = (date: string, time: string, zone: string): Date | null
 }
 
 export const addDaysToDate = (date: string, days: number): string => shifted(date, days * DAY).toISOString().slice(0, 10)
+
+/** Like instantAt, but a time that the clocks skip comes a whole day after the day before's. */
+export const instantNear = (date: string, time: string, zone: string): Date =>
+  instantAt(date, time, zone) ?? shifted(instantAt(addDaysToDate(date, -1), time, zone) ?? NaN, DAY)
 
 export const daysBetween = (fromDate: string, toDate: string): number => Math.round((Date.parse(toDate) - Date.parse(fromDate)) / DAY)
 

@@ -32,7 +32,6 @@ const calendarShift = z.object({
   instructions: z.string(),
   leadName: z.string().nullable(),
 })
-export type CalendarShift = z.output<typeof calendarShift>
 
 export const calendarItem = z.object({
   /** The registration's, the shift's, or for a saved race the event's. */

@@ -2,9 +2,9 @@ import * as z from "zod"
 import { id, optionalText, text, timestamp } from "./common"
 import { person } from "./user"
 
-export const MAX_POST_LENGTH = 2000
+const MAX_POST_LENGTH = 2000
 export const MAX_POST_PHOTOS = 4
-export const MAX_COMMENT_LENGTH = 1000
+const MAX_COMMENT_LENGTH = 1000
 
 export const postFields = z.object({
   text: optionalText(MAX_POST_LENGTH).default(""),

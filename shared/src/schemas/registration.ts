@@ -2,7 +2,7 @@ import * as z from "zod"
 import { id, line, localDate, optionalText, timestamp } from "./common"
 import { eventStatus } from "./event"
 
-export const registrationStatus = z.enum(["pending", "paid", "refunded", "cancelled"])
+const registrationStatus = z.enum(["pending", "paid", "refunded", "cancelled"])
 
 export const MAX_MERCH_QTY = 100
 

@@ -3,9 +3,9 @@ import { id, optionalText, pageOf, pageQuery, queryNumber, timestamp } from "./c
 
 export const MAX_RESULT_ROWS = 100_000
 export const MAX_FINISH_SECONDS = 60 * 24 * 3600
-export const MAX_BIB = 999_999_999
+const MAX_BIB = 999_999_999
 
-export const resultStatus = z.enum(["finished", "dnf", "dns"])
+const resultStatus = z.enum(["finished", "dnf", "dns"])
 
 export const result = z.object({
   registrationId: z.string(),

@@ -73,7 +73,7 @@ export type RaceSummary = z.output<typeof raceSummary>
 export const searchResults = pageOf(raceSummary).extend({ total: z.int() })
 export type SearchResults = z.output<typeof searchResults>
 
-export const WIDENING_KINDS = ["radius", "anywhere", "dates", "length", "type", "entry", "friends", "text"] as const
+const WIDENING_KINDS = ["radius", "anywhere", "dates", "length", "type", "entry", "friends", "text"] as const
 
 /** One filter loosened, and how many races that would find. */
 export const widening = z.object({ kind: z.enum(WIDENING_KINDS), radiusKm: z.number().optional(), total: z.int() })

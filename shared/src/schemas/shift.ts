@@ -7,7 +7,6 @@ import { ASSIGNMENT_STATUSES } from "./volunteerStatus"
 export const assignmentStatus = z.enum(ASSIGNMENT_STATUSES)
 
 const shiftBrief = z.object({ id: z.string(), role: z.string(), startsAt: timestamp, endsAt: timestamp })
-export type ShiftBrief = z.output<typeof shiftBrief>
 
 export const shift = shiftBrief.extend({
   eventId: z.string(),

@@ -13,10 +13,10 @@ const byteLength = (value: string): number => encodeURI(value.replace(/[\ud800-\
 
 export const fitsPasswordHash = (password: string): boolean => byteLength(password) <= MAX_PASSWORD_BYTES
 
-export const newPassword = z.string().min(8).refine(fitsPasswordHash, "Use at most 72 bytes, which is 72 plain letters")
+const newPassword = z.string().min(8).refine(fitsPasswordHash, "Use at most 72 bytes, which is 72 plain letters")
 const typedPassword = z.string().min(1).max(200)
 
-export const phone = z.string().trim().max(30).regex(/^\+?[ ()./-]*(\d[ ()./-]*){5,17}$/, "Enter a phone number, such as +44 20 7946 0123")
+const phone = z.string().trim().max(30).regex(/^\+?[ ()./-]*(\d[ ()./-]*){5,17}$/, "Enter a phone number, such as +44 20 7946 0123")
 
 export const signUpInput = z.object({ email, password: newPassword, displayName })
 export const signInInput = z.object({ email, password: typedPassword })

@@ -31,8 +31,9 @@ const settleDrafts = async (tx: Db, userId: string): Promise<void> => {
   const ownDrafts = and(eq(events.ownerId, userId), isNull(events.publishedAt))
   const heir = tx.select({ userId: coDirectors.userId }).from(coDirectors).where(eq(coDirectors.eventId, events.id)).orderBy(coDirectors.userId).limit(1)
   await tx.delete(events).where(and(ownDrafts, notExists(heir)))
+  const passOn = tx.update(events).set({ ownerId: sql`${heir}`, version: sql`${events.version} + 1` }).where(ownDrafts).returning({ id: events.id, ownerId: events.ownerId })
   await tx.execute(sql`
-    with passed as (${tx.update(events).set({ ownerId: sql`${heir}`, version: sql`${events.version} + 1` }).where(ownDrafts).returning({ id: events.id, ownerId: events.ownerId }).getSQL()})
+    with passed as (${passOn.getSQL()})
     delete from co_directors co using passed where co.event_id = passed.id and co.user_id = passed.owner_id`)
 }
 

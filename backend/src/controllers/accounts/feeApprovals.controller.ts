@@ -8,7 +8,7 @@ import { found } from "../../core/errors"
 import { sendMail } from "../../core/mail"
 import { readCursor, toPage } from "../../core/paging"
 import { requireConfirmedEmail, requireOperator } from "../../core/permissions/accounts"
-import { toPerson } from "../../core/photos"
+import { toPerson } from "../../core/person"
 import { throttle } from "../../core/rateLimits"
 import { subquery } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -49,8 +49,14 @@ export const listFeeApplicants = async (deps: Deps, operator: UserRow, query: z.
 }
 
 const DECISIONS = {
-  approved: { subject: "You can charge entry fees", paragraphs: ["This site's operator has approved you. Races that you own can now charge for entries and merchandise."] },
-  refused: { subject: "You are not approved for entry fees", paragraphs: ["This site's operator has decided that races you own cannot charge fees. Reply to this email to ask why."] },
+  approved: {
+    subject: "You can charge entry fees",
+    paragraphs: ["This site's operator has approved you. Races that you own can now charge for entries and merchandise."],
+  },
+  refused: {
+    subject: "You are not approved for entry fees",
+    paragraphs: ["This site's operator has decided that races you own cannot charge fees. Reply to this email to ask why."],
+  },
 }
 
 export const decideOnFees = (deps: Deps, operator: UserRow, directorId: string, decision: keyof typeof DECISIONS): Promise<void> => deps.db.transaction(async (tx) => {

@@ -4,18 +4,18 @@ import { throttle } from "../../core/rateLimits"
 import type { RateLimit } from "../../services/rateLimiter"
 import { sha256 } from "../../services/secrets"
 
-const HOUR = 3600
+const HOUR_SECONDS = 3600
 
 // Limits by network leave room for a whole start area on one Wi-Fi.
-const GUESSES_BY_NETWORK: RateLimit = { name: "failed sign-ins from your network", points: 1000, seconds: HOUR / 4 }
-const GUESSES_BY_PAIR: RateLimit = { name: "wrong passwords", points: 10, seconds: HOUR / 4 }
-const GUESSES_BY_ACCOUNT: RateLimit = { name: "wrong passwords for this account", points: 100, seconds: HOUR }
-export const SIGN_UPS: RateLimit = { name: "new accounts from your network", points: 600, seconds: HOUR }
-export const SOCIAL_SIGN_INS: RateLimit = { name: "sign-ins from your network", points: 1000, seconds: HOUR }
-export const RESET_REQUESTS: RateLimit = { name: "reset requests from your network", points: 300, seconds: HOUR }
-export const EMAIL_CHANGES: RateLimit = { name: "changes of address", points: 10, seconds: 24 * HOUR }
-const MAIL_BY_ADDRESS: RateLimit = { name: "emails to this address", points: 5, seconds: HOUR }
-const MAIL_BY_MAILBOX: RateLimit = { name: "emails to this mailbox", points: 30, seconds: 24 * HOUR }
+const GUESSES_BY_NETWORK: RateLimit = { name: "failed sign-ins from your network", points: 1000, seconds: HOUR_SECONDS / 4 }
+const GUESSES_BY_PAIR: RateLimit = { name: "wrong passwords", points: 10, seconds: HOUR_SECONDS / 4 }
+const GUESSES_BY_ACCOUNT: RateLimit = { name: "wrong passwords for this account", points: 100, seconds: HOUR_SECONDS }
+export const SIGN_UPS: RateLimit = { name: "new accounts from your network", points: 600, seconds: HOUR_SECONDS }
+export const SOCIAL_SIGN_INS: RateLimit = { name: "sign-ins from your network", points: 1000, seconds: HOUR_SECONDS }
+export const RESET_REQUESTS: RateLimit = { name: "reset requests from your network", points: 300, seconds: HOUR_SECONDS }
+export const EMAIL_CHANGES: RateLimit = { name: "changes of address", points: 10, seconds: 24 * HOUR_SECONDS }
+const MAIL_BY_ADDRESS: RateLimit = { name: "emails to this address", points: 5, seconds: HOUR_SECONDS }
+const MAIL_BY_MAILBOX: RateLimit = { name: "emails to this mailbox", points: 30, seconds: 24 * HOUR_SECONDS }
 
 // One IPv6 customer holds a whole /64.
 const networkOf = (ip: string): string => {

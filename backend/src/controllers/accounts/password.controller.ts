@@ -43,13 +43,13 @@ export const resetPassword = async (deps: Deps, { token, password }: z.output<ty
   })
 }
 
-interface Asker {
+interface Caller {
   user: UserRow
   sessionId: string
   ip: string
 }
 
-export const changePassword = async (deps: Deps, { user, sessionId, ip }: Asker, { currentPassword = "", password }: z.output<typeof passwordChange>): Promise<void> => {
+export const changePassword = async (deps: Deps, { user, sessionId, ip }: Caller, { currentPassword = "", password }: z.output<typeof passwordChange>): Promise<void> => {
   if (user.passwordHash) await requirePassword(deps, user, ip, currentPassword, "currentPassword")
   const passwordHash = await hashPassword(password)
   await deps.db.transaction(async (tx) => {

@@ -4,6 +4,7 @@ import { and, eq, isNotNull, isNull, lt, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { conflict } from "../../core/errors"
+import type { Asker } from "../../core/permissions/people"
 import { requirePower, requireThread } from "../../core/permissions/threadPowers"
 import { markThreadNoticesRead } from "../../core/sentNotices"
 import type { Db } from "../../db/database"
@@ -15,10 +16,9 @@ import { acknowledgedAt, announcementText, isAsked } from "../threads/threadFact
 
 const NUDGE_GAP_MINUTES = 5
 
-type Asker = { id: string }
-
 const requireStandingAnnouncement = async (db: Db, threadId: string): Promise<void> => {
-  if (await db.$count(threads, and(eq(threads.id, threadId), isNotNull(announcementText))) === 0) throw conflict("no_announcement", "This thread has no announcement to acknowledge.")
+  const standing = await db.$count(threads, and(eq(threads.id, threadId), isNotNull(announcementText)))
+  if (standing === 0) throw conflict("no_announcement", "This thread has no announcement to acknowledge.")
 }
 
 /** `round` names the wording that the person saw, so that a tap cannot confirm an edit that they have not read. */

@@ -4,6 +4,7 @@ import type { Deps } from "../../core/deps"
 import { invalid } from "../../core/errors"
 import { audiencesOpenTo } from "../../core/permissions/board"
 import { type EventAccess, requireCrew } from "../../core/permissions/events"
+import type { Asker } from "../../core/permissions/people"
 import type { Db } from "../../db/database"
 import { type ThreadRow, threads } from "../../db/schema/threads"
 import { audienceLabel } from "../threads/audienceLabel"
@@ -15,12 +16,12 @@ const toColumns = (audience: AudienceInput): AudienceColumns =>
 
 const identityOf = (audience: AudienceInput): string => Object.values(toColumns(audience)).join().toLowerCase()
 
-export const listAudiences = async ({ db }: Deps, user: { id: string }, eventId: string): Promise<AudienceChoice[]> => {
+export const listAudiences = async ({ db }: Deps, user: Asker, eventId: string): Promise<AudienceChoice[]> => {
   const access = await requireCrew(db, user, eventId)
   return (await audiencesOpenTo(db, user, access)).map(({ shift, ...choice }) => ({ ...choice, label: audienceLabel(choice.audience, shift, access.event.timezone) }))
 }
 
-export const chooseAudience = async (tx: Db, user: { id: string }, access: EventAccess, wanted: AudienceInput): Promise<{ columns: AudienceColumns, canAnnounce: boolean }> => {
+export const chooseAudience = async (tx: Db, user: Asker, access: EventAccess, wanted: AudienceInput): Promise<{ columns: AudienceColumns, canAnnounce: boolean }> => {
   const choice = (await audiencesOpenTo(tx, user, access)).find(({ audience }) => identityOf(audience) === identityOf(wanted))
   if (!choice) throw invalid({ audience: access.isDirector ? "This race has no such role or shift" : "Choose the whole crew, or one of your own roles or shifts" })
   return { columns: toColumns(choice.audience), canAnnounce: choice.canAnnounce }

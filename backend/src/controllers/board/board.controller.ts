@@ -4,7 +4,8 @@ import type { boardAttention, BoardQuery, BoardSummary, ThreadSummary } from "@r
 import { and, eq, gt, or, type SQL, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { requireCrew, requireDirector } from "../../core/permissions/events"
+import { eventsCrewedBy, requireCrew, requireDirector } from "../../core/permissions/events"
+import type { Asker } from "../../core/permissions/people"
 import { readsThread } from "../../core/permissions/threads"
 import { onlyRow } from "../../db/queries"
 import { events } from "../../db/schema/events"
@@ -16,8 +17,6 @@ import { pageOfThreads } from "../threads/threadList"
 const THREADS_NEEDING_ATTENTION = 5
 const BOARD_LISTED_AFTER_RACE = 7 * DAY
 const MAX_BOARDS_LISTED = 50
-
-type Asker = { id: string }
 
 const countWhere = (condition: SQL): SQL<number> => sql<number>`count(*) filter (where ${condition})`
 
@@ -61,10 +60,7 @@ export const listOwnBoards = ({ db, clock }: Deps, user: Asker): Promise<BoardSu
   .from(events).innerJoin(threads, eq(threads.eventId, events.id)).leftJoin(threadMarks, markOf(user.id))
   .where(and(
     // Only narrows the search to races that the user has to do with.
-    sql`${events.id} in (
-      select id from events where owner_id = ${user.id} union select event_id from co_directors where user_id = ${user.id}
-      union select event_id from shifts where lead_id = ${user.id}
-      union select shifts.event_id from assignments join shifts on shifts.id = assignments.shift_id where assignments.user_id = ${user.id})`,
+    sql`${events.id} in ${eventsCrewedBy(user.id)}`,
     gt(events.endsAt, shifted(clock.now(), -BOARD_LISTED_AFTER_RACE)),
     readsThread(user.id, threads.id),
   ))

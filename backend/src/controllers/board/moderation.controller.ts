@@ -2,14 +2,13 @@ import type { ThreadChanges } from "@racefinder/shared/schemas/thread"
 import { eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { requireCrew } from "../../core/permissions/events"
+import type { Asker } from "../../core/permissions/people"
 import { requirePower, requireThread } from "../../core/permissions/threadPowers"
 import type { Db } from "../../db/database"
 import { threads } from "../../db/schema/threads"
 import { appendMessage } from "../threads/appendMessage"
 import { readerIds } from "../threads/readers"
 import { chooseAudience } from "./audiences.controller"
-
-type Asker = { id: string }
 
 /** Called before the change, so that those who lose the thread drop it from their screens and their devices. */
 const tellPresentReaders = async ({ live }: Deps, tx: Db, threadId: string): Promise<void> => live.touchUsers(tx, await readerIds(tx, threadId), "threads", "notifications")

@@ -4,14 +4,15 @@ import type { Deps } from "../../core/deps"
 import { conflict } from "../../core/errors"
 import type { Notice } from "../../core/notify"
 import { directsEvent, isServing } from "../../core/permissions/events"
+import type { Asker } from "../../core/permissions/people"
 import { requirePower, requireThread, type ThreadGrant } from "../../core/permissions/threadPowers"
 import { leadsAShift } from "../../core/permissions/threads"
+import { authorColumns, toAuthor } from "../../core/person"
 import type { Db } from "../../db/database"
 import { onlyRow } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import { type ThreadRow, threads } from "../../db/schema/threads"
 import { appendMessage } from "../threads/appendMessage"
-import { toWriter, writerColumns } from "../threads/messageView"
 import { noticeKeyOf, notifyReaders } from "../threads/notices"
 
 /** Tells the directors and the reporter's own leads. An urgent problem goes to every lead, at any hour. */
@@ -41,12 +42,12 @@ const refuseLateClaim = async (deps: Deps, tx: Db, { thread, isDirector, isLead 
   if (!isDirector && !isLead) return
   if (thread.resolvedAt) throw conflict("already_resolved", "This problem has been resolved.")
   if (!thread.claimedById) return
-  const claimer = toWriter(deps, onlyRow(await tx.select(writerColumns).from(users).where(eq(users.id, thread.claimedById))))
+  const claimer = toAuthor(deps, onlyRow(await tx.select(authorColumns).from(users).where(eq(users.id, thread.claimedById))))
   throw conflict("already_claimed", `${claimer.displayName} has already claimed this.`)
 }
 
 /** The thread's lock decides between two leads who claim at once. Repeating a step changes nothing. */
-export const moveProblem = (deps: Deps, user: { id: string }, threadId: string, step: ProblemStep): Promise<void> => deps.db.transaction(async (tx) => {
+export const moveProblem = (deps: Deps, user: Asker, threadId: string, step: ProblemStep): Promise<void> => deps.db.transaction(async (tx) => {
   const grant = await requireThread(tx, user, threadId, { lock: true })
   const { thread } = grant
   const { note, isDone, changes } = STEPS[step]

@@ -1,20 +1,19 @@
 import { foldForSearch } from "@racefinder/shared/rules/text"
-import { id, instant, type Page } from "@racefinder/shared/schemas/common"
+import type { Page } from "@racefinder/shared/schemas/common"
 import type { SearchHit, SearchQuery } from "@racefinder/shared/schemas/thread"
-import { and, desc, eq, like, sql } from "drizzle-orm"
-import * as z from "zod"
+import { and, eq, like, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { readCursor, toPage } from "../../core/paging"
+import { newestFirst } from "../../core/newestFirst"
 import { requireCrew } from "../../core/permissions/events"
+import type { Asker } from "../../core/permissions/people"
 import { readsThread } from "../../core/permissions/threads"
 import { isAnyOf } from "../../db/queries"
 import { messages, threads } from "../../db/schema/threads"
 import { isLegibleTo, selectMessages, toMessage } from "../threads/messageView"
 
 /** Messages that hold every word, the latest first. A thread's title counts as part of its first message. */
-export const searchBoard = async (deps: Deps, user: { id: string }, eventId: string, { q, limit, cursor }: SearchQuery): Promise<Page<SearchHit>> => {
+export const searchBoard = async (deps: Deps, user: Asker, eventId: string, { q, ...page }: SearchQuery): Promise<Page<SearchHit>> => {
   await requireCrew(deps.db, user, eventId)
-  const after = readCursor(z.tuple([instant, id]), cursor)
   // Folding leaves only letters and digits, so no word holds a wildcard.
   const words = foldForSearch(q).split(" ").filter(Boolean)
   if (words.length === 0) return { items: [], nextCursor: null }
@@ -22,13 +21,9 @@ export const searchBoard = async (deps: Deps, user: { id: string }, eventId: str
   const readable = await deps.db.select({ id: threads.id, title: threads.title }).from(threads).where(and(eq(threads.eventId, eventId), readsThread(user.id, threads.id)))
   const titles = new Map(readable.map((thread) => [thread.id, thread.title]))
   const searched = sql`case when ${messages.seq} = 1 then ${threads.searchTitle} || ' ' || ${messages.searchText} else ${messages.searchText} end`
-  const rows = await selectMessages(deps.db).where(and(
-    isAnyOf(messages.threadId, [...titles.keys()]),
-    isLegibleTo(user.id),
-    ...words.map((word) => like(searched, `%${word}%`)),
-    after && sql`(${messages.createdAt}, ${messages.id}) < (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
-  )).orderBy(desc(messages.createdAt), desc(messages.id)).limit(limit + 1)
-
-  const { items, nextCursor } = toPage(rows, limit, ({ message }) => [message.createdAt, message.id])
-  return { items: items.map((row) => ({ ...toMessage(deps, row), threadTitle: titles.get(row.message.threadId) ?? "" })), nextCursor }
+  const matches = and(isAnyOf(messages.threadId, [...titles.keys()]), isLegibleTo(user.id), ...words.map((word) => like(searched, `%${word}%`)))
+  return newestFirst(messages, page, async ({ after, order, limit }) => {
+    const rows = await selectMessages(deps.db).where(and(matches, after)).orderBy(...order).limit(limit)
+    return rows.map((row) => ({ ...toMessage(deps, row), threadTitle: titles.get(row.message.threadId) ?? "" }))
+  })
 }

@@ -4,6 +4,7 @@ import { eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { forbidden, notFound } from "../../core/errors"
 import { requireCrew } from "../../core/permissions/events"
+import type { Asker } from "../../core/permissions/people"
 import { requireOwnPhotos } from "../../core/permissions/photos"
 import { throttle } from "../../core/rateLimits"
 import { onlyRow } from "../../db/queries"
@@ -15,7 +16,7 @@ import { mentionsIn } from "../threads/readers"
 import { chooseAudience } from "./audiences.controller"
 import { raiseProblem } from "./problems.controller"
 
-export const startBoardThread = async (deps: Deps, user: { id: string }, eventId: string, input: BoardThreadInput): Promise<string> => {
+export const startBoardThread = async (deps: Deps, user: Asker, eventId: string, input: BoardThreadInput): Promise<string> => {
   await throttle(deps, NEW_THREADS, user.id)
   return deps.db.transaction(async (tx) => {
     const { title, purpose, photoIds, clientId } = input

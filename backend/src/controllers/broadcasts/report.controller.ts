@@ -1,9 +1,9 @@
 import type { broadcast, ChannelReport } from "@racefinder/shared/schemas/broadcast"
-import { id, instant, type Page, type PageQuery } from "@racefinder/shared/schemas/common"
-import { and, count, desc, eq, isNotNull, sql } from "drizzle-orm"
-import * as z from "zod"
+import type { Page, PageQuery } from "@racefinder/shared/schemas/common"
+import { and, count, eq, isNotNull } from "drizzle-orm"
+import type * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { readCursor, toPage } from "../../core/paging"
+import { newestFirst } from "../../core/newestFirst"
 import { requireDirector } from "../../core/permissions/events"
 import { isAnyOf, onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
@@ -32,12 +32,9 @@ const withReports = async ({ db }: Deps, rows: BroadcastRow[]): Promise<Reported
 
 export const withReport = async (deps: Deps, row: BroadcastRow): Promise<Reported> => onlyRow(await withReports(deps, [row]))
 
-export const listBroadcasts = async (deps: Deps, user: UserRow, eventId: string, { limit, cursor }: PageQuery): Promise<Page<Reported>> => {
+export const listBroadcasts = async (deps: Deps, user: UserRow, eventId: string, query: PageQuery): Promise<Page<Reported>> => {
   await requireDirector(deps.db, user, eventId)
-  const after = readCursor(z.tuple([instant, id]), cursor)
-  const rows = await deps.db.select().from(broadcasts)
-    .where(and(eq(broadcasts.eventId, eventId), after && sql`(${broadcasts.createdAt}, ${broadcasts.id}) < (${after[0].toISOString()}, ${after[1]})`))
-    .orderBy(desc(broadcasts.createdAt), desc(broadcasts.id)).limit(limit + 1)
-  const page = toPage(rows, limit, (row) => [row.createdAt, row.id])
+  const page = await newestFirst(broadcasts, query, ({ after, order, limit }) =>
+    deps.db.select().from(broadcasts).where(and(eq(broadcasts.eventId, eventId), after)).orderBy(...order).limit(limit))
   return { ...page, items: await withReports(deps, page.items) }
 }

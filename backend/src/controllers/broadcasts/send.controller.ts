@@ -1,9 +1,9 @@
 import { links } from "@racefinder/shared/rules/links"
 import { DAY, MINUTE, shifted } from "@racefinder/shared/rules/time"
-import type { broadcastInput, BroadcastPreview, broadcastPreviewInput } from "@racefinder/shared/schemas/broadcast"
-import { and, eq, gt, isNull, lte, sql } from "drizzle-orm"
+import type { broadcastInput } from "@racefinder/shared/schemas/broadcast"
+import { and, eq, gt, isNull, lte } from "drizzle-orm"
 import type * as z from "zod"
-import { type Audience, audienceInParts, countAudience, type EntrantFilter, isCurrentEntry, isInAudience, listGuestEntries } from "../../core/audience"
+import { audienceInParts, countAudience } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import { conflict, found, invalid } from "../../core/errors"
 import type { Notice } from "../../core/notify"
@@ -11,49 +11,18 @@ import { requireConfirmedEmail } from "../../core/permissions/accounts"
 import { requireDirector } from "../../core/permissions/events"
 import { throttle } from "../../core/rateLimits"
 import type { Db } from "../../db/database"
-import { onlyRow, selectRows } from "../../db/queries"
+import { lockName, onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
-import { distances } from "../../db/schema/events"
 import { type BroadcastRow, broadcasts } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { sha256 } from "../../services/secrets"
 import { queueBatch, toGuests } from "../notifications/fanOut.controller"
 import { BATCH_SIZE } from "../notifications/topics"
-import { hasUnsubscribedFrom, settingsAllow } from "../notifications/wanted"
+import { audienceOf, guestsOf, requireOwnDistance } from "./recipients"
 
 const MESSAGES_BY_EVENT: RateLimit = { name: "messages for this race", points: 60, seconds: 24 * 3600 }
 const REPEAT_WINDOW = 5 * MINUTE
 const MAX_LEAD = 400 * DAY
-
-type Filter = BroadcastRow["filter"]
-
-const toEntrantFilter = ({ distanceId, notCheckedIn }: Filter): EntrantFilter => ({ distanceIds: distanceId ? [distanceId] : undefined, notCheckedIn })
-
-const audienceOf = (eventId: string, filter: Filter): Audience => ({ kind: "event", eventId, entrants: toEntrantFilter(filter) })
-
-// Someone without an account cannot unsubscribe, so gets operational email only.
-const guestsOf = async (db: Db, eventId: string, { filter, channels, operational }: Pick<BroadcastRow, "filter" | "channels" | "operational">): Promise<string[]> =>
-  operational && channels.includes("email") ? listGuestEntries(db, audienceOf(eventId, filter)) : []
-
-const requireOwnDistance = async (db: Db, eventId: string, { distanceId }: Filter): Promise<void> => {
-  if (distanceId && await db.$count(distances, and(eq(distances.id, distanceId), eq(distances.eventId, eventId))) === 0) {
-    throw invalid({ "filter.distanceId": "Choose one of this race's distances" })
-  }
-}
-
-export const previewBroadcast = async (deps: Deps, user: UserRow, eventId: string, input: z.output<typeof broadcastPreviewInput>): Promise<BroadcastPreview> => {
-  const { filter, operational } = input
-  const { event } = await requireDirector(deps.db, user, eventId)
-  await requireOwnDistance(deps.db, eventId, filter)
-  const guests = (await guestsOf(deps.db, eventId, input)).length
-  const hasDevice = sql`exists (select 1 from push_devices device where device.user_id = users.id and (platform = 'web' or ${deps.pushRelay !== null}))`
-  return onlyRow(await selectRows<BroadcastPreview>(deps.db, sql`
-    select count(*)::int + ${guests} as "recipientCount",
-      count(*) filter (where ${hasDevice} and ${settingsAllow("director", eventId)})::int as "pushCount",
-      count(*) filter (where ${operational} or not ${hasUnsubscribedFrom(event.ownerId)})::int + ${guests} as "emailCount",
-      (select count(*)::int - ${guests} from registrations where ${isCurrentEntry(eventId, toEntrantFilter(filter))} and user_id is null) as "unreachableCount"
-    from users where ${isInAudience(audienceOf(eventId, filter))}`))
-}
 
 /** Fixes the recipients in the transaction that marks it sent, so the count is exactly who gets it. */
 const dispatch = async (deps: Deps, tx: Db, broadcast: BroadcastRow): Promise<BroadcastRow> => {
@@ -85,7 +54,7 @@ export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string
 
   const fingerprint = sha256(JSON.stringify(input))
   return deps.db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${eventId + fingerprint}, 0))`)
+    await lockName(tx, `broadcast:${eventId}:${fingerprint}`)
     const [repeated] = await tx.select().from(broadcasts).where(and(
       eq(broadcasts.eventId, eventId), eq(broadcasts.fingerprint, fingerprint), isNull(broadcasts.cancelledAt), gt(broadcasts.createdAt, shifted(now, -REPEAT_WINDOW)),
     ))

@@ -2,15 +2,14 @@ import type { Deps } from "../../core/deps"
 import { directorsOf } from "../../core/permissions/events"
 import { type EventPlace, placesFreed, scheduleChanged } from "../../core/topics"
 import type { Db } from "../../db/database"
-import { selectRows } from "../../db/queries"
+import { userIdsIn } from "../../db/queries"
 import type { DistanceRow, EventRow } from "../../db/schema/events"
 import { rememberSchedule } from "../schedule/scheduleSeries"
 
 /** Refreshes the event's open pages and its directors' dashboards. */
 export const touchEventAndDashboards = async ({ live }: Deps, tx: Db, eventId: string): Promise<void> => {
-  const directors = await selectRows<{ user_id: string }>(tx, directorsOf(eventId))
   live.touchEvent(tx, eventId, "event")
-  live.touchUsers(tx, directors.map((director) => director.user_id), "directing")
+  live.touchUsers(tx, await userIdsIn(tx, directorsOf(eventId)), "directing")
 }
 
 interface Edition {

@@ -5,6 +5,7 @@ import { and, asc, desc, eq, inArray, like, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { readCursor, toPage } from "../../core/paging"
+import { eventsDirectedBy } from "../../core/permissions/events"
 import { subquery } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { events } from "../../db/schema/events"
@@ -31,7 +32,7 @@ export const listDirectedEvents = async ({ db }: Deps, user: UserRow, { view, q 
     entryCount: overDistances<number>(sql`sum(d.registered_count)::int`),
     capacity: overDistances<number | null>(sql`case when count(*) = count(d.cap) then sum(d.cap)::int end`),
   }).from(events).where(and(
-    sql`(${events.ownerId} = ${user.id} or ${events.id} = any(array(select co.event_id from co_directors co where co.user_id = ${user.id})))`,
+    sql`${events.id} in ${eventsDirectedBy(user.id)}`,
     IN_VIEW[view],
     ...foldForSearch(q).split(" ").filter(Boolean).map((word) => like(events.searchText, `%${word}%`)),
     last && sql`(${events.startDate}, ${events.id}) ${beyond} (${last[0]}::date, ${last[1]}::uuid)`,

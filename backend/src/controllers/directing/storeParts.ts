@@ -13,7 +13,14 @@ export const upsertParts = async (tx: Db, parts: EventParts): Promise<void> => {
   const shared = { position: sql`excluded.position`, name: sql`excluded.name` }
   await tx.insert(distances).values(parts.distances).onConflictDoUpdate({
     target: distances.id,
-    set: { ...shared, meters: sql`excluded.meters`, startTime: sql`excluded.start_time`, feeCents: sql`excluded.fee_cents`, priceSteps: sql`excluded.price_steps`, cap: sql`excluded.cap` },
+    set: {
+      ...shared,
+      meters: sql`excluded.meters`,
+      startTime: sql`excluded.start_time`,
+      feeCents: sql`excluded.fee_cents`,
+      priceSteps: sql`excluded.price_steps`,
+      cap: sql`excluded.cap`,
+    },
   })
   if (parts.merchItems.length === 0) return
   await tx.insert(merchItems).values(parts.merchItems).onConflictDoUpdate({

@@ -5,7 +5,7 @@ import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { requireVisibleEvent } from "../../core/permissions/events"
 import { entriesSharedWith } from "../../core/permissions/people"
-import { DELETED_NAME, personColumns, toPerson } from "../../core/photos"
+import { authorColumns, personColumns, toAuthor, toPerson } from "../../core/person"
 import { onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { coDirectors, distances, merchItems, saves } from "../../db/schema/events"
@@ -18,7 +18,7 @@ export const readEvent = async (deps: Deps, user: UserRow | null, eventId: strin
   const now = deps.clock.now()
   const { event, ...roles } = await requireVisibleEvent(db, user, eventId)
   const [owner, partners, distanceRows, merch, friends, entries, saved] = await Promise.all([
-    db.select({ ...personColumns, deletionRequestedAt: users.deletionRequestedAt }).from(users).where(eq(users.id, event.ownerId)).then(onlyRow),
+    db.select(authorColumns).from(users).where(eq(users.id, event.ownerId)).then(onlyRow),
     db.select().from(coDirectors).where(eq(coDirectors.eventId, eventId)),
     db.select({ ...getTableColumns(distances), placesLeft: placesLeft(now) }).from(distances).where(eq(distances.eventId, eventId)).orderBy(distances.position),
     db.select({ ...getTableColumns(merchItems), available: merchAvailable(now) }).from(merchItems).where(eq(merchItems.eventId, eventId)).orderBy(merchItems.position),
@@ -29,7 +29,7 @@ export const readEvent = async (deps: Deps, user: UserRow | null, eventId: strin
   ])
   return {
     ...event,
-    owner: toPerson(deps, owner.deletionRequestedAt ? { ...owner, displayName: DELETED_NAME } : owner),
+    owner: toAuthor(deps, owner),
     coDirectorIds: partners.map((partner) => partner.userId),
     coverUrl: coverUrl(deps, event),
     distances: distanceRows.map((distance) => ({ ...distance, currentFeeCents: feeAt(distance, now), nextPrice: nextPriceAfter(distance, now) })),

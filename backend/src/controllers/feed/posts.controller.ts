@@ -4,10 +4,12 @@ import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { conflict, found } from "../../core/errors"
-import { directsEvent, isServing, requireVisibleEvent } from "../../core/permissions/events"
+import { newestFirst } from "../../core/newestFirst"
+import { directsEvent, eventsCrewedBy, requireVisibleEvent } from "../../core/permissions/events"
 import { moderates, readsComment, readsPost } from "../../core/permissions/feed"
 import { requireOwnPhotos } from "../../core/permissions/photos"
-import { personColumns, photoUrl, toPerson } from "../../core/photos"
+import { personColumns, toPerson } from "../../core/person"
+import { photoUrl } from "../../core/photos"
 import { throttle } from "../../core/rateLimits"
 import { onlyRow, subquery } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -15,7 +17,6 @@ import { events } from "../../db/schema/events"
 import { comments, posts } from "../../db/schema/feed"
 import type { RateLimit } from "../../services/rateLimiter"
 import { tellOfPost } from "../people/friendNotices"
-import { newestFirst } from "./newestFirst"
 
 const POSTS: RateLimit = { name: "posts", points: 60, seconds: 3600 }
 
@@ -42,10 +43,7 @@ const inFeedOf = (userId: string): SQL => sql`(
   or ${posts.eventId} = any(array(
     select event_id from saves where user_id = ${userId}
     union select event_id from registrations where user_id = ${userId} and status = 'paid'
-    union select id from events where owner_id = ${userId}
-    union select event_id from co_directors where user_id = ${userId}
-    union select event_id from shifts where lead_id = ${userId}
-    union select shifts.event_id from assignments join shifts on shifts.id = assignments.shift_id where assignments.user_id = ${userId} and ${isServing})))`
+    union ${eventsCrewedBy(userId)})))`
 
 export const listFeed = (deps: Deps, viewer: UserRow, page: PageQuery): Promise<Page<PostView>> => listPosts(deps, viewer, inFeedOf(viewer.id), page)
 

@@ -1,6 +1,7 @@
 import type { UploadedPhoto } from "@racefinder/shared/api/media"
 import type { Deps } from "../../core/deps"
 import { forbidden, notFound } from "../../core/errors"
+import type { Asker } from "../../core/permissions/people"
 import { isStillShown } from "../../core/permissions/photos"
 import { type PhotoPlace, photoUrl } from "../../core/photos"
 import { throttle } from "../../core/rateLimits"
@@ -12,7 +13,7 @@ import { cleanPhoto } from "./cleanPhoto"
 
 const UPLOADS: RateLimit = { name: "photo uploads", points: 300, seconds: 24 * 3600 }
 
-export const storePhoto = async (deps: Deps, owner: { id: string }, content: Buffer): Promise<UploadedPhoto> => {
+export const storePhoto = async (deps: Deps, owner: Asker, content: Buffer): Promise<UploadedPhoto> => {
   await throttle(deps, UPLOADS, owner.id)
   const { jpeg, width, height } = await cleanPhoto(content)
   // The row comes first: the sweep finds a row without a file, but never a file without a row.

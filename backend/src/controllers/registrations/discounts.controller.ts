@@ -1,9 +1,9 @@
-import { optionalText, type Page, type PageQuery } from "@racefinder/shared/schemas/common"
+import type { Page, PageQuery } from "@racefinder/shared/schemas/common"
 import type { DiscountCodeInput } from "@racefinder/shared/schemas/entrant"
 import { and, eq, getTableColumns, gt, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { found, invalid } from "../../core/errors"
-import { readCursor, toPage } from "../../core/paging"
+import { readCursor, sortText, toPage } from "../../core/paging"
 import { requireDirector } from "../../core/permissions/events"
 import type { UserRow } from "../../db/schema/accounts"
 import { type DiscountCodeRow, discountCodes } from "../../db/schema/registrations"
@@ -13,7 +13,7 @@ type CountedCode = DiscountCodeRow & { uses: number }
 
 export const listDiscountCodes = async ({ db, clock }: Deps, user: UserRow, eventId: string, { limit, cursor }: PageQuery): Promise<Page<CountedCode>> => {
   await requireDirector(db, user, eventId)
-  const after = readCursor(optionalText(40), cursor) ?? ""
+  const after = readCursor(sortText, cursor) ?? ""
   const rows = await db.select({ ...getTableColumns(discountCodes), uses: discountUses(clock.now()) }).from(discountCodes)
     .where(and(eq(discountCodes.eventId, eventId), gt(discountCodes.code, after))).orderBy(discountCodes.code).limit(limit + 1)
   return toPage(rows, limit, (row) => row.code)

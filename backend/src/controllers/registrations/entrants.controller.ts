@@ -1,13 +1,13 @@
 import { plainAmount } from "@racefinder/shared/rules/money"
 import { describeMerch } from "@racefinder/shared/rules/order"
 import { foldForSearch } from "@racefinder/shared/rules/text"
-import { dateIn, timeIn } from "@racefinder/shared/rules/time"
-import { id, optionalText, type Page, type PageQuery } from "@racefinder/shared/schemas/common"
+import { dateAndTimeIn } from "@racefinder/shared/rules/time"
+import { id, type Page, type PageQuery } from "@racefinder/shared/schemas/common"
 import type { EntrantFilter } from "@racefinder/shared/schemas/entrant"
 import { and, eq, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { readCursor, toPage } from "../../core/paging"
+import { readCursor, sortText, toPage } from "../../core/paging"
 import { requireDirector } from "../../core/permissions/events"
 import type { Db } from "../../db/database"
 import type { UserRow } from "../../db/schema/accounts"
@@ -43,12 +43,12 @@ const sortKeyOf = (entry: EntryRecord): [string, string] => [entry.searchName, e
 export const listEntrants = async ({ db }: Deps, user: UserRow, eventId: string, query: EntrantFilter & PageQuery): Promise<Page<EntryRecord> & { total: number }> => {
   await requireDirector(db, user, eventId)
   const chosen = matching(eventId, query)
-  const after = readCursor(z.tuple([optionalText(2000), id]), query.cursor)
+  const after = readCursor(z.tuple([sortText, id]), query.cursor)
   const [rows, total] = await Promise.all([readByName(db, chosen, query.limit + 1, after), db.$count(registrations, chosen)])
   return { ...toPage(rows, query.limit, sortKeyOf), total }
 }
 
-const atVenue = (moment: Date | null, { event }: EntryRecord): CsvCell => moment && `${dateIn(moment, event.timezone)} ${timeIn(moment, event.timezone)}`
+const atVenue = (moment: Date | null, { event }: EntryRecord): CsvCell => moment && dateAndTimeIn(moment, event.timezone)
 
 const CSV_COLUMNS: Record<string, (entry: EntryRecord) => CsvCell> = {
   Name: (entry) => entry.athleteName,

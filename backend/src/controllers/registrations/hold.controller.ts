@@ -9,14 +9,14 @@ import { conflict, invalid, type Refusal } from "../../core/errors"
 import { throttle } from "../../core/rateLimits"
 import type { Db } from "../../db/database"
 import type { UserRow } from "../../db/schema/accounts"
-import { merchLines, type RegistrationRow, registrations } from "../../db/schema/registrations"
+import { type DiscountCodeRow, merchLines, type RegistrationRow, registrations } from "../../db/schema/registrations"
 import { slot, statement } from "../../db/statement"
 import type { RateLimit } from "../../services/rateLimiter"
 import { randomToken } from "../../services/secrets"
 import { announceEntry } from "./announce"
 import { placesLeft } from "./availability"
 import { claimExtras, claimPlace, soldOut } from "./claim"
-import { findDiscount, priceMerch, requireEligible, requireUnexpired } from "./order"
+import { findDiscount, type PricedLine, priceMerch, requireEligible, requireUnexpired } from "./order"
 import { endEntry } from "./places"
 import { holdExpiry, readTerms, requireGateway, requireOpen, type Terms } from "./terms"
 
@@ -36,7 +36,7 @@ const insertHold = statement<Hold, { id: string, placesLeft: number | null }>("i
 
 export const newTicketCode = (): string => randomToken(12)
 
-export const alreadyEntered = (): Refusal => conflict("already_registered", "You have already entered this distance.")
+const alreadyEntered = (): Refusal => conflict("already_registered", "You have already entered this distance.")
 export const stillCharging = (): Refusal =>
   conflict("payment_pending", "We are waiting for your bank's answer. Your place is held, and you will not be charged twice. Check again in a moment.")
 
@@ -57,6 +57,52 @@ const giveUpOtherHold = async (deps: Deps, tx: Db, id: string, userId: string, {
   if (other) await endEntry(deps, tx, other, "cancelled")
 }
 
+/** A request for a hold, once it has been checked and its merchandise priced. */
+interface Checkout {
+  user: UserRow
+  input: RegistrationInput
+  terms: Terms
+  lines: PricedLine[]
+  discount: DiscountCodeRow | undefined
+  now: Date
+}
+
+const toHold = (deps: Deps, { user, input, terms, lines, discount, now }: Checkout, feeCents: number, holdExpiresAt: Date | null): Hold => {
+  const { event, distance } = terms
+  const discountCents = discountOn(feeCents, discount)
+  const amountCents = orderTotal(feeCents, discountCents, lines)
+  if (amountCents > MAX_AMOUNT) throw invalid({ merchOrder: "This order is too large for one payment" })
+  if (amountCents > 0) requireGateway(deps, terms)
+  const isOfMinor = isMinor(input.birthDate, now)
+  return {
+    eventId: event.id, distanceId: distance.id, userId: user.id, athleteName: user.displayName, searchName: foldForSearch(user.displayName),
+    holdExpiresAt, amountCents, feeCents, discountCents, discountCodeId: discount?.id ?? null,
+    birthDate: input.birthDate, gender: input.gender, emergencyContact: input.emergencyContact, shirtSize: input.shirtSize || null,
+    guardianName: isOfMinor ? input.guardianName ?? null : null,
+    waiverVersion: event.hasWaiver ? event.waiverVersion : null,
+    waiverAcceptedAt: event.hasWaiver ? now : null,
+    showToFollowers: !isOfMinor && (input.showToFollowers ?? true),
+    ticketCode: newTicketCode(), createdAt: now,
+  }
+}
+
+/** Adds the hold, or rewrites the user's earlier one. `live` is that one as it was, unless it had lapsed. */
+const writeHold = async (deps: Deps, tx: Db, checkout: Checkout): Promise<{ id: string, live?: RegistrationRow }> => {
+  const { user, terms, now } = checkout
+  const fresh = toHold(deps, checkout, feeAt(terms.distance, now), holdExpiry(terms, now))
+  const [inserted] = await insertHold(tx, fresh)
+  // The crowd that is plainly too late is turned away here, so that it does not queue for the distance's lock.
+  if (inserted?.placesLeft === 0 && !terms.waiter) throw soldOut()
+  if (inserted) return inserted
+
+  const earlier = await lockOwnEntry(tx, terms.distance.id, user.id)
+  if (!earlier) return writeHold(deps, tx, checkout)
+  const live = earlier.heldUntil && earlier.heldUntil > now ? earlier : undefined
+  await tx.update(registrations).set(live ? toHold(deps, checkout, live.feeCents, live.holdExpiresAt) : fresh).where(eq(registrations.id, earlier.id))
+  await tx.delete(merchLines).where(eq(merchLines.registrationId, earlier.id))
+  return { id: earlier.id, live }
+}
+
 /** Holds the place, the merchandise and the price. Asking again changes the order, and neither extends a live hold nor raises its fee. */
 export const holdPlace = async (deps: Deps, user: UserRow, input: RegistrationInput): Promise<string> => {
   const { db } = deps
@@ -70,40 +116,9 @@ export const holdPlace = async (deps: Deps, user: UserRow, input: RegistrationIn
   const lines = await priceMerch(db, event.id, input.merchOrder)
   const discount = input.discountCode ? await findDiscount(db, event.id, input.discountCode) : undefined
 
-  const holdAt = (feeCents: number, holdExpiresAt: Date | null): Hold => {
-    const discountCents = discountOn(feeCents, discount)
-    const amountCents = orderTotal(feeCents, discountCents, lines)
-    if (amountCents > MAX_AMOUNT) throw invalid({ merchOrder: "This order is too large for one payment" })
-    if (amountCents > 0) requireGateway(deps, terms)
-    return {
-      eventId: event.id, distanceId: distance.id, userId: user.id, athleteName: user.displayName, searchName: foldForSearch(user.displayName),
-      holdExpiresAt, amountCents, feeCents, discountCents, discountCodeId: discount?.id ?? null,
-      birthDate: input.birthDate, gender: input.gender, emergencyContact: input.emergencyContact, shirtSize: input.shirtSize || null,
-      guardianName: isMinor(input.birthDate, now) ? input.guardianName ?? null : null,
-      waiverVersion: event.hasWaiver ? event.waiverVersion : null,
-      waiverAcceptedAt: event.hasWaiver ? now : null,
-      showToFollowers: !isMinor(input.birthDate, now) && (input.showToFollowers ?? true),
-      ticketCode: newTicketCode(), createdAt: now,
-    }
-  }
-
-  const writeHold = async (tx: Db): Promise<{ id: string, live?: RegistrationRow }> => {
-    const fresh = holdAt(feeAt(distance, now), holdExpiry(terms, now))
-    const [inserted] = await insertHold(tx, fresh)
-    // The crowd that is plainly too late is turned away here, so that it does not queue for the distance's lock.
-    if (inserted?.placesLeft === 0 && !terms.waiter) throw soldOut()
-    if (inserted) return inserted
-    const earlier = await lockOwnEntry(tx, distance.id, user.id)
-    if (!earlier) return writeHold(tx)
-    const live = earlier.heldUntil && earlier.heldUntil > now ? earlier : undefined
-    await tx.update(registrations).set(live ? holdAt(live.feeCents, live.holdExpiresAt) : fresh).where(eq(registrations.id, earlier.id))
-    await tx.delete(merchLines).where(eq(merchLines.registrationId, earlier.id))
-    return { id: earlier.id, live }
-  }
-
   return db.transaction(async (tx) => {
     if (input.insteadOf) await giveUpOtherHold(deps, tx, input.insteadOf, user.id, terms)
-    const { id, live } = await writeHold(tx)
+    const { id, live } = await writeHold(deps, tx, { user, input, terms, lines, discount, now })
     if (live?.discountCodeId !== discount?.id) requireUnexpired(discount, now)
     if (lines.length > 0) await tx.insert(merchLines).values(lines.map((line) => ({ ...line, registrationId: id })))
     if (distance.cap !== null || terms.waiter) await claimPlace(tx, now, { distanceId: distance.id, waiterId: terms.waiter?.userId, wasHeld: live !== undefined })

@@ -48,7 +48,9 @@ export const sendReceipt = async (deps: Deps, { registrationId }: { registration
       howPaid(entry),
       "Show this code at check-in.",
     ].filter((paragraph) => paragraph !== null),
-    action: entry.userId ? { label: "Open your ticket", url: deps.publicUrl + links.ticket(registrationId) } : { label: "See the race", url: deps.publicUrl + links.event(eventId) },
+    action: entry.userId
+      ? { label: "Open your ticket", url: deps.publicUrl + links.ticket(registrationId) }
+      : { label: "See the race", url: deps.publicUrl + links.event(eventId) },
     attachments: [
       { filename: "ticket.png", contentType: "image/png", base64: picture.toString("base64"), cid: "ticket" },
       { filename: "race.ics", contentType: ICALENDAR_TYPE, base64: Buffer.from(calendar).toString("base64") },

@@ -6,18 +6,19 @@ import { sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { directsEvent } from "../../core/permissions/events"
 import { readersOf } from "../../core/permissions/threads"
+import type { Author } from "../../core/person"
 import type { Db } from "../../db/database"
 import type { MessageRow } from "../../db/schema/threads"
 import { slot, statement } from "../../db/statement"
 import { LIVE_CHANNEL } from "../../services/live"
 import { deliveryReady, messageStored, recipientList, splitRecipients, type StoredMessage } from "./delivery"
-import { toMessage, type Writer } from "./messageView"
+import { toMessage } from "./messageView"
 
 /** Someone who has the thread open reads a message within this time, and is not notified of it. */
 export const READING_TIME = 3 * SECOND
 
 type Draft = Pick<MessageRow, "id" | "threadId" | "senderId" | "clientId" | "kind" | "text" | "searchText" | "photoIds" | "createdAt">
-type Appended = Pick<Message, "seq" | "revision" | "eventId"> & Pick<Writer, "displayName" | "photoId"> & { recipients: string | null }
+type Appended = Pick<Message, "seq" | "revision" | "eventId"> & Pick<Author, "displayName" | "photoId"> & { recipients: string | null }
 
 const THREAD = sql`${slot("threadId")}::uuid`
 const SENDER = sql`${slot("senderId")}::uuid`

@@ -1,4 +1,5 @@
-import { dateIn, formatDay, timeIn } from "@racefinder/shared/rules/time"
+import { formatHours } from "@racefinder/shared/rules/shifts"
+import { dateIn, formatDay } from "@racefinder/shared/rules/time"
 import type { AudienceInput } from "@racefinder/shared/schemas/thread"
 import type { ShiftRow } from "../../db/schema/volunteers"
 
@@ -8,5 +9,5 @@ export const audienceLabel = ({ kind, role }: { kind: AudienceInput["kind"], rol
   if (kind === "crew") return "Whole crew"
   if (kind === "role") return `${role}, all shifts`
   // A thread whose shift was deleted is left to the directors.
-  return shift ? `${shift.role}, ${formatDay(dateIn(shift.startsAt, zone))} ${timeIn(shift.startsAt, zone)}–${timeIn(shift.endsAt, zone)}` : "Directors only"
+  return shift ? `${shift.role}, ${formatDay(dateIn(shift.startsAt, zone))} ${formatHours(shift, zone)}` : "Directors only"
 }

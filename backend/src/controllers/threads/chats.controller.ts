@@ -1,14 +1,13 @@
 import type { Page, PageQuery } from "@racefinder/shared/schemas/common"
 import { type ChatInput, MAX_GROUP_SIZE, type Thread } from "@racefinder/shared/schemas/thread"
-import { and, count, eq, isNull, not, type SQL, sql } from "drizzle-orm"
+import { and, count, eq, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, invalid, notFound } from "../../core/errors"
-import { blockBetween } from "../../core/permissions/people"
+import { type Asker, reachableUserIds } from "../../core/permissions/people"
 import { requireThread } from "../../core/permissions/threadPowers"
 import { readsThread } from "../../core/permissions/threads"
 import { throttle } from "../../core/rateLimits"
-import { isAnyOf, onlyRow } from "../../db/queries"
-import { users } from "../../db/schema/accounts"
+import { onlyRow } from "../../db/queries"
 import { threadMarks, threadMembers, threads } from "../../db/schema/threads"
 import type { RateLimit } from "../../services/rateLimiter"
 import { appendMessage } from "./appendMessage"
@@ -17,8 +16,6 @@ import { pageOfThreads } from "./threadList"
 import { withChatMembers } from "./threadView"
 
 export const NEW_THREADS: RateLimit = { name: "new threads", points: 120, seconds: 3600 }
-
-type Asker = { id: string }
 
 const isChatOf = (user: Asker): SQL => sql`${threads.id} in (select own.thread_id from thread_members own where own.user_id = ${user.id})`
 
@@ -43,8 +40,7 @@ export const startChat = async (deps: Deps, user: Asker, { kind, title, memberId
 
   return deps.db.transaction(async (tx) => {
     // The same answer for a block as for an unknown id, so that a block stays private.
-    const reachable = await tx.$count(users, and(isAnyOf(users.id, otherIds), isNull(users.deletionRequestedAt), not(blockBetween(user.id, users.id))))
-    if (reachable < otherIds.length) throw notFound("person")
+    if ((await reachableUserIds(tx, user.id, otherIds)).length < otherIds.length) throw notFound("person")
     const everyone = [user.id, ...otherIds].sort()
     const now = deps.clock.now()
     const { id: threadId } = onlyRow(await tx.insert(threads)

@@ -30,10 +30,11 @@ export const eraseFromThreads = async ({ clock }: Deps, tx: Db, userId: string):
   await tx.update(messages).set({ ...EMPTIED, clientId: null, deletedAt: clock.now() }).where(theirs)
   await unname(tx, userId)
 
-  await tx.update(threads).set({ title: "Thread by a deleted account", searchTitle: "", onceKey: null }).where(and(eq(threads.authorId, userId), isNotNull(threads.eventId)))
+  await tx.update(threads).set({ title: "Thread by a deleted user", searchTitle: "", onceKey: null }).where(and(eq(threads.authorId, userId), isNotNull(threads.eventId)))
   await tx.update(threads).set({ title: "" }).where(and(eq(threads.authorId, userId), eq(threads.kind, "group")))
   await tx.update(threads).set({ claimedById: null }).where(eq(threads.claimedById, userId))
   await tx.delete(threadMarks).where(eq(threadMarks.userId, userId))
   // The seat in a direct chat stays, because it is what keeps that chat closed.
-  await tx.delete(threadMembers).where(and(eq(threadMembers.userId, userId), sql`exists (select 1 from threads where threads.id = ${threadMembers.threadId} and threads.kind = 'group')`))
+  const isGroup = sql`exists (select 1 from threads where threads.id = ${threadMembers.threadId} and threads.kind = 'group')`
+  await tx.delete(threadMembers).where(and(eq(threadMembers.userId, userId), isGroup))
 }

@@ -2,13 +2,14 @@ import { counter, type MessagePage, type MessagesQuery } from "@racefinder/share
 import { and, desc, eq, gt, lt } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { readCursor, toPage } from "../../core/paging"
+import type { Asker } from "../../core/permissions/people"
 import { requireThread } from "../../core/permissions/threadPowers"
 import { seesSender } from "../../core/permissions/threads"
 import { messages, threads } from "../../db/schema/threads"
 import { selectMessages, toMessage } from "./messageView"
 
 /** `since` and `changedSince` page forwards, `newest` and `before` backwards. Each reads one stretch of an index. */
-export const listMessages = async (deps: Deps, user: { id: string }, threadId: string, query: MessagesQuery): Promise<MessagePage> => {
+export const listMessages = async (deps: Deps, user: Asker, threadId: string, query: MessagesQuery): Promise<MessagePage> => {
   // Read before the messages, so that every change up to its revision is among them.
   const { thread } = await requireThread(deps.db, user, threadId)
   const backwards = query.newest || query.before !== undefined

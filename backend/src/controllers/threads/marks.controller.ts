@@ -4,6 +4,7 @@ import type { SearchQuery } from "@racefinder/shared/schemas/thread"
 import type { Person } from "@racefinder/shared/schemas/user"
 import { and, eq, like, lt, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
+import type { Asker } from "../../core/permissions/people"
 import { requireThread } from "../../core/permissions/threadPowers"
 import { seesSender } from "../../core/permissions/threads"
 import { markThreadNoticesRead } from "../../core/sentNotices"
@@ -16,7 +17,7 @@ import { hasUnread, markOf } from "./threadFacts"
 export const ONE_MARK = [threadMarks.threadId, threadMarks.userId]
 
 /** The mark only moves forwards, so a slower device cannot make messages unread again. */
-export const markRead = async (deps: Deps, user: { id: string }, threadId: string, seq: number): Promise<void> => {
+export const markRead = async (deps: Deps, user: Asker, threadId: string, seq: number): Promise<void> => {
   const { thread } = await requireThread(deps.db, user, threadId)
   const readSeq = Math.min(seq, thread.lastSeq)
   await deps.db.insert(threadMarks).values({ threadId, userId: user.id, readSeq })
@@ -27,14 +28,14 @@ export const markRead = async (deps: Deps, user: { id: string }, threadId: strin
   deps.live.touchUsers(deps.db, [user.id], "chats")
 }
 
-export const setMuted = async ({ db, live }: Deps, user: { id: string }, threadId: string, muted: boolean): Promise<void> => {
+export const setMuted = async ({ db, live }: Deps, user: Asker, threadId: string, muted: boolean): Promise<void> => {
   await requireThread(db, user, threadId)
   await db.insert(threadMarks).values({ threadId, userId: user.id, muted }).onConflictDoUpdate({ target: ONE_MARK, set: { muted } })
   live.touchUsers(db, [user.id], "chats")
 }
 
 /** `q` matches the start of any word of a name. */
-export const listMembers = async (deps: Deps, user: { id: string }, threadId: string, query: SearchQuery): Promise<Page<Person>> => {
+export const listMembers = async (deps: Deps, user: Asker, threadId: string, query: SearchQuery): Promise<Page<Person>> => {
   await requireThread(deps.db, user, threadId)
   const named = like(sql`' ' || ${users.searchName}`, `% ${foldForSearch(query.q)}%`)
   return pageOfPeople(deps, threadId, and(isReaderOf(threadId), seesSender(user.id, users.id, threads.kind), named), query)

@@ -1,25 +1,18 @@
 import type { Message } from "@racefinder/shared/schemas/message"
 import type { MessageKind } from "@racefinder/shared/schemas/threadKinds"
-import type { Person } from "@racefinder/shared/schemas/user"
 import { and, eq, isNull, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { SelectedFields } from "drizzle-orm/pg-core"
 import type { Deps } from "../../core/deps"
 import { seesSender } from "../../core/permissions/threads"
-import { personColumns, photoUrl, toPerson } from "../../core/photos"
+import { type Author, authorColumns, toAuthor } from "../../core/person"
+import { photoUrl } from "../../core/photos"
 import type { Db } from "../../db/database"
-import { type UserRow, users } from "../../db/schema/accounts"
+import { users } from "../../db/schema/accounts"
 import { type MessageRow, messages, threads } from "../../db/schema/threads"
-
-export type Writer = Pick<UserRow, "id" | "displayName" | "photoId" | "deletionRequestedAt">
-
-export const writerColumns = { ...personColumns, deletionRequestedAt: users.deletionRequestedAt }
-
-export const toWriter = (deps: Deps, user: Writer): Person =>
-  user.deletionRequestedAt ? { id: user.id, displayName: "Deleted account", photoUrl: null } : toPerson(deps, user)
 
 export interface MessageSource {
   message: Omit<MessageRow, "searchText">
-  sender: Writer
+  sender: Author
   eventId: string | null
 }
 
@@ -39,7 +32,7 @@ export const toMessage = (deps: Deps, { message, sender, eventId }: MessageSourc
   const removed = message.deletedAt || sender.deletionRequestedAt ? "deleted" : message.hidden ? "hidden" : null
   return {
     id, threadId, eventId, seq, revision, senderId, clientId, kind, removed,
-    sender: toWriter(deps, sender),
+    sender: toAuthor(deps, sender),
     text: NOTES[kind] ?? (removed ? "" : message.text),
     photoUrls: removed ? [] : message.photoIds.map((photoId) => photoUrl(deps, photoId, "message", id)),
     mentions: removed ? [] : message.mentions,
@@ -48,7 +41,7 @@ export const toMessage = (deps: Deps, { message, sender, eventId }: MessageSourc
   }
 }
 
-export const messageColumns = { message: messages, sender: writerColumns, eventId: threads.eventId } satisfies SelectedFields
+export const messageColumns = { message: messages, sender: authorColumns, eventId: threads.eventId } satisfies SelectedFields
 
 export const selectMessages = (db: Db) =>
   db.select(messageColumns).from(messages).innerJoin(users, eq(users.id, messages.senderId)).innerJoin(threads, eq(threads.id, messages.threadId))

@@ -2,13 +2,13 @@ import { id, type PageQuery } from "@racefinder/shared/schemas/common"
 import { and, eq, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { readCursor, toPage } from "../../core/paging"
-import { personColumns, toPerson } from "../../core/photos"
+import { readCursor, sortText, toPage } from "../../core/paging"
+import { personColumns, toPerson } from "../../core/person"
 import { users } from "../../db/schema/accounts"
 import { threads } from "../../db/schema/threads"
 import { acknowledgedAt } from "./threadFacts"
 
-const sortKey = z.tuple([z.string().regex(/^[^\0]*$/), id])
+const sortKey = z.tuple([sortText, id])
 
 /** A page of people, by name. The condition can use both `users` and `threads`. */
 export const pageOfPeople = async (deps: Deps, threadId: string, condition: SQL | undefined, { limit, cursor }: PageQuery) => {

@@ -2,6 +2,7 @@ import { type Message, type MessageInput, SAYS_NOTHING } from "@racefinder/share
 import { and, eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, invalid } from "../../core/errors"
+import type { Asker } from "../../core/permissions/people"
 import { requireOwnPhotos } from "../../core/permissions/photos"
 import { requirePower, requireThread } from "../../core/permissions/threadPowers"
 import { throttle } from "../../core/rateLimits"
@@ -15,8 +16,6 @@ import { mentionsIn } from "./readers"
 
 export const MESSAGES_BY_USER: RateLimit = { name: "messages", points: 240, seconds: 60, perInstance: true }
 
-type Sender = { id: string }
-
 const lastInLine = new Map<string, Promise<unknown>>()
 
 // Posts to one thread would queue on its row anyway. Queued here, they hold one connection and their frames leave in order.
@@ -27,7 +26,7 @@ const inTurn = <Outcome>(threadId: string, work: () => Promise<Outcome>): Promis
   return outcome
 }
 
-const store = (deps: Deps, sender: Sender, threadId: string, input: MessageInput): Promise<Message | null> => {
+const store = (deps: Deps, sender: Asker, threadId: string, input: MessageInput): Promise<Message | null> => {
   if (input.photoIds.length === 0 && !input.text.includes("@")) return appendMessage(deps, deps.db, sender.id, threadId, input)
   return deps.db.transaction(async (tx) => {
     await requireOwnPhotos(tx, sender, input.photoIds)
@@ -38,7 +37,7 @@ const store = (deps: Deps, sender: Sender, threadId: string, input: MessageInput
 }
 
 /** Nothing was stored: gives the earlier copy of the message, or throws the reason. */
-const explain = async (deps: Deps, sender: Sender, threadId: string, clientId: string | undefined): Promise<Message> => {
+const explain = async (deps: Deps, sender: Asker, threadId: string, clientId: string | undefined): Promise<Message> => {
   const grant = await requireThread(deps.db, sender, threadId)
   const [earlier] = clientId ? await selectMessages(deps.db).where(and(eq(messages.senderId, sender.id), eq(messages.threadId, threadId), eq(messages.clientId, clientId))) : []
   if (earlier) return toMessage(deps, earlier)
@@ -46,7 +45,7 @@ const explain = async (deps: Deps, sender: Sender, threadId: string, clientId: s
   throw conflict("changed_meanwhile", "The thread changed at the same moment. Please send it again.")
 }
 
-export const postMessage = async (deps: Deps, sender: Sender, threadId: string, input: MessageInput): Promise<{ message: Message, isRepeat: boolean }> => {
+export const postMessage = async (deps: Deps, sender: Asker, threadId: string, input: MessageInput): Promise<{ message: Message, isRepeat: boolean }> => {
   if (input.text === "" && input.photoIds.length === 0) throw invalid({ text: SAYS_NOTHING })
   await throttle(deps, MESSAGES_BY_USER, sender.id)
   const message = await inTurn(threadId, () => store(deps, sender, threadId, input)).catch((error: unknown) => {

@@ -15,8 +15,8 @@ export const readerIds = async (db: Db, threadId: string, condition?: SQL): Prom
   (await db.select({ id: users.id }).from(users).where(and(isReaderOf(threadId), condition)).orderBy(users.id)).map(({ id }) => id)
 
 export const withReaderIds = async <Listed extends { id: string }>(db: Db, listed: Listed[]): Promise<(Listed & { memberIds: string[] })[]> => {
-  const rows = await db.select({ id: threads.id, memberIds: subquery<string[] | null>(sql`select json_agg(${users.id} order by ${users.id}) from ${users} where ${isReaderOf(threads.id)}`) })
-    .from(threads).where(isAnyOf(threads.id, listed.map(({ id }) => id)))
+  const readers = subquery<string[] | null>(sql`select json_agg(${users.id} order by ${users.id}) from ${users} where ${isReaderOf(threads.id)}`)
+  const rows = await db.select({ id: threads.id, memberIds: readers }).from(threads).where(isAnyOf(threads.id, listed.map(({ id }) => id)))
   const byThread = new Map(rows.map(({ id, memberIds }) => [id, memberIds]))
   return listed.map((thread) => ({ ...thread, memberIds: byThread.get(thread.id) ?? [] }))
 }

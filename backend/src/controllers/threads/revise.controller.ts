@@ -3,6 +3,7 @@ import { type Message, SAYS_NOTHING } from "@racefinder/shared/schemas/message"
 import { and, eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, found, invalid } from "../../core/errors"
+import type { Asker } from "../../core/permissions/people"
 import { requirePower, requireSender, requireThread, type ThreadGrant } from "../../core/permissions/threadPowers"
 import { readsThread, seesSender } from "../../core/permissions/threads"
 import { throttle } from "../../core/rateLimits"
@@ -13,8 +14,6 @@ import { type MessageSource, selectMessages, toMessage } from "./messageView"
 import { announceAgain, notifyMentioned, withdrawNoticesOf } from "./notices"
 import { MESSAGES_BY_USER } from "./post.controller"
 import { mentionsIn } from "./readers"
-
-type Asker = { id: string }
 
 export const EMPTIED = { text: "", searchText: "", photoIds: [], mentions: [] } satisfies Partial<MessageRow>
 

@@ -28,12 +28,14 @@ const lastHeardAt = (viewerId: string): SQL => sql`select heard.created_at from 
 
 /** A message that a block hides from the viewer does not move its group up their list. */
 export const lastMessageAtFor = (viewerId: string): SQL<Date> =>
-  subquery<Date>(sql`case when ${threads.kind} = 'group' then coalesce((${lastHeardAt(viewerId)}), ${threads.createdAt}) else ${threads.lastMessageAt} end`).mapWith(threads.lastMessageAt)
+  subquery<Date>(sql`case when ${threads.kind} = 'group' then coalesce((${lastHeardAt(viewerId)}), ${threads.createdAt}) else ${threads.lastMessageAt} end`)
+    .mapWith(threads.lastMessageAt)
 
 export const isOpenProblem = sql`(${threads.purpose} = 'problem' and ${threads.resolvedAt} is null)`
 
 /** Null for other threads, and once it has been deleted or hidden. */
-export const announcementText = subquery<string | null>(sql`select ${messages.text} ${legibleMessages(sql`${threads.authorId}`)} and ${threads.purpose} = 'announcement' and ${messages.seq} = 1`)
+export const announcementText = subquery<string | null>(sql`
+  select ${messages.text} ${legibleMessages(sql`${threads.authorId}`)} and ${threads.purpose} = 'announcement' and ${messages.seq} = 1`)
 
 export const awaitsAcknowledgement = (viewerId: string): SQL<boolean> =>
   subquery(sql`${threads.authorId} <> ${viewerId} and coalesce(${threadMarks.acknowledgedRound}, 0) < ${threads.round} and ${announcementText} is not null`)

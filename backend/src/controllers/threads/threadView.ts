@@ -2,8 +2,10 @@ import type { Thread, ThreadSummary } from "@racefinder/shared/schemas/thread"
 import { and, eq, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { found } from "../../core/errors"
+import type { Asker } from "../../core/permissions/people"
 import { accessColumns, powersIn } from "../../core/permissions/threadPowers"
 import { readsThread, seesSender } from "../../core/permissions/threads"
+import { type Author, toAuthor } from "../../core/person"
 import type { Db } from "../../db/database"
 import { subquery } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
@@ -11,21 +13,21 @@ import { events } from "../../db/schema/events"
 import { messages, threadMarks, threadMembers, threads } from "../../db/schema/threads"
 import { shifts } from "../../db/schema/volunteers"
 import { audienceLabel } from "./audienceLabel"
-import { excerptOf, mentionsUser, toWriter, type Writer } from "./messageView"
+import { excerptOf, mentionsUser } from "./messageView"
 import { readerIds } from "./readers"
 import { acknowledgementTally, announcementText, awaitsAcknowledgement, lastMessageAtFor, legibleMessages, markOf, newestUnread } from "./threadFacts"
 
-const WRITER_JSON = sql`json_build_object('id', ${users.id}, 'displayName', ${users.displayName}, 'photoId', ${users.photoId}, 'deletionRequestedAt', ${users.deletionRequestedAt})`
+const AUTHOR_JSON = sql`json_build_object('id', ${users.id}, 'displayName', ${users.displayName}, 'photoId', ${users.photoId}, 'deletionRequestedAt', ${users.deletionRequestedAt})`
 
 const summaryColumns = (viewerId: string) => ({
   ...accessColumns(viewerId),
   race: { title: events.title, timezone: events.timezone },
   shift: { role: shifts.role, startsAt: shifts.startsAt, endsAt: shifts.endsAt },
   mark: { readSeq: threadMarks.readSeq, muted: threadMarks.muted },
-  author: subquery<Writer>(sql`select ${WRITER_JSON} from ${users} where ${users.id} = ${threads.authorId}`),
-  claimer: subquery<Writer | null>(sql`select ${WRITER_JSON} from ${users} where ${users.id} = ${threads.claimedById}`),
-  others: subquery<Writer[]>(sql`
-    select coalesce(json_agg(${WRITER_JSON} order by ${users.searchName}), '[]') from ${threadMembers} join ${users} on ${users.id} = ${threadMembers.userId}
+  author: subquery<Author>(sql`select ${AUTHOR_JSON} from ${users} where ${users.id} = ${threads.authorId}`),
+  claimer: subquery<Author | null>(sql`select ${AUTHOR_JSON} from ${users} where ${users.id} = ${threads.claimedById}`),
+  others: subquery<Author[]>(sql`
+    select coalesce(json_agg(${AUTHOR_JSON} order by ${users.searchName}), '[]') from ${threadMembers} join ${users} on ${users.id} = ${threadMembers.userId}
     where ${threadMembers.threadId} = ${threads.id} and ${users.id} <> ${viewerId} and ${users.deletionRequestedAt} is null and ${seesSender(viewerId, users.id, threads.kind)}`),
   unread: subquery<{ unreadCount: number, mentioned: boolean }>(sql`
     select json_build_object('unreadCount', count(*), 'mentioned', coalesce(bool_or(${mentionsUser(sql`unread.mentions`, viewerId)}), false))
@@ -52,7 +54,7 @@ type ThreadSource = Awaited<ReturnType<typeof selectThreads>>[number]
 
 const NAMES_IN_TITLE = 3
 
-const namedAfter = (others: Writer[]): string => {
+const namedAfter = (others: Author[]): string => {
   const names = others.slice(0, NAMES_IN_TITLE).map((other) => other.displayName).join(", ")
   return others.length > NAMES_IN_TITLE ? `${names} and ${others.length - NAMES_IN_TITLE} more` : names || "Only you"
 }
@@ -65,8 +67,8 @@ export const toSummary = (deps: Deps, viewerId: string, source: ThreadSource): T
     ...source.unread,
     race,
     title: thread.title || namedAfter(others),
-    author: race && toWriter(deps, source.author),
-    others: others.map((other) => toWriter(deps, other)),
+    author: race && toAuthor(deps, source.author),
+    others: others.map((other) => toAuthor(deps, other)),
     audience: audience && race && { ...audience, label: audienceLabel(audience, source.shift, race.timezone) },
     muted: mark?.muted ?? false,
     readSeq: mark?.readSeq ?? 0,
@@ -75,7 +77,7 @@ export const toSummary = (deps: Deps, viewerId: string, source: ThreadSource): T
     problem: thread.urgency && {
       urgency: thread.urgency,
       status: thread.resolvedAt ? "resolved" : claimer ? "claimed" : "open",
-      claimedBy: claimer && toWriter(deps, claimer),
+      claimedBy: claimer && toAuthor(deps, claimer),
       resolvedAt: thread.resolvedAt?.toISOString() ?? null,
     },
     can: powersIn(source, viewerId),
@@ -86,7 +88,7 @@ export const toSummary = (deps: Deps, viewerId: string, source: ThreadSource): T
 
 export const withChatMembers = (viewerId: string, chat: ThreadSummary): Thread => ({ ...chat, memberIds: [viewerId, ...chat.others.map(({ id }) => id)] })
 
-export const readThread = async (deps: Deps, user: { id: string }, threadId: string): Promise<Thread> => {
+export const readThread = async (deps: Deps, user: Asker, threadId: string): Promise<Thread> => {
   const summary = toSummary(deps, user.id, found(await selectThreads(deps.db, user.id, eq(threads.id, threadId)), "thread"))
   return summary.eventId ? { ...summary, memberIds: await readerIds(deps.db, threadId) } : withChatMembers(user.id, summary)
 }

@@ -83,7 +83,9 @@ export const moveVolunteer = (deps: Deps, user: UserRow, shiftId: string, userId
     if (to.canCheckIn || held.status === "requested") requireDirects(change, "put someone on a shift that needs approval")
     requireRecruiting(change, to)
     if (from.endsAt <= change.now) throw conflict("shift_over", "This shift is over, and its hours stay on record. Invite them to the other shift.")
-    if (!serves(held.status) && held.status !== "waitlisted" && held.status !== "requested") throw conflict("not_volunteering", "This person has not said yes. Invite them to the other shift.")
+    if (!serves(held.status) && held.status !== "waitlisted" && held.status !== "requested") {
+      throw conflict("not_volunteering", "This person has not said yes. Invite them to the other shift.")
+    }
     if (serves((await findAssignment(tx, to.id, userId))?.status)) throw conflict("already_on_shift", "This person is already on that shift.")
     await requireFreeSlot(tx, to)
     if (!acceptClash) refuseClashes(atEvent(await findClashes(tx, [userId], [to.id]), event.id).filter((clash) => clash.shiftId !== from.id))

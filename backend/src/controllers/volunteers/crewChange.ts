@@ -4,7 +4,7 @@ import { conflict, found } from "../../core/errors"
 import { directorsOf, type EventAccess, requireDirector } from "../../core/permissions/events"
 import { requireShift, type ShiftAccess } from "../../core/permissions/shifts"
 import type { Db } from "../../db/database"
-import { selectRows } from "../../db/queries"
+import { lockName, userIdsIn } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import type { EventRow } from "../../db/schema/events"
 import type { ShiftRow } from "../../db/schema/volunteers"
@@ -24,9 +24,7 @@ export type PlanChange = CrewChange & EventAccess & { actor: UserRow }
 export type ShiftChange = PlanChange & ShiftAccess
 
 /** Changes to an event's crew take turns, so slots are counted safely and a move between two shifts cannot deadlock. */
-export const lockCrew = async (tx: Db, eventId: string): Promise<void> => {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`crew:${eventId}`}, 0))`)
-}
+export const lockCrew = (tx: Db, eventId: string): Promise<void> => lockName(tx, `crew:${eventId}`)
 
 /** For a director's change to the plan as a whole. */
 export const changePlan = <Outcome>(deps: Deps, actor: UserRow, eventId: string, work: (change: PlanChange) => Promise<Outcome>): Promise<Outcome> =>
@@ -54,8 +52,7 @@ export const requireRecruiting = ({ event, now }: Pick<CrewChange, "event" | "no
   if (shift && shift.endsAt <= now) throw conflict("shift_over", "This shift is over.")
 }
 
-export const directorIds = async ({ tx, event }: CrewChange): Promise<string[]> =>
-  (await selectRows<{ user_id: string }>(tx, directorsOf(event.id))).map((director) => director.user_id)
+export const directorIds = ({ tx, event }: CrewChange): Promise<string[]> => userIdsIn(tx, directorsOf(event.id))
 
 const involvedIn = statement<{ eventId: string, shiftIds: string[] }, { user_id: string }>("involved_in_shifts", sql`
   select user_id from assignments where shift_id = any(${slot("shiftIds")}::uuid[]) union ${directorsOf(slot("eventId"))}`)

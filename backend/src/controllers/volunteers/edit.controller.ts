@@ -1,21 +1,21 @@
 import { links } from "@racefinder/shared/rules/links"
-import { formatMinutes, formatSpan } from "@racefinder/shared/rules/shifts"
+import { formatSpan } from "@racefinder/shared/rules/shifts"
 import { countOf } from "@racefinder/shared/rules/text"
-import type { CrewClash, MovedShifts } from "@racefinder/shared/schemas/shift"
-import { LEAD_FIELDS, type MoveShiftsInput, type ShiftChanges } from "@racefinder/shared/schemas/shiftInput"
-import { and, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm"
+import type { CrewClash } from "@racefinder/shared/schemas/shift"
+import { LEAD_FIELDS, type ShiftChanges } from "@racefinder/shared/schemas/shiftInput"
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { conflict, invalid } from "../../core/errors"
+import { invalid } from "../../core/errors"
 import { requireDirects, requireManages } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
-import { isAnyOf, onlyRow } from "../../db/queries"
+import { onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { assignments, type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { followRenamedRole } from "../board/audiences.controller"
 import { type Clash, findClashesOfCrew, nameClashes, toCrewClashes } from "./clashes"
-import { announce, changePlan, changeShift, requireNotCancelled, type ShiftChange } from "./crewChange"
+import { announce, changeShift, requireNotCancelled, type ShiftChange } from "./crewChange"
 import { PLAN_CHANGES } from "./limits"
-import { peopleOn, type ShiftNews, tell, tellPerPerson } from "./notices"
+import { peopleOn, type ShiftNews, tell } from "./notices"
 import { requireAskableLead, requireSensibleSpan, tellLeads } from "./plan.controller"
 import { freeSlots, promoteWaiting } from "./slots"
 
@@ -38,10 +38,15 @@ const describeChanges = ({ shift: before, event }: ShiftChange, after: ShiftRow,
 const turnSignUpsIntoRequests = async (change: ShiftChange, shift: ShiftRow): Promise<void> => {
   const asked = await change.tx.update(assignments).set({ status: "requested", statusSince: change.now })
     .where(and(eq(assignments.shiftId, shift.id), eq(assignments.approved, false), inArray(assignments.status, ["confirmed", "arrived", "waitlisted"]))).returning()
-  await tell(change, { userIds: asked.map(({ userId }) => userId), shift, title: "Your shift now needs approval", detail: "It includes checking athletes in, so a director will confirm you again." })
+  await tell(change, {
+    userIds: asked.map(({ userId }) => userId),
+    shift,
+    title: "Your shift now needs approval",
+    detail: "It includes checking athletes in, so a director will confirm you again.",
+  })
 }
 
-const revised = (now: Date): { revision: SQL, revisedAt: Date } => ({ revision: sql`${shifts.revision} + 1`, revisedAt: now })
+export const revised = (now: Date): { revision: SQL, revisedAt: Date } => ({ revision: sql`${shifts.revision} + 1`, revisedAt: now })
 
 /** Someone whom the change leaves with a clash is told with what. */
 const tellOfChange = (change: ShiftChange, userIds: string[], clashes: Clash[], news: Omit<ShiftNews, "userIds">): Promise<void> => {
@@ -97,34 +102,3 @@ export const cancelShift = (deps: Deps, user: UserRow, shiftId: string): Promise
   await announce(change, [shift], userIds)
   await change.tx.delete(shifts).where(eq(shifts.id, shiftId))
 })
-
-// A start that slips this much or less is a delay on the day. More is another date.
-const LONGEST_DELAY_MINUTES = 12 * 60
-
-/** In a delay, a shift that is under way keeps its start and ends later. Shifts that are over stay. */
-export const moveShifts = async (deps: Deps, user: UserRow, eventId: string, { minutes, seen }: MoveShiftsInput): Promise<MovedShifts> => {
-  await throttle(deps, PLAN_CHANGES, user.id)
-  return changePlan(deps, user, eventId, async (change) => {
-    const { tx, now } = change
-    requireNotCancelled(change.event)
-    if (seen && await tx.$count(shifts, and(eq(shifts.eventId, eventId), eq(shifts.id, seen.id), ne(shifts.endsAt, seen.endsAt))) > 0) {
-      throw conflict("moved_already", "The shifts have just been moved. Close this and check their times.")
-    }
-    const gap = sql`make_interval(mins => ${minutes})`
-    const keepsStart = sql`${minutes > 0 && minutes <= LONGEST_DELAY_MINUTES}::boolean and ${shifts.startsAt} <= ${now.toISOString()}`
-    const startsAt = sql`case when ${keepsStart} then ${shifts.startsAt} else ${shifts.startsAt} + ${gap} end`
-    const moved = await tx.update(shifts).set({ startsAt, endsAt: sql`${shifts.endsAt} + ${gap}`, ...revised(now) })
-      .where(and(eq(shifts.eventId, eventId), gt(shifts.endsAt, now))).returning()
-    const movedIds = moved.map(({ id }) => id)
-    if (minutes > LONGEST_DELAY_MINUTES) {
-      await tx.update(assignments).set({ status: "confirmed", statusSince: now })
-        .where(and(isAnyOf(assignments.shiftId, movedIds), eq(assignments.status, "arrived")))
-    }
-    const title = Math.abs(minutes) > LONGEST_DELAY_MINUTES ? "Your shift has a new date" : `Your shift moved ${formatMinutes(Math.abs(minutes))} ${minutes > 0 ? "later" : "earlier"}`
-    await tellPerPerson(change, await peopleOn(change, moved), { title, email: true })
-    await announce(change, moved)
-    // Two shifts that moved together clash no more than they did.
-    const clashes = (await findClashesOfCrew(tx, movedIds)).filter(({ shiftId }) => !shiftId || !movedIds.includes(shiftId))
-    return { count: moved.length, clashes: await toCrewClashes(tx, clashes, eventId) }
-  })
-}

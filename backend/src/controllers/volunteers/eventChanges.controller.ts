@@ -2,7 +2,7 @@ import { links } from "@racefinder/shared/rules/links"
 import { and, eq, gt, isNotNull } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { crewOf } from "../../core/permissions/events"
-import { isAnyOf, selectRows } from "../../db/queries"
+import { isAnyOf, userIdsIn } from "../../db/queries"
 import { events } from "../../db/schema/events"
 import { assignments, crewLinks, shifts } from "../../db/schema/volunteers"
 import { announce, lockCrew } from "./crewChange"
@@ -24,7 +24,7 @@ export const closeShiftsOfCancelledEvent = (deps: Deps, eventId: string): Promis
   await tx.delete(crewLinks).where(eq(crewLinks.eventId, eventId))
   const ended = await tx.delete(assignments).where(and(isAnyOf(assignments.shiftId, plan.map(({ id }) => id)), isPending)).returning()
 
-  const crew = new Set((await selectRows<{ user_id: string }>(tx, crewOf(eventId))).map((member) => member.user_id))
+  const crew = new Set(await userIdsIn(tx, crewOf(eventId)))
   const waiting = plan.flatMap((shift) => ended.filter(({ shiftId, userId }) => shiftId === shift.id && !crew.has(userId)).map(({ userId }) => ({ userId, shift })))
   await tellPerPerson(change, waiting, { title: "The race is cancelled, and so is this shift", link: links.event(eventId) })
 })

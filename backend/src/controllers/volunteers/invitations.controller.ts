@@ -6,7 +6,8 @@ import type { Deps } from "../../core/deps"
 import { invalid } from "../../core/errors"
 import { sendMail } from "../../core/mail"
 import { hasConfirmedEmail, requireConfirmedEmail } from "../../core/permissions/accounts"
-import { askableUserIds, requireManages, requireShift } from "../../core/permissions/shifts"
+import { reachableUserIds } from "../../core/permissions/people"
+import { requireManages, requireShift } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
 import { isAnyOf } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -23,7 +24,7 @@ const inviteUsers = async (change: ShiftChange, userIds: string[]): Promise<numb
   const { tx, shift, actor, isDirector } = change
   const taken = await tx.select({ userId: assignments.userId }).from(assignments)
     .where(and(eq(assignments.shiftId, shift.id), isAnyOf(assignments.userId, userIds), ne(assignments.status, "declined")))
-  const invitedIds = (await askableUserIds(tx, actor, userIds)).filter((id) => !taken.some(({ userId }) => userId === id))
+  const invitedIds = (await reachableUserIds(tx, actor.id, userIds)).filter((id) => !taken.some(({ userId }) => userId === id))
   await setStatus(change, shift, invitedIds, "invited", isDirector)
   await tell(change, { userIds: invitedIds, shift, title: invitationTitle(actor), email: true })
   return invitedIds.length
@@ -34,7 +35,7 @@ const inviteAddresses = async (change: ShiftChange, emails: string[]): Promise<n
   const { deps, tx, shift, event, actor, now } = change
   if (emails.length === 0) return 0
   const known = await tx.select().from(users).where(inArray(users.email, emails))
-  const askable = new Set(await askableUserIds(tx, actor, known.map(({ id }) => id)))
+  const askable = new Set(await reachableUserIds(tx, actor.id, known.map(({ id }) => id)))
   const issued = await tx.insert(crewLinks).values(emails.map((email) => ({ eventId: event.id, shiftId: shift.id, email, token: newLinkToken(), createdAt: now })))
     .onConflictDoNothing().returning()
   const deliveries = issued.map((link) => ({ link, account: known.find(({ email }) => email === link.email) })).filter(({ account }) => !account || askable.has(account.id))

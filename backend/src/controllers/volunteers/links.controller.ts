@@ -1,11 +1,11 @@
 import { links } from "@racefinder/shared/rules/links"
-import { id, optionalText, type Page, type PageQuery } from "@racefinder/shared/schemas/common"
+import { id, type Page, type PageQuery } from "@racefinder/shared/schemas/common"
 import type { crewLink } from "@racefinder/shared/schemas/shift"
 import { and, eq, isNull, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { found, notFound } from "../../core/errors"
-import { readCursor, toPage } from "../../core/paging"
+import { readCursor, sortText, toPage } from "../../core/paging"
 import { type EventAccess, requireDirector } from "../../core/permissions/events"
 import { requireManages, requireShift } from "../../core/permissions/shifts"
 import type { Db } from "../../db/database"
@@ -37,7 +37,7 @@ const requireLinkPower = async (db: Db, user: UserRow, eventId: string, shiftId:
 /** The open link comes first, then the invitations by address. */
 export const listLinks = async (deps: Deps, user: UserRow, eventId: string, { shiftId, limit, cursor }: PageQuery & { shiftId?: string }): Promise<Page<LinkView>> => {
   await requireLinkPower(deps.db, user, eventId, shiftId)
-  const after = readCursor(z.tuple([optionalText(254), id]), cursor)
+  const after = readCursor(z.tuple([sortText, id]), cursor)
   const address = sql`coalesce(${crewLinks.email}, '')`
   const rows = await deps.db.select().from(crewLinks).where(and(ofScope(eventId, shiftId), after && sql`(${address}, ${crewLinks.id}) > (${after[0]}, ${after[1]})`))
     .orderBy(address, crewLinks.id).limit(limit + 1)

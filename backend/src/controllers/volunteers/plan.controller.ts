@@ -8,8 +8,8 @@ import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { conflict, invalid } from "../../core/errors"
 import { readCursor, toPage } from "../../core/paging"
-import { requireDirector } from "../../core/permissions/events"
-import { askableUserIds } from "../../core/permissions/shifts"
+import { eventsDirectedBy, requireDirector } from "../../core/permissions/events"
+import { reachableUserIds } from "../../core/permissions/people"
 import { throttle } from "../../core/rateLimits"
 import type { UserRow } from "../../db/schema/accounts"
 import { events } from "../../db/schema/events"
@@ -24,7 +24,7 @@ export const requireSensibleSpan = (span: Span): void => {
 }
 
 export const requireAskableLead = async ({ tx, actor }: PlanChange, leadId: string | null | undefined): Promise<void> => {
-  if (leadId && (await askableUserIds(tx, actor, [leadId])).length === 0) throw invalid({ leadId: "This person was not found" })
+  if (leadId && (await reachableUserIds(tx, actor.id, [leadId])).length === 0) throw invalid({ leadId: "This person was not found" })
 }
 
 /** With a `key`, a lead who has had that notice does not get it again. */
@@ -85,7 +85,7 @@ export const listEarlierPlans = async ({ db }: Deps, user: UserRow, eventId: str
   const rows = await db.select({ eventId: events.id, title: events.title, startDate: events.startDate, shiftCount: count(), slots: sum(shifts.slots).mapWith(Number) })
     .from(events).innerJoin(shifts, eq(shifts.eventId, events.id))
     .where(and(
-      sql`${events.id} in (select id from events where owner_id = ${user.id} union all select event_id from co_directors where user_id = ${user.id})`,
+      sql`${events.id} in ${eventsDirectedBy(user.id)}`,
       ne(events.id, eventId),
       after && sql`(${events.startDate}, ${events.id}) < (${after[0]}, ${after[1]})`,
     ))

@@ -1,14 +1,14 @@
 import { foldForSearch } from "@racefinder/shared/rules/text"
-import { id, instant, optionalText, type Page } from "@racefinder/shared/schemas/common"
+import { id, instant, type Page } from "@racefinder/shared/schemas/common"
 import type { coverage, rosterEntry, RosterQuery } from "@racefinder/shared/schemas/shift"
 import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
 import { and, count, countDistinct, eq, gt, isNull, or, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { readCursor, toPage } from "../../core/paging"
+import { readCursor, sortText, toPage } from "../../core/paging"
 import { isServing } from "../../core/permissions/events"
 import { requireManagedShifts, sharesContact } from "../../core/permissions/shifts"
-import { personColumns, toPerson } from "../../core/photos"
+import { personColumns, toPerson } from "../../core/person"
 import type { Db } from "../../db/database"
 import { onlyRow, subquery } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
@@ -50,7 +50,7 @@ const matching = ({ q, status, role, shiftId }: RosterQuery): SQL | undefined =>
 export const searchRoster = async (deps: Deps, user: UserRow, eventId: string, query: RosterQuery): Promise<Page<z.input<typeof rosterEntry>> & { total: number }> => {
   const { db } = deps
   const { managed } = await requireManagedShifts(db, user, eventId)
-  const after = readCursor(z.tuple([optionalText(1000), id, instant, id]), query.cursor)
+  const after = readCursor(z.tuple([sortText, id, instant, id]), query.cursor)
   const rest = after && sql`(${users.searchName}, ${users.id}, ${shifts.startsAt}, ${shifts.id}) > (${after[0]}, ${after[1]}, ${after[2].toISOString()}, ${after[3]})`
   const [rows, { total }] = await Promise.all([
     selectRoster(db, managed, and(matching(query), rest)).limit(query.limit + 1),

@@ -1,5 +1,5 @@
 import { minutesOf, serves, STATUS_LABELS } from "@racefinder/shared/rules/shifts"
-import { dateIn, timeIn } from "@racefinder/shared/rules/time"
+import { dateAndTimeIn } from "@racefinder/shared/rules/time"
 import type { Deps } from "../../core/deps"
 import { requireManagedShifts } from "../../core/permissions/shifts"
 import type { UserRow } from "../../db/schema/accounts"
@@ -12,10 +12,9 @@ const asHours = (minutes: number): number => Math.round(minutes / 60 * 100) / 10
 
 export const rosterCsv = async ({ db }: Deps, user: UserRow, eventId: string): Promise<string> => {
   const { managed, event: { timezone } } = await requireManagedShifts(db, user, eventId)
-  const atVenue = (moment: Date): string => `${dateIn(moment, timezone)} ${timeIn(moment, timezone)}`
   const rows = await selectRoster(db, managed)
   return toCsv([HEADINGS, ...rows.map(({ person, email, phone, shift, meetingPoint, status, totalMinutes }) => [
-    person.displayName, email ?? "", phone ?? "", shift.role, atVenue(shift.startsAt), atVenue(shift.endsAt), meetingPoint,
+    person.displayName, email ?? "", phone ?? "", shift.role, dateAndTimeIn(shift.startsAt, timezone), dateAndTimeIn(shift.endsAt, timezone), meetingPoint,
     STATUS_LABELS[status], asHours(serves(status) ? minutesOf(shift) : 0), asHours(totalMinutes),
   ])])
 }

@@ -6,10 +6,10 @@ import { and, eq, gt, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm"
 import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { found } from "../../core/errors"
-import { readCursor, toPage } from "../../core/paging"
+import { readCursor, sortText, toPage } from "../../core/paging"
 import { directsEvent, isOnCrew, requireVisibleEvent } from "../../core/permissions/events"
 import { linkOpensShift, needsApproval, requireShift, seesShift, wasRemoved, workingLink } from "../../core/permissions/shifts"
-import { personColumns, toPerson } from "../../core/photos"
+import { personColumns, toPerson } from "../../core/person"
 import { isAnyOf } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
 import { events } from "../../db/schema/events"
@@ -20,7 +20,7 @@ import { isActive, waitlistPlace } from "./slots"
 type ShiftView = z.input<typeof shiftSchema>
 
 const NOBODY = "00000000-0000-0000-0000-000000000000"
-const sortKey = z.tuple([instant, z.string().regex(/^[^\0]*$/), id])
+const sortKey = z.tuple([instant, sortText, id])
 
 const tally = sql`lateral (
   select coalesce(array_agg(a.user_id::text order by a.turn) filter (where a.status in ('confirmed', 'arrived')), '{}') as serving,

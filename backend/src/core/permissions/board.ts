@@ -4,6 +4,7 @@ import type { Db } from "../../db/database"
 import { subquery } from "../../db/queries"
 import { type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { type EventAccess, isServing } from "./events"
+import type { Asker } from "./people"
 
 export interface AllowedAudience {
   audience: AudienceInput
@@ -13,7 +14,7 @@ export interface AllowedAudience {
 }
 
 /** People write to the audiences that they are in. Directors announce to any of them, and a lead to their own shifts. */
-export const audiencesOpenTo = async (db: Db, user: { id: string }, { event, isDirector }: EventAccess): Promise<AllowedAudience[]> => {
+export const audiencesOpenTo = async (db: Db, user: Asker, { event, isDirector }: EventAccess): Promise<AllowedAudience[]> => {
   const plan = await db.select({
     id: shifts.id,
     role: shifts.role,

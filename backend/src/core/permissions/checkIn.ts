@@ -5,8 +5,7 @@ import { events } from "../../db/schema/events"
 import { assignments, shifts } from "../../db/schema/volunteers"
 import { forbidden } from "../errors"
 import { type EventAccess, isServing, requireVisibleEvent } from "./events"
-
-type Asker = { id: string }
+import type { Asker } from "./people"
 
 export interface CheckInWindow {
   /** From here until `until`, the start list may be stored on the device. */
@@ -16,7 +15,7 @@ export interface CheckInWindow {
 }
 
 /** When this user may check athletes in as a volunteer or lead, earliest first. Directors need no window. */
-export const checkInWindows = async (db: Db, user: Asker, eventId: string): Promise<CheckInWindow[]> => {
+const checkInWindows = async (db: Db, user: Asker, eventId: string): Promise<CheckInWindow[]> => {
   const serves = sql`exists (select 1 from assignments where ${assignments.shiftId} = ${shifts.id} and ${assignments.userId} = ${user.id} and ${isServing})`
   const held = await db.select({ startsAt: shifts.startsAt, endsAt: shifts.endsAt }).from(shifts).innerJoin(events, eq(events.id, shifts.eventId))
     .where(and(eq(shifts.eventId, eventId), eq(shifts.canCheckIn, true), sql`${events.status} in ('published', 'completed')`, or(eq(shifts.leadId, user.id), serves)))

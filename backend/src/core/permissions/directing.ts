@@ -1,12 +1,12 @@
-import { and, eq, isNull, not } from "drizzle-orm"
+import { eq } from "drizzle-orm"
 import type { Db } from "../../db/database"
-import { isAnyOf, onlyRow } from "../../db/queries"
+import { onlyRow } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import type { Deps } from "../deps"
 import { forbidden, invalid } from "../errors"
 import { whyNoFees } from "./accounts"
 import type { EventAccess } from "./events"
-import { blockBetween } from "./people"
+import { reachableUserIds } from "./people"
 
 /** Fees depend on the event's owner, whichever director sets them. */
 export const whyOwnerTakesNoFees = async (deps: Deps, db: Db, ownerId: string): Promise<string | null> =>
@@ -23,8 +23,4 @@ export const requireChoosesCoDirectors = ({ isOwner }: EventAccess): void => {
 }
 
 /** Those of these people whom the owner may make co-directors. */
-export const appointable = async (db: Db, ownerId: string, userIds: string[]): Promise<string[]> => {
-  const people = await db.select({ id: users.id }).from(users)
-    .where(and(isAnyOf(users.id, userIds), isNull(users.deletionRequestedAt), not(blockBetween(ownerId, users.id))))
-  return people.map((person) => person.id).filter((id) => id !== ownerId)
-}
+export const appointable = (db: Db, ownerId: string, userIds: string[]): Promise<string[]> => reachableUserIds(db, ownerId, userIds.filter((id) => id !== ownerId))

@@ -7,7 +7,7 @@ import { type EventRow, events } from "../../db/schema/events"
 import { assignments } from "../../db/schema/volunteers"
 import { slot } from "../../db/statement"
 import { forbidden, found, notFound } from "../errors"
-import type { IdOperand } from "./people"
+import type { Asker, IdOperand } from "./people"
 
 /** Holds for an assignment that fills a slot. */
 export const isServing = oneOf(assignments.status, SERVING_STATUSES)
@@ -24,6 +24,18 @@ export const crewOf = (eventId: IdOperand): SQL => sql`(
   union select assignments.user_id from assignments join shifts served on served.id = assignments.shift_id
     where served.event_id = ${eventId} and ${isServing})`
 
+/** Rows of (event_id), with repeats: the events that a user owns or co-directs. */
+export const eventsDirectedBy = (userId: string): SQL => sql`(
+  select owned.id as event_id from events owned where owned.owner_id = ${userId}
+  union all select co.event_id from co_directors co where co.user_id = ${userId})`
+
+/** Rows of (event_id): the events whose crew a user is on. */
+export const eventsCrewedBy = (userId: string): SQL => sql`(
+  ${eventsDirectedBy(userId)}
+  union select led.event_id from shifts led where led.lead_id = ${userId}
+  union select served.event_id from assignments join shifts served on served.id = assignments.shift_id
+    where assignments.user_id = ${userId} and ${isServing})`
+
 export const directsEvent = (userId: IdOperand, eventId: IdOperand): SQL<boolean> =>
   subquery(sql`exists (select 1 from ${directorsOf(eventId)} director where director.user_id = ${userId})`)
 
@@ -37,8 +49,6 @@ export interface EventAccess {
   /** Directors are crew too. */
   isCrew: boolean
 }
-
-type Asker = { id: string }
 
 interface AccessOptions {
   /** Makes other edits of the event wait until the transaction ends. */

@@ -1,6 +1,10 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
-import { subquery } from "../../db/queries"
-import { users } from "../../db/schema/accounts"
+import type { Db } from "../../db/database"
+import { isAnyOf, subquery, userIdsIn } from "../../db/queries"
+import { type UserRow, users } from "../../db/schema/accounts"
+
+/** All that a permission needs to know of who is asking. */
+export type Asker = Pick<UserRow, "id">
 
 /** A value, or a column of the surrounding query. */
 export type IdOperand = string | SQLWrapper
@@ -28,3 +32,7 @@ export const isVisibleTo = (viewerId: string | undefined): SQL<boolean> =>
 /** For a query over `users`: the viewer may read this person's own posts. */
 export const sharesPostsWith = (viewerId: string): SQL<boolean> =>
   subquery(sql`${users.id} = ${viewerId} or not ${users.approveFollowers} or ${isFollowing(viewerId, users.id)}`)
+
+/** Of these users, those whom the asker may invite, appoint or write to. */
+export const reachableUserIds = (db: Db, askerId: string, userIds: string[]): Promise<string[]> =>
+  userIdsIn(db, sql`select id as user_id from ${users} where ${isAnyOf(users.id, userIds)} and ${isVisibleTo(askerId)}`)

@@ -1,15 +1,12 @@
-import { and, eq, isNull, not, notInArray, type SQL, sql } from "drizzle-orm"
+import { and, eq, notInArray, type SQL, sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
-import { isAnyOf, onlyRow, preparedOnce, subquery } from "../../db/queries"
-import { users } from "../../db/schema/accounts"
+import { onlyRow, preparedOnce, subquery } from "../../db/queries"
 import { events } from "../../db/schema/events"
 import { type AssignmentRow, assignments, type CrewLinkRow, crewLinks, type ShiftRow, shifts } from "../../db/schema/volunteers"
 import { slot } from "../../db/statement"
 import { forbidden, found } from "../errors"
 import { accessColumns, type EventAccess, requireVisibleEvent, toEventAccess } from "./events"
-import { blockBetween, type IdOperand } from "./people"
-
-type Asker = { id: string }
+import type { Asker, IdOperand } from "./people"
 
 export interface ShiftAccess extends EventAccess {
   shift: ShiftRow
@@ -91,12 +88,6 @@ export const requireWayIn = async (db: Db, user: Asker, { shift, isDirector, isC
 /** A check-in shift, and any shift after a removal from the crew, takes a director's word. */
 export const needsApproval = (shift: ShiftRow, { manages, approved, removed }: Record<"manages" | "approved" | "removed", boolean>): boolean =>
   (shift.canCheckIn || removed) && !approved && !manages
-
-/** Of these users, those whom the asker may invite or make a lead. */
-export const askableUserIds = async (db: Db, asker: Asker, userIds: string[]): Promise<string[]> => {
-  const askable = await db.select({ id: users.id }).from(users).where(and(isAnyOf(users.id, userIds), isNull(users.deletionRequestedAt), not(blockBetween(asker.id, users.id))))
-  return askable.map(({ id }) => id)
-}
 
 /** Anyone can create a race and invite anyone, so only a yes shares an address and a phone number. */
 export const sharesContact = notInArray(assignments.status, ["invited", "declined"])

@@ -4,6 +4,7 @@ import type { Db } from "../../db/database"
 import { type ThreadRow, threads } from "../../db/schema/threads"
 import { forbidden, found } from "../errors"
 import { directsEvent } from "./events"
+import type { Asker } from "./people"
 import { leadsAShift, readsThread } from "./threads"
 
 export interface ThreadAccess {
@@ -35,7 +36,7 @@ export const powersIn = ({ thread, isDirector, isLead }: ThreadAccess, userId: s
 export type ThreadGrant = ThreadAccess & { can: ThreadPowers }
 
 /** A thread exists only for its readers. `lock` makes its other writers wait until the transaction ends. */
-export const requireThread = async (db: Db, user: { id: string }, threadId: string, { lock }: { lock?: boolean } = {}): Promise<ThreadGrant> => {
+export const requireThread = async (db: Db, user: Asker, threadId: string, { lock }: { lock?: boolean } = {}): Promise<ThreadGrant> => {
   const query = db.select(accessColumns(user.id)).from(threads).where(and(eq(threads.id, threadId), readsThread(user.id, threadId)))
   const access = found(await (lock ? query.for("no key update") : query), "thread")
   return { ...access, can: powersIn(access, user.id) }
@@ -56,6 +57,6 @@ export const requirePower = ({ can }: ThreadGrant, power: keyof ThreadPowers): v
   if (!can[power]) throw forbidden(REFUSALS[power], power === "post" ? "locked" : undefined)
 }
 
-export const requireSender = (user: { id: string }, message: { senderId: string }): void => {
+export const requireSender = (user: Asker, message: { senderId: string }): void => {
   if (message.senderId !== user.id) throw forbidden("Only its sender can change a message.")
 }

@@ -4,7 +4,7 @@ import { directorsOf, isServing } from "./events"
 import { blockBetween, type IdOperand } from "./people"
 
 /** Rows of (id, lead_id): the shifts whose people a board thread is for. Until a race is published there are none. */
-export const shiftsAddressedBy = (threadId: IdOperand): SQL => sql`(
+const shiftsAddressedBy = (threadId: IdOperand): SQL => sql`(
   select covered.id, covered.lead_id from threads addressed
   join events race on race.id = addressed.event_id and race.published_at is not null
   join shifts covered on covered.event_id = addressed.event_id

@@ -1,3 +1,4 @@
+import { twoDigits } from "@racefinder/shared/rules/text"
 import { DAY, SECOND } from "@racefinder/shared/rules/time"
 import pLimit from "p-limit"
 import { readSheet } from "read-excel-file/node"
@@ -7,8 +8,6 @@ import { UnreadableSheet } from "./sheet"
 // A time or a duration is stored as a date just after the workbook's epoch. Old Macs count from 1904.
 const EPOCHS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)]
 const LONGEST_DURATION = 366 * DAY
-
-const twoDigits = (value: number): string => String(value).padStart(2, "0")
 
 /** Seconds are always written, because "25:10" would be taken for minutes and seconds. */
 const clockText = (milliseconds: number): string => {

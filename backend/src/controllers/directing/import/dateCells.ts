@@ -1,3 +1,4 @@
+import { twoDigits } from "@racefinder/shared/rules/text"
 import { formatDate } from "@racefinder/shared/rules/time"
 import { localDate } from "@racefinder/shared/schemas/common"
 import type { DateOrder } from "@racefinder/shared/schemas/eventImport"
@@ -6,20 +7,23 @@ import { badCell } from "./badCell"
 const MONTHS = "january february march april may june july august september october november december".split(" ")
 const LONGEST_DATE = 100
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/
+const FILLER_WORDS = /(?<=\d)(st|nd|rd|th)\b|\bof\b/g
+const RUN_TOGETHER = /^(\d{4})(\d\d)(\d\d)$/
 const TIME_OF_DAY = /(t|,?\s+)\d{1,2}:\d\d.*$/
 
 /** What a date means under each order. The two are the same unless it is written as 03/04/2028 is. */
 export type Readings = Record<DateOrder, string | null>
 
 const isoDate = (year: string, month: string | number, day: string): string | null => {
-  const date = `${year.length === 2 ? `20${year}` : year}-${String(month).padStart(2, "0")}-${day.padStart(2, "0")}`
+  const date = `${year.length === 2 ? `20${year}` : year}-${twoDigits(month)}-${twoDigits(day)}`
   return localDate.safeParse(date).success ? date : null
 }
 
 const monthNumber = (word: string): number => word.length < 3 ? 0 : MONTHS.findIndex((month) => month.startsWith(word)) + 1
 
 export const readingsOf = (cell: string): Readings => {
-  const text = cell.slice(0, LONGEST_DATE).toLowerCase().replace(WEEKDAY, "").replace(TIME_OF_DAY, "").replace(/(?<=\d)(st|nd|rd|th)\b|\bof\b/g, "").replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
+  const text = cell.slice(0, LONGEST_DATE).toLowerCase()
+    .replace(WEEKDAY, "").replace(TIME_OF_DAY, "").replace(FILLER_WORDS, "").replace(RUN_TOGETHER, "$1-$2-$3")
   const [first = "", second = "", third = "", extra] = text.match(/\d+|[a-z]+/g) ?? []
   const only = (date: string | null): Readings => ({ dayFirst: date, monthFirst: date })
   if (extra) return only(null)
@@ -59,5 +63,5 @@ export const readTime = (cell: string): string => {
   // "0.25" is a workbook's way to store 06:00, and a bare "7" may be morning or evening.
   const unclear = text.startsWith("0.") || /^\d{1,2}$/.test(text)
   if (unclear || !(hour < 24) || Number(minutes) > 59 || (half && Number(hours) > 12)) return badCell("is not a time of day. Write it as 09:30")
-  return `${String(hour).padStart(2, "0")}:${minutes ?? "00"}`
+  return `${twoDigits(hour)}:${minutes ?? "00"}`
 }

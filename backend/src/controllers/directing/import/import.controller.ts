@@ -10,6 +10,7 @@ import { throttle } from "../../../core/rateLimits"
 import { eventsPublished } from "../../../core/topics"
 import { readUploadedSheet } from "../../../core/uploadedSheet"
 import type { Db } from "../../../db/database"
+import { lockName } from "../../../db/queries"
 import type { UserRow } from "../../../db/schema/accounts"
 import { events } from "../../../db/schema/events"
 import type { RateLimit } from "../../../services/rateLimiter"
@@ -71,7 +72,7 @@ export const importEvents = async (deps: Deps, user: UserRow, file: Upload, opti
 
   return deps.db.transaction(async (tx) => {
     // One import at a time for each owner, so that a double tap cannot create the races twice.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`import:${user.id}`}, 0))`)
+    await lockName(tx, `import:${user.id}`)
     const fresh = await notYetListed(tx, user.id, races)
     const eventIds = await insertManyEvents(tx, fresh.map(({ row, ...input }) => ({ ownerId: user.id, input })), { now: deps.clock.now(), publish })
     if (publish && eventIds.length > 0) await deps.queue.enqueue(tx, eventsPublished, { eventIds })

@@ -1,16 +1,11 @@
-import { placesApi } from "@racefinder/shared/api/places"
 import { searchApi } from "@racefinder/shared/api/search"
-import { placeAt, readTile, searchPlaces } from "../controllers/places/places.controller"
 import { findClusters } from "../controllers/search/clusters.controller"
 import { searchRaces } from "../controllers/search/search.controller"
 import { busiestPlace } from "../controllers/search/start.controller"
 import { findWidenings } from "../controllers/search/widenings.controller"
 import { route } from "./route"
 
-export const discoverRoutes = [
-  route(placesApi.find, ({ query }) => searchPlaces(query)),
-  route(placesApi.at, ({ query }) => placeAt(query)),
-  route(placesApi.tile, ({ query }) => readTile(query)),
+export const searchRoutes = [
   route(searchApi.races, ({ deps, user, query }) => searchRaces(deps, user, query)),
   route(searchApi.clusters, ({ deps, user, query }) => findClusters(deps, user, query)),
   route(searchApi.widenings, ({ deps, user, query }) => findWidenings(deps, user, query)),

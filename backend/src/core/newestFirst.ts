@@ -2,7 +2,7 @@ import { id, instant, type Page, type PageQuery } from "@racefinder/shared/schem
 import { desc, type SQL, sql } from "drizzle-orm"
 import type { AnyPgColumn } from "drizzle-orm/pg-core"
 import * as z from "zod"
-import { readCursor, toPage } from "../../core/paging"
+import { readCursor, toPage } from "./paging"
 
 interface Slice {
   after: SQL | undefined
