@@ -17,14 +17,17 @@ const zones = [
   ...floors("frontend/src", [["app"], ["components"], ["hooks"], ["websocket"], ["reducers", "store"], ["services"], ["device"], ["styles"]]),
 ]
 
+// The search for import loops serialises a file's globals at each step, and TypeScript knows its own, so only JavaScript gets any.
+const withoutGlobals = (config) => ({ ...config, languageOptions: { ...config.languageOptions, globals: {} } })
+
 export default defineConfig([
   globalIgnores(["**/dist", ".data", "**/.expo", "test-results", "frontend/android", "frontend/ios"]),
   js.configs.recommended,
-  expo,
+  expo.map(withoutGlobals),
+  { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: ["**/*.ts", "**/*.tsx"], rules: Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)) },
   {
     plugins: { "@stylistic": stylistic },
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
     settings: {
       "import/resolver": { typescript: { project: "frontend/tsconfig.json" } },
       "import/ignore": ["node_modules"],

@@ -34,7 +34,6 @@ module.exports = {
       ...onNode,
       displayName: "backend",
       rootDir: path.join(__dirname, "backend"),
-      globalSetup: "<rootDir>/tests/support/makeSnapshot.js",
       resolver: "<rootDir>/tests/support/resolver.js",
       transformIgnorePatterns: ["node_modules", "/dist/"],
     },

@@ -60,7 +60,7 @@ test("a runner sets a goal, and after a restart with no network still has the ca
   await addShift(inDays(11, "16:00"), inDays(11, "18:00"))
   await enter(runner, (await publishedRace(director, { title: "Never Opened", start: inDays(20) })).distances[0].id)
   await ok(runner.put(`/events/${(await publishedRace(director, { title: "Forest Loop", start: inDays(30) })).id}/save`))
-  const page = await open(site, runner, "/calendar")
+  const page = await open(site, runner, "/calendar", { serviceWorkers: "allow" })
   await expect(page.getByRole("link", { name: /Forest Loop.*Saved.*30 days to go/ })).toBeVisible()
 
   await page.getByRole("link", { name: "Set a goal for Spree 10K" }).click()

@@ -154,7 +154,7 @@ test("beside the list, the map shows every match, previews a race and searches w
 })
 
 test("with a Google key the browser asks for Google's map, and draws its own if that cannot load", async ({ open }) => {
-  const page = await open(site, null, "/more", { viewport: DESKTOP, serviceWorkers: "block", bypassCSP: true })
+  const page = await open(site, null, "/more", { viewport: DESKTOP, bypassCSP: true })
   await page.route(/googleapis/, (route) => route.abort())
   await page.route("**/api/site", async (route) => route.fulfill({ json: { ...await ok(site.visitor.get("/site")), googleMapsKey: "test-key" } }))
   const asked = page.waitForRequest(/maps\.googleapis\.com.*key=test-key/)

@@ -29,7 +29,7 @@ for (const role of new Set(PAGES.map((entry) => entry.role))) {
   test(`every page of a ${role ?? "visitor"} loads from our server alone, passes axe and fits at 200% text`, async ({ open }) => {
     test.setTimeout(600_000)
     const pathOf = await demoPathMaker(site.origin)
-    const page = await open(site, role && await sampleAccount(site.origin, role), "/", { serviceWorkers: "block" })
+    const page = await open(site, role && await sampleAccount(site.origin, role), "/")
     const problems = []
     page.on("request", (request) => /^https?:/.test(request.url()) && !request.url().startsWith(site.origin) && problems.push(`asked ${request.url()}`))
 

@@ -51,7 +51,7 @@ test("settings are kept, and a refusal shows the prompt while the list still fil
   const runner = await site.member("Noor")
   const { race } = await raceWith()
   await ok(runner.put(`/events/${race.id}/mute`))
-  const page = await open(site, runner, "/more/notifications", { permissions: [] })
+  const page = await open(site, runner, "/more/notifications", { permissions: [], serviceWorkers: "allow" })
   await expect(page.getByText("Notifications are blocked on this device")).toBeVisible()
 
   await page.getByRole("switch", { name: "Friends" }).click()
@@ -75,7 +75,7 @@ test("settings are kept, and a refusal shows the prompt while the list still fil
 test("the service worker shows a push with the app closed, leads its tap, and reopens the app offline", async ({ open }) => {
   const runner = await site.member("Noor")
   await ok(runner.post("/notifications/test"))
-  const page = await open(site, runner, "/notifications", { permissions: ["notifications"] })
+  const page = await open(site, runner, "/notifications", { permissions: ["notifications"], serviceWorkers: "allow" })
   await expect(page.getByText("1 unread")).toBeVisible()
   await workerInControl(page)
   const [worker] = page.context().serviceWorkers()

@@ -36,7 +36,7 @@ test("a ticket scanned by the camera while offline is stored, refused a second t
   const { director, race, entries: [ana, ben], checkedIn } = await raceWith("Ana", "Ben")
   await ok(director.post(`/registrations/${ben.id}/refund`))
   await writeQrVideo(VIDEO, ana.ticket)
-  const page = await open(site, director, `/crew/${race.id}/console`, { permissions: ["camera"] })
+  const page = await open(site, director, `/crew/${race.id}/console`, { permissions: ["camera"], serviceWorkers: "allow" })
   await expect(page.getByText("Refunded")).toBeVisible()
   await page.evaluate(() => navigator.serviceWorker.ready)
 

@@ -7,7 +7,7 @@ const site = testSite()
 
 test("a post survives a failed upload, and reaches a follower, who comments and then blocks", async ({ open }) => {
   const [ana, ben] = [await site.member("Ana Author"), await site.member("Ben")]
-  const author = await open(site, ana, "/feed", { serviceWorkers: "block" })
+  const author = await open(site, ana, "/feed")
   await author.getByRole("button", { name: "New post" }).click()
   await author.getByRole("button", { name: "Post", exact: true }).click()
   await expect(author.getByText("Write something or add a photo")).toBeVisible()

@@ -1,7 +1,9 @@
+import { ensureEmptyDatabaseBuilt } from "./lib/buildEmptyDatabase.mjs"
 import { prepareServer } from "./lib/prepare.mjs"
 import { runNodeTests, runToolSideBySide } from "./lib/run.mjs"
 
 await prepareServer()
+await ensureEmptyDatabaseBuilt()
 // A filter may match tests in only one of the runs.
 const filter = process.argv.length > 2 ? [...process.argv.slice(2), "--passWithNoTests"] : []
 runNodeTests([...filter, "--selectProjects", "shared", "backend"])

@@ -27,13 +27,16 @@ export const signedInState = (origin: string, { token, id }: Pick<Actor, "token"
 
 type Open = (site: { origin: string }, actor: Actor | null, path: string, options?: BrowserContextOptions) => Promise<Page>
 
-/** `open` gives a page in a browser session of its own. A script error on any such page fails the test. */
+/**
+ * `open` gives a page in a browser session of its own. A script error on any such page fails the test.
+ * The service worker fetches the whole app, so only a test that passes `serviceWorkers: "allow"` gets it.
+ */
 export const test = base.extend<{ open: Open }>({
   open: async ({ browser }, provide) => {
     const contexts = []
     const scriptErrors = []
     await provide(async ({ origin }, actor, path, options) => {
-      const context = await browser.newContext({ baseURL: origin, storageState: actor ? signedInState(origin, actor) : undefined, ...options })
+      const context = await browser.newContext({ baseURL: origin, serviceWorkers: "block", storageState: actor ? signedInState(origin, actor) : undefined, ...options })
       contexts.push(context.on("weberror", (failure) => scriptErrors.push(failure.error().stack)))
       const page = await context.newPage()
       await page.goto(path)

@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs"
+import { availableParallelism } from "node:os"
 import path from "node:path"
 import { brotliCompressSync, constants, gzipSync } from "node:zlib"
 import { buildServiceWorker } from "./buildServiceWorker.mjs"
@@ -7,8 +8,9 @@ import { whenChanged } from "./whenChanged.mjs"
 
 const WEB_DIR = path.join(ROOT, "dist/web")
 
+// Metro's own choice is a single worker on two cores.
 export const expoExport = (args) =>
-  runTool("expo/bin/cli", ["export", ...args], { cwd: path.join(ROOT, "frontend"), env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } })
+  runTool("expo/bin/cli", ["export", "--max-workers", String(Math.min(6, availableParallelism())), ...args], { cwd: path.join(ROOT, "frontend"), env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } })
 
 const precompress = () => {
   for (const name of readdirSync(WEB_DIR, { recursive: true }).filter((file) => /\.(js|css|json|ttf|wasm|svg)$/.test(file))) {

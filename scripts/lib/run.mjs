@@ -26,5 +26,6 @@ export const runTool = (script, args, { nodeArgs = [], ...options } = {}) =>
   run(process.execPath, [...nodeArgs, toolPath(script), ...args], options)
 
 // The embedded database loads parts of itself with import(). The phone presets fail under the flag that allows it.
+// Optimising its WebAssembly, again for each file, takes longer than the tests' queries do.
 export const runNodeTests = (args, env) =>
-  runTool("jest/bin/jest", args, { nodeArgs: ["--experimental-vm-modules", "--disable-warning=ExperimentalWarning"], env })
+  runTool("jest/bin/jest", args, { nodeArgs: ["--experimental-vm-modules", "--disable-warning=ExperimentalWarning", "--liftoff-only"], env })

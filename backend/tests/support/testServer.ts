@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from "node:fs"
+import { mkdtempSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import path from "node:path"
 import { sql } from "drizzle-orm"
@@ -7,6 +7,7 @@ import { type RunningServer, startServer } from "../../src/server"
 import { createLog } from "../../src/services/log"
 import { readSettings, type Settings } from "../../src/settings"
 import { type Actor, clientFor, signUp } from "./client"
+import { emptyDatabaseDump } from "./emptyDatabase"
 import { freshDatabaseUrl } from "./freshDatabase"
 import { readMail } from "./mailFolder"
 import { openSocket } from "./socket"
@@ -18,7 +19,7 @@ const START_OF_TESTS = "2027-03-01T12:00:00Z"
 const inMemoryDatabase = async () => {
   const { PGlite } = await import("@electric-sql/pglite")
   const { adoptPglite } = await import("../../src/db/embedded")
-  return adoptPglite(await PGlite.create({ loadDataDir: new Blob([readFileSync(process.env.TEST_SNAPSHOT!)]) }))
+  return adoptPglite(await PGlite.create({ loadDataDir: emptyDatabaseDump() }))
 }
 
 interface Options {
