@@ -10,8 +10,11 @@ const timesIn = (list: string[], wanted: (item: string) => boolean) => list.filt
 /** What is wrong, by promise. Every list is empty once the servers have caught up. */
 export const findFaults = async (sql: pg.Pool, world: World, { runners, rushed, thread }: Scene, acknowledged: Acknowledged): Promise<Record<string, string[]>> => {
   const rows = async (text, ...values) => (await sql.query(text, values)).rows
-  const entries = await rows("select id, user_id, status, amount_cents, (select count(*)::int from merch_lines where registration_id = id) as shirts from registrations where event_id = $1", rushed.id)
-  const [{ cap, registered_count: counted, stock }] = await rows("select cap, registered_count, stock from distances join merch_items using (event_id) where event_id = $1", rushed.id)
+  const entries = await rows(`
+    select id, user_id, status, amount_cents, (select count(*)::int from merch_lines where registration_id = id) as shirts
+    from registrations where event_id = $1`, rushed.id)
+  const [{ cap, registered_count: counted, stock }] = await rows(`
+    select cap, registered_count, stock from distances join merch_items using (event_id) where event_id = $1`, rushed.id)
   const messages = await rows("select seq, text from messages where thread_id = $1 order by seq", thread.id)
   const notifications = (await rows("select user_id || ' ' || title as line from notifications where category = 'director'")).map(({ line }) => line)
 
@@ -24,7 +27,8 @@ export const findFaults = async (sql: pg.Pool, world: World, { runners, rushed, 
     const refunds = [...world.refunds.values()].filter(({ chargeReference }) => charges.some(({ idempotencyKey }) => idempotencyKey === chargeReference))
     return totalOf(charges) - totalOf(refunds)
   }
-  const eachNotice = (isWrong) => acknowledged.broadcasts.flatMap((subject) => runners.filter((runner) => isWrong(runner, subject)).map((runner) => `${runner.displayName}: ${subject}`))
+  const eachNotice = (isWrong) =>
+    acknowledged.broadcasts.flatMap((subject) => runners.filter((runner) => isWrong(runner, subject)).map((runner) => `${runner.displayName}: ${subject}`))
   // Keyed by identity alone, so that two letters which wrongly share one show up as missing.
   const mailboxes = [...new Map<string, string>(world.letters.map(({ identity, line }) => [identity, line])).values()]
   const about = (who, subject) => (line) => line.startsWith(who) && line.includes(subject)

@@ -40,7 +40,8 @@ const drill = async () => {
       world.faults.clear()
       for (const [offset, service] of SERVICES.entries()) if ((round + offset) % 2 === 0) world.faults.set(service, FAULTS[(round + offset) % FAULTS.length])
       const restartsDatabase = round === Math.floor(kills / 2)
-      console.log(`${round + 1}/${kills}: kill instance ${round % 2}${restartsDatabase ? ", crash PostgreSQL" : ""}, ${[...world.faults].map((fault) => fault.join(" ")).join(", ")}`)
+      const events = [`kill instance ${round % 2}`, ...restartsDatabase ? ["crash PostgreSQL"] : [], ...[...world.faults].map((fault) => fault.join(" "))]
+      console.log(`${round + 1}/${kills}: ${events.join(", ")}`)
       await pause(MS_PER_KILL / 2)
       if (restartsDatabase) postgres.restart("immediate")
       if (await instances[round % 2].stop("SIGKILL") !== null) crashes.push(instances[round % 2].output().slice(-2000))
@@ -61,9 +62,12 @@ const drill = async () => {
 
   for (const instance of instances) if (await instance.stop() !== 0) crashes.push(instance.output().slice(-2000))
   faults["No instance stopped by itself"] = crashes
-  for (const [promise, wrong] of Object.entries<string[]>(faults)) console.log(wrong.length ? `✗ ${promise}: ${wrong.length}, such as ${wrong.slice(0, 3).join("; ")}` : `✓ ${promise}`)
+  for (const [promise, wrong] of Object.entries<string[]>(faults)) {
+    console.log(wrong.length ? `✗ ${promise}: ${wrong.length}, such as ${wrong.slice(0, 3).join("; ")}` : `✓ ${promise}`)
+  }
   const repeats = (list) => list.length - new Set(list).size
-  console.log(`Checked ${Math.round((Date.now() - faultsEnded) / 1000)} s after the traffic. Handed over again after a lost answer: ${repeats(world.pushes)} pushes, ${repeats(world.letters.map(({ identity }) => identity))} emails.`)
+  console.log(`Checked ${Math.round((Date.now() - faultsEnded) / 1000)} s after the traffic.`)
+  console.log(`Handed over again after a lost answer: ${repeats(world.pushes)} pushes, ${repeats(world.letters.map(({ identity }) => identity))} emails.`)
   process.exit(Object.values(faults).flat().length > 0 ? 1 : 0)
 }
 

@@ -38,7 +38,12 @@ export const startOutsideWorld = async () => {
   }
 
   const http = createServer((request, response) => json(request).then(
-    (body) => serve(request.url === "/api/push" ? "relay" : "gateway", () => operations[request.url](body), (reply) => response.end(JSON.stringify(reply)), () => response.writeHead(503).end()),
+    (body) => serve(
+      request.url === "/api/push" ? "relay" : "gateway",
+      () => operations[request.url](body),
+      (reply) => response.end(JSON.stringify(reply)),
+      () => response.writeHead(503).end(),
+    ),
     () => response.destroy(),
   ))
   const smtp = new SMTPServer({

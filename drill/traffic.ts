@@ -15,7 +15,8 @@ export const setUp = async (origin: string, runnerCount: number) => {
     await ok(runner.post(`/registrations/${id}/pay`))
     await ok(runner.post("/users/me/push-token", { platform: "android", token: `token-${runner.id}` }))
   }
-  const rushed = await publishedRace(director, { distance: { cap: Math.floor(runnerCount * 0.7) }, merchItems: [{ name: "Shirt", priceCents: 1000, stock: Math.floor(runnerCount / 5) }] })
+  const shirt = { name: "Shirt", priceCents: 1000, stock: Math.floor(runnerCount / 5) }
+  const rushed = await publishedRace(director, { title: "Rush 10K", distance: { cap: Math.floor(runnerCount * 0.7) }, merchItems: [shirt] })
   const talkers = runners.slice(0, CHAT_MEMBERS)
   const thread = await ok(director.post("/threads", { kind: "group", memberIds: talkers.map(({ id }) => id) }))
   return { director, runners, entered, rushed, talkers, thread }
@@ -56,7 +57,8 @@ export const runTraffic = async (origins: string[], { director, runners, entered
   }
   const broadcast = async (index) => {
     const subject = `Notice ${index}.`
-    if ((await insist(director, `/events/${entered.id}/broadcasts`, { channels: ["push", "email"], filter: {}, subject, body: "Read this.", operational: true })).ok) acknowledged.broadcasts.push(subject)
+    const notice = { channels: ["push", "email"], filter: {}, subject, body: "Read this.", operational: true }
+    if ((await insist(director, `/events/${entered.id}/broadcasts`, notice)).ok) acknowledged.broadcasts.push(subject)
   }
 
   await Promise.all([...spread(runners.length, buy), ...spread(Math.ceil(durationMs / 100), talk), ...spread(4, broadcast)])
