@@ -6,9 +6,16 @@ const chromiumOnPath = () => (process.env.PATH ?? "").split(path.delimiter)
   .flatMap((folder) => ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)))
   .find(existsSync)
 
+const DISABLED_FEATURES = [
+  // Each new window would load two pages for its address bar, which costs more than loading the app.
+  "WebUIOmniboxPopup", "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's own, so those that keep the browser steady and off the network are named again.
+  "AimEnabled", "DestroyProfileOnBrowserClose", "HttpsUpgrades", "LensOverlay", "MediaRouter", "NetworkTimeServiceQuerying", "OptimizationHints", "PaintHolding", "PreconnectToSearch",
+]
+
 export const launchOptions = {
   executablePath: process.env.CHROMIUM ?? chromiumOnPath(),
-  args: ["--disable-gpu", "--disable-quic", "--disable-background-networking", "--disable-component-update", "--disable-sync"],
+  args: ["--disable-gpu", "--disable-quic", "--disable-background-networking", "--disable-component-update", "--disable-sync", `--disable-features=${DISABLED_FEATURES}`],
 }
 
 export const PHONE = { width: 390, height: 844 }
