@@ -61,6 +61,7 @@ test.each([
     "52.5145\t13.3501\tSüd Lauf\troad\tSat, March 25th, 2028\t9 AM\t21,100 m\t€25.5\tTiergarten, Berlin",
     "52.5145\t13.3501\tSüd Lauf\troad\t3/25/2028\t1:30 p.m.\t5km\tEUR 10.00\tTiergarten, Berlin", "−33.7969\t151.2878\tBay Run\tmeetup\t02-Apr-28\t0700\t4 mi\t-\tManly",
   ].join("\n")],
+  ["full-width letters and digits", async () => CLEAN.replace("road,2028-03-25,09:00,21.1 km,25.50", "ｒｏａｄ,２０２８-０３-２５,０９：００,２１.１ ｋｍ,２５.５０")],
   ["a workbook", () => workbook([
     ["Our season"], [], HEADER.split(","),
     ["Süd Lauf", "road", day("2028-03-25"), hours(9), "21.1 km", 25.5, "Tiergarten, Berlin", 52.5145, 13.3501],
@@ -77,6 +78,11 @@ test("a preview stores nothing, and fees need a currency", async () => {
   expect(await preview(CLEAN)).toMatchObject({ created: 2, hasFees: true, ambiguousDate: null, sample: [{ row: 2, distances: [{ time: "09:00" }, { time: "13:30" }] }, { row: 4 }] })
   expect((await upload(CLEAN).expect(400)).body.error.fields).toHaveProperty("currency")
   expect(await stored()).toEqual([])
+})
+
+test("an empty or foreign first sheet is refused with its cause", async () => {
+  expect((await upload("")).body.error.fields.file).toMatch(/^It is empty/)
+  expect((await upload(await workbook([["Read me first"]]))).body.error.fields.file).toMatch(/not found: Title, .* only the first sheet/)
 })
 
 test("without publish the races are drafts, and a double tap creates them once", async () => {

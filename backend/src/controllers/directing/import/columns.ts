@@ -21,10 +21,13 @@ const REQUIRED_COLUMNS = {
 export const COLUMNS = { ...REQUIRED_COLUMNS, cap: ["Cap", "Capacity"], description: ["Description"] } as const
 export type Column = keyof typeof COLUMNS
 
+const FIRST_SHEET_ONLY = "Of a workbook, only the first sheet is read"
+
 export const findRaceTable = (sheet: SheetRow[]): Table<Column> => {
+  if (sheet.length === 0) throw invalid({ file: `It is empty. ${FIRST_SHEET_ONLY}` })
   const table = findHeader(sheet, COLUMNS)
   const missing = Object.entries(REQUIRED_COLUMNS).filter(([column]) => table?.columns[column as Column] === undefined).map(([, [name]]) => name)
-  if (!table || missing.length > 0) throw invalid({ file: `These columns were not found: ${missing.join(", ")}. The template shows the layout` })
+  if (!table || missing.length > 0) throw invalid({ file: `These columns were not found: ${missing.join(", ")}. The template shows the layout. ${FIRST_SHEET_ONLY}` })
   if (table.rows.length === 0) throw invalid({ file: "There are no rows under the header" })
   if (table.rows.length > MAX_IMPORT_ROWS) {
     throw invalid({ file: `It has ${formatCount(table.rows.length)} rows. Split it into files of up to ${formatCount(MAX_IMPORT_ROWS)}` })

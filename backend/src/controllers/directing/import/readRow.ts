@@ -42,10 +42,13 @@ export interface RowContext {
 const CELL_SHOWN = 40
 const LONGEST_PARSED_CELL = 100
 const FREE_TEXT: Column[] = ["title", "place", "description"]
+// As Japanese and Chinese keyboards type letters and digits.
+const FULL_WIDTH = /[\uff01-\uff5e]+/g
 
 export const cellOf = ({ columns }: Table<Column>, { cells }: SheetRow, column: Column): string => {
   const cell = cells[columns[column] ?? -1] ?? ""
-  return column === "description" ? cell : cell.replace(/\s+/g, " ")
+  const plain = FREE_TEXT.includes(column) ? cell : cell.replace(FULL_WIDTH, (characters) => characters.normalize("NFKC"))
+  return column === "description" ? plain : plain.replace(/\s+/g, " ")
 }
 
 const checked = <Value>(schema: z.ZodType<Value>, value: unknown): Value => {
