@@ -20,7 +20,6 @@ const newNotice = async () => {
   }, { interval: 200 })
 }
 
-// Both platforms' runs share one server.
 beforeEach(async () => {
   Object.assign(phone, { permission: "granted", answer: "granted", token: null, shown: [], lastTap: null })
   await signInAs(Platform.OS === "ios" ? "volunteer" : "lead")
@@ -32,8 +31,10 @@ test("the list is grouped by day, and the app icon follows the unread count", as
   await screen.findByText("Today")
   await waitFor(() => expect(phone.badge).toBeGreaterThan(0))
   fireEvent.press(await screen.findByText("Mark all read"))
-  await waitFor(async () => expect(phone.badge).toBe((await fetchUnreadCount()).unreadCount))
-  await waitFor(() => expect(screen.queryByLabelText("Mark as read: This is a test")).toBeNull())
+  await waitFor(() => expect(phone.badge).toBe(0))
+  expect((await fetchUnreadCount()).unreadCount).toBe(0)
+  // Counted, because printing an element for each failed try takes seconds.
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Mark as read/).length).toBe(0))
 })
 
 test("a tap that starts the app opens its page and marks it read", async () => {
