@@ -155,6 +155,25 @@ describe("iCalendar", () => {
     expect((await fetchFeed(url)).status).toBe(404)
   })
 
+  test("a hold raises the feed's sequence", async () => {
+    const { director, runner, race } = await stage()
+    const { url } = await ok(runner.put("/users/me/calendar-feed"))
+    const [before] = readICalendar((await fetchFeed(url)).text)
+    await app.setClock("2027-03-28T06:00:00Z")
+    await ok(director.post(`/events/${race.id}/alerts`, { kind: "hold", message: "Lightning." }))
+    expect(readICalendar((await fetchFeed(url)).text)[0].sequence).toBeGreaterThan(before.sequence)
+  })
+
+  test("a cancelled free race stays in the calendar when a co-director steps down later", async () => {
+    const { director, runner, saver, race } = await stage({ distance: { feeCents: 0 } })
+    await ok(director.patch(`/events/${race.id}`, { coDirectorIds: [saver.id] }))
+    await ok(director.post(`/events/${race.id}/cancel`))
+    await app.settle()
+    await app.travel(60_000)
+    await ok(saver.delete(`/events/${race.id}/co-directors/me`))
+    expect(await calendarOf(runner)).toMatchObject([{ eventStatus: "cancelled" }])
+  })
+
   test("a race's file holds the reader's own start, and a draft has none for others", async () => {
     const { director, saver, race } = await stage({ distances: TWO_DISTANCES })
     await enter(saver, race.distances[1].id)

@@ -8,6 +8,8 @@ import { crewOf } from "./permissions/events"
 export interface EntrantFilter {
   distanceIds?: string[]
   notCheckedIn?: boolean
+  /** Its entrants are then those whom the cancellation refunded. */
+  raceIsCancelled?: boolean
 }
 
 /** Who is told. It is worked out when the job runs, and a person in several groups is told once. */
@@ -26,9 +28,19 @@ export type Audience =
     crew?: boolean
   }
 
-export const isCurrentEntry = (eventId: string, { distanceIds, notCheckedIn }: EntrantFilter): SQL | undefined => and(
+/**
+ * Holds for entry `r` of event `e` while it is paid, and afterwards if it was the event's cancellation that ended it.
+ * A free entry has no refund to tell by.
+ */
+export const entryStands = sql`(r.status = 'paid' or (e.status = 'cancelled' and r.paid_at is not null and (
+  exists (select 1 from refunds owed where owed.registration_id = r.id and owed.reason = 'eventCancelled')
+  or (r.amount_cents = 0 and r.refund_requested_at >= e.updated_at))))`
+
+export const isCurrentEntry = (eventId: string, { distanceIds, notCheckedIn, raceIsCancelled }: EntrantFilter): SQL | undefined => and(
   eq(registrations.eventId, eventId),
-  eq(registrations.status, "paid"),
+  raceIsCancelled
+    ? sql`exists (select 1 from registrations r join events e on e.id = r.event_id where r.id = ${registrations.id} and ${entryStands})`
+    : eq(registrations.status, "paid"),
   distanceIds && isAnyOf(registrations.distanceId, distanceIds),
   notCheckedIn ? isNull(registrations.checkedInAt) : undefined,
 )

@@ -535,6 +535,23 @@ describe("athlete messaging", () => {
     expect((await history()).filter(({ sentAt }) => sentAt)).toMatchObject([{ subject: "Kept", recipientCount: 1 }])
   })
 
+  test("after a cancellation it reaches those who were refunded for it, and nobody who had left before", async () => {
+    const [refunded, leaver] = [await app.signUp(), await app.signUp()]
+    const stage = await raceWith(refunded, leaver)
+    const { director, race } = stage
+    const { preview, post } = messaging(stage)
+    const [{ id }] = (await ok(leaver.get("/users/me/registrations"))).items
+    await ok(director.post(`/registrations/${id}/refund`))
+    await app.travel(MINUTE)
+    await ok(director.post(`/events/${race.id}/cancel`))
+    await app.settle()
+
+    expect(await preview()).toMatchObject({ recipientCount: 1 })
+    await ok(post({ subject: "A new date" }))
+    await app.settle()
+    expect(mail.letters.filter(({ subject }) => subject === "A new date").map(({ to }) => to.text)).toEqual([refunded.email])
+  })
+
   test("only directors may, and bad input names its field", async () => {
     const runner = await app.signUp()
     const stage = await raceWith(runner)

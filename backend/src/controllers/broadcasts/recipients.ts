@@ -2,18 +2,21 @@ import { and, eq } from "drizzle-orm"
 import { type Audience, type EntrantFilter, listGuestEntries } from "../../core/audience"
 import { invalid } from "../../core/errors"
 import type { Db } from "../../db/database"
-import { distances } from "../../db/schema/events"
+import { distances, type EventRow } from "../../db/schema/events"
 import type { BroadcastRow } from "../../db/schema/notifications"
 
 type Filter = BroadcastRow["filter"]
 
-export const toEntrantFilter = ({ distanceId, notCheckedIn }: Filter): EntrantFilter => ({ distanceIds: distanceId ? [distanceId] : undefined, notCheckedIn })
+type Race = Pick<EventRow, "id" | "status">
 
-export const audienceOf = (eventId: string, filter: Filter): Audience => ({ kind: "event", eventId, entrants: toEntrantFilter(filter) })
+export const entrantsOf = ({ status }: Race, { distanceId, notCheckedIn }: Filter): EntrantFilter =>
+  ({ distanceIds: distanceId ? [distanceId] : undefined, notCheckedIn, raceIsCancelled: status === "cancelled" })
 
-// Someone without an account cannot unsubscribe, so gets operational email only.
-export const guestsOf = async (db: Db, eventId: string, { filter, channels, operational }: Pick<BroadcastRow, "filter" | "channels" | "operational">): Promise<string[]> =>
-  operational && channels.includes("email") ? listGuestEntries(db, audienceOf(eventId, filter)) : []
+export const audienceOf = (event: Race, filter: Filter): Audience => ({ kind: "event", eventId: event.id, entrants: entrantsOf(event, filter) })
+
+/** Someone without an account cannot unsubscribe, so gets operational email only. */
+export const guestsOf = async (db: Db, event: Race, { filter, channels, operational }: Pick<BroadcastRow, "filter" | "channels" | "operational">): Promise<string[]> =>
+  operational && channels.includes("email") ? listGuestEntries(db, audienceOf(event, filter)) : []
 
 export const requireOwnDistance = async (db: Db, eventId: string, { distanceId }: Filter): Promise<void> => {
   if (distanceId && await db.$count(distances, and(eq(distances.id, distanceId), eq(distances.eventId, eventId))) === 0) {

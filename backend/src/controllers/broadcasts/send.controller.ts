@@ -1,7 +1,7 @@
 import { links } from "@racefinder/shared/rules/links"
 import { DAY, MINUTE, shifted } from "@racefinder/shared/rules/time"
 import type { broadcastInput } from "@racefinder/shared/schemas/broadcast"
-import { and, eq, gt, isNull, lte } from "drizzle-orm"
+import { and, eq, gt, isNull, lte, not, sql } from "drizzle-orm"
 import type * as z from "zod"
 import { audienceInParts, countAudience } from "../../core/audience"
 import type { Deps } from "../../core/deps"
@@ -13,6 +13,7 @@ import { throttle } from "../../core/rateLimits"
 import type { Db } from "../../db/database"
 import { lockName, onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
+import { events } from "../../db/schema/events"
 import { type BroadcastRow, broadcasts } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { sha256 } from "../../services/secrets"
@@ -27,14 +28,15 @@ const MAX_LEAD = 400 * DAY
 /** Fixes the recipients in the transaction that marks it sent, so the count is exactly who gets it. */
 const dispatch = async (deps: Deps, tx: Db, broadcast: BroadcastRow): Promise<BroadcastRow> => {
   const { id, eventId, filter, channels, subject, body } = broadcast
+  const event = onlyRow(await tx.select({ id: events.id, status: events.status }).from(events).where(eq(events.id, eventId)))
   const notice: Notice = {
     category: "director", key: `broadcast:${id}`, title: subject, body, link: links.event(eventId), eventId, broadcastId: id,
     push: channels.includes("push"), email: channels.includes("email"),
   }
-  const guests = toGuests(notice, await guestsOf(tx, eventId, broadcast))
+  const guests = toGuests(notice, await guestsOf(tx, event, broadcast))
   if (guests.length > 0) await queueBatch(deps, tx, guests)
   let recipientCount = guests.length
-  for await (const userIds of audienceInParts(tx, audienceOf(eventId, filter), BATCH_SIZE)) {
+  for await (const userIds of audienceInParts(tx, audienceOf(event, filter), BATCH_SIZE)) {
     await queueBatch(deps, tx, [{ notice, userIds }])
     recipientCount += userIds.length
   }
@@ -61,7 +63,7 @@ export const createBroadcast = async (deps: Deps, user: UserRow, eventId: string
     if (repeated) return repeated
 
     const sendAt = input.sendAt && input.sendAt > now ? input.sendAt : null
-    const recipientCount = sendAt ? await countAudience(tx, audienceOf(eventId, input.filter)) + (await guestsOf(tx, eventId, input)).length : 0
+    const recipientCount = sendAt ? await countAudience(tx, audienceOf(event, input.filter)) + (await guestsOf(tx, event, input)).length : 0
     const created = onlyRow(await tx.insert(broadcasts)
       .values({ ...input, eventId, authorId: user.id, fingerprint, recipientCount, createdAt: now, sendAt: sendAt ?? now }).returning())
     deps.live.touchEvent(tx, eventId, "broadcasts")
@@ -79,15 +81,18 @@ export const cancelBroadcast = async ({ db, clock, live }: Deps, user: UserRow, 
   live.touchEvent(db, eventId, "broadcasts")
 }
 
-/** "See you tomorrow" must not follow a cancellation. */
+// "See you tomorrow" must not follow a cancellation, even before the job below has run.
+const wasOvertaken = sql`exists (select 1 from events where events.id = ${broadcasts.eventId} and events.status = 'cancelled' and events.updated_at >= ${broadcasts.createdAt})`
+
 export const cancelWaitingBroadcasts = async ({ db, clock, live }: Deps, eventId: string): Promise<void> => {
-  await db.update(broadcasts).set({ cancelledAt: clock.now() }).where(and(eq(broadcasts.eventId, eventId), isWaiting))
+  await db.update(broadcasts).set({ cancelledAt: clock.now() }).where(and(eq(broadcasts.eventId, eventId), isWaiting, wasOvertaken))
   live.touchEvent(db, eventId, "broadcasts")
 }
 
 export const sendDueBroadcasts = async (deps: Deps): Promise<void> => {
   const sendOne = (): Promise<unknown> => deps.db.transaction(async (tx) => {
-    const [due] = await tx.select().from(broadcasts).where(and(isWaiting, lte(broadcasts.sendAt, deps.clock.now()))).limit(1).for("update", { skipLocked: true })
+    const [due] = await tx.select().from(broadcasts).where(and(isWaiting, lte(broadcasts.sendAt, deps.clock.now()), not(wasOvertaken)))
+      .limit(1).for("update", { skipLocked: true })
     return due && dispatch(deps, tx, due)
   })
   while (await sendOne()) continue

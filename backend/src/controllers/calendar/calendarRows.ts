@@ -2,17 +2,10 @@ import { SHORTEST_RACE_SECONDS, SLOWEST_SECONDS_PER_METER } from "@racefinder/sh
 import { ON_DUTY } from "@racefinder/shared/rules/reminders"
 import { type CalendarItem, calendarItem } from "@racefinder/shared/schemas/calendar"
 import { type SQL, sql } from "drizzle-orm"
+import { entryStands } from "../../core/audience"
 import type { Deps } from "../../core/deps"
 import type { Db } from "../../db/database"
 import { onlyRow, selectRows } from "../../db/queries"
-
-/**
- * Holds for entry `r` of event `e` while it is paid, and afterwards if it was the event's cancellation that ended it.
- * A free entry has no refund to tell by.
- */
-export const entryStands = sql`(r.status = 'paid' or (e.status = 'cancelled' and r.paid_at is not null and (
-  exists (select 1 from refunds owed where owed.registration_id = r.id and owed.reason = 'eventCancelled')
-  or (r.amount_cents = 0 and r.refund_requested_at >= e.updated_at))))`
 
 const expectedFinish = (start: SQL, meters: SQL): SQL => sql`
   ${start} + make_interval(secs => greatest(${sql.raw(String(SHORTEST_RACE_SECONDS))}, round(${meters} * ${sql.raw(String(SLOWEST_SECONDS_PER_METER))})))`

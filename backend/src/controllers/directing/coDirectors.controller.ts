@@ -23,7 +23,9 @@ const changeTeam = async ({ live }: Deps, tx: Db, eventId: string, { added = [],
   live.touchEvent(tx, eventId, "event", "crew", "board")
 }
 
-const nextVersion = ({ clock }: Deps, event: EventRow): Pick<EventRow, "version" | "updatedAt"> => ({ version: event.version + 1, updatedAt: clock.now() })
+// A cancelled race keeps the time of its cancellation, by which the entries that it ended are known.
+const nextVersion = ({ clock }: Deps, event: EventRow): Pick<EventRow, "version" | "updatedAt"> =>
+  ({ version: event.version + 1, updatedAt: event.status === "cancelled" ? event.updatedAt : clock.now() })
 
 export const setCoDirectors = async (deps: Deps, tx: Db, user: UserRow, access: EventAccess, userIds: string[]): Promise<void> => {
   const { event } = access

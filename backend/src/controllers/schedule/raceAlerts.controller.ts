@@ -3,7 +3,7 @@ import { HOLD_WORDS, RACE_ALERT_HEADINGS } from "@racefinder/shared/rules/raceAl
 import { countOf } from "@racefinder/shared/rules/text"
 import { formatDayAndTime, HOUR, MINUTE, shifted } from "@racefinder/shared/rules/time"
 import type { raceAlertDesk, RaceAlertInput, sentRaceAlert } from "@racefinder/shared/schemas/raceAlert"
-import { and, desc, eq, type SQL } from "drizzle-orm"
+import { and, desc, eq, type SQL, sql } from "drizzle-orm"
 import type * as z from "zod"
 import { type Audience, countAudience } from "../../core/audience"
 import type { Deps } from "../../core/deps"
@@ -105,7 +105,8 @@ export const sendRaceAlert = async (deps: Deps, user: UserRow, eventId: string, 
     await (minutes > 0 ? resumeLater(deps, tx, user, eventId, minutes, notice) : notify(deps, tx, alertAudience(eventId), { ...notice, key: `raceAlert:${id}` }))
 
     const onHoldSince = { hold: now, resumed: null, safety: event.onHoldSince }[kind]
-    await tx.update(events).set({ onHoldSince, alert: { kind, message, at: now.toISOString() }, updatedAt: now }).where(eq(events.id, eventId))
+    await tx.update(events).set({ onHoldSince, alert: { kind, message, at: now.toISOString() }, updatedAt: now, version: sql`${events.version} + 1` })
+      .where(eq(events.id, eventId))
     await showAlertChange(deps, tx, eventId)
     return { id, kind, message, at: now, recipientCount, senderName: user.displayName }
   })
