@@ -88,6 +88,28 @@ describe("check-in", () => {
   })
 })
 
+test("bibs are numbered by name around those in use, and renumbering spares a bib that was handed out or worn", async () => {
+  const director = await app.signUp("Director")
+  const race = await publishedRace(director, { start: START })
+  const add = (athleteName) => ok(director.post(`/events/${race.id}/entrants`, { distanceId: race.distances[0].id, athleteName, payment: "free" }))
+  const [dee, , ana, , gone] = await Promise.all(["Dee", "Ben", "Ána", "Cy", "Abe"].map(add))
+  await ok(director.patch(`/registrations/${dee.id}`, { bib: 101 }))
+  await ok(director.post(`/registrations/${gone.id}/refund`))
+  const number = (body) => director.post(`/events/${race.id}/bibs`, body)
+  const bibs = async () => (await ok(director.get(`/events/${race.id}/entrants`))).items.map(({ bib }) => bib)
+
+  const twice = await Promise.all([ok(number({ firstBib: 100 })), ok(number({ firstBib: 100 }))])
+  expect(twice).toEqual(expect.arrayContaining([{ count: 3, firstBib: 100, lastBib: 103 }, { count: 0, firstBib: null, lastBib: null }]))
+  expect(await bibs()).toEqual([100, 102, 103, 101])
+
+  await ok(director.post(`/events/${race.id}/check-ins`, { scans: [{ registrationId: ana.id, at: app.now().toISOString() }] }))
+  await ok(director.post(`/events/${race.id}/results`, { bib: 101, time: "50:00" }))
+  await ok(number({ firstBib: 103, renumber: true, distanceId: race.distances[0].id }))
+  expect(await bibs()).toEqual([100, 103, 104, 101])
+  expect((await number({ firstBib: 1, distanceId: randomUUID() })).body.error.fields).toHaveProperty("distanceId")
+  expect((await (await app.signUp()).post(`/events/${race.id}/bibs`, { firstBib: 1 })).status).toBe(403)
+})
+
 describe("results", () => {
   const upload = (director, race, content, route = "import") => director.post(`/events/${race.id}/results/${route}`).attach("file", Buffer.from(content), "results")
   const table = async (actor, race, query = {}) => (await ok(actor.get(`/events/${race.id}/results`, query))).items.map((row) => [row.bib, row.place, row.finishSeconds, row.status])

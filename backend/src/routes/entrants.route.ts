@@ -1,4 +1,5 @@
 import { entrantsApi } from "@racefinder/shared/api/entrants"
+import { numberBibs } from "../controllers/registrations/bibs.controller"
 import { createDiscountCode, endDiscountCode, listDiscountCodes } from "../controllers/registrations/discounts.controller"
 import { exportEntrants, listEntrants } from "../controllers/registrations/entrants.controller"
 import { addEntryByHand } from "../controllers/registrations/handEntry.controller"
@@ -9,6 +10,7 @@ import { route } from "./route"
 export const entrantRoutes = [
   route(entrantsApi.list, ({ deps, user, params, query }) => listEntrants(deps, user, params.id, query)),
   route(entrantsApi.add, async ({ deps, user, params, body }) => readEntry(deps, await addEntryByHand(deps, user, params.id, body))),
+  route(entrantsApi.numberBibs, ({ deps, user, params, body }) => numberBibs(deps, user, params.id, body)),
   route(entrantsApi.exportCsv, async ({ deps, user, params, query }) =>
     ({ content: await exportEntrants(deps, user, params.id, query), contentType: "text/csv; charset=utf-8", fileName: "entrants.csv" })),
   route(entrantsApi.totals, ({ deps, user, params }) => readEntryTotals(deps, user, params.id)),

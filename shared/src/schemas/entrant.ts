@@ -35,6 +35,17 @@ export const handEntryInput = z.object({
 })
 export type HandEntryInput = z.output<typeof handEntryInput>
 
+export const bibNumbering = z.object({
+  distanceId: id.nullish(),
+  firstBib: z.int().min(1).max(1_000_000),
+  /** Also those who have a bib, unless they have checked in or have a result. */
+  renumber: z.boolean().default(false),
+})
+export type BibNumbering = z.output<typeof bibNumbering>
+
+export const numberedBibs = z.object({ count: z.int(), firstBib: z.int().nullable(), lastBib: z.int().nullable() })
+export type NumberedBibs = z.output<typeof numberedBibs>
+
 export const entryTotals = z.object({
   entries: z.int(),
   waiting: z.int(),
