@@ -48,7 +48,7 @@ test("a director holds and resumes a race while a runner watches the calendar", 
   await expect(heroOf(calendar)).not.toContainText("to go")
 
   await desk.getByRole("button", { name: "Resume", exact: true }).click()
-  await desk.getByRole("checkbox", { name: "+60 min" }).click()
+  await desk.getByRole("radio", { name: "+60" }).click()
   await desk.getByRole("button", { name: "Resume the race" }).click()
   await expect(heroOf(calendar)).toContainText("6 hours to go")
   await desk.getByRole("button", { name: "Move the shifts" }).click()

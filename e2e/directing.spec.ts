@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs"
 import type { Page } from "@playwright/test"
 import sharp from "sharp"
 import { ok } from "../backend/tests/support/client"
@@ -78,8 +79,11 @@ test("a race in Seoul is saved untouched from Berlin, then moved with its shifts
 
   await page.getByRole("link", { name: "Edit race" }).click()
   await box(page, "Race date").fill("2031-04-5")
+  await box(page, "Move to another town").fill("Busan")
   await press(page, "Save changes")
   await expect(page.getByText("Enter a date as YYYY-MM-DD")).toBeVisible()
+  await expect(page.getByText("Choose a place from the list")).toBeVisible()
+  await box(page, "Move to another town").fill("")
   await box(page, "Race date").fill("2031-03-25")
   await box(page, "Start, time").fill("07:30")
   await press(page, "Save changes")
@@ -131,6 +135,29 @@ test("a race is duplicated, the copy deleted from the editor, and the race hande
   await press(page, "Make Pat the owner")
   await expect(page.getByRole("button", { name: "Stop co-directing" })).toBeVisible()
   expect((await ok(director.get("/users/me/events"))).items).toMatchObject([{ id: race.id, isOwner: false }])
+})
+
+test("a director numbers the bibs, corrects an entrant, and exports a file whose accents Excel reads", async ({ open }) => {
+  const director = await site.member("Dana")
+  const race = await publishedRace(director)
+  for (const name of ["Zoe", "Ana"]) await enter(await site.member(name), race.distances[0].id)
+  const page = await open(site, director, `/manage/${race.id}/entrants`)
+  await press(page, "Number the bibs")
+  await box(page, "First number").fill("101")
+  await press(page, "Give the bibs")
+  await page.getByRole("button", { name: /Zoe.*#102/ }).click()
+  await press(page, "Edit")
+  await box(page, "Name").fill("Zoë")
+  await box(page, "Bib").fill("101")
+  await press(page, "Save")
+  await expect(page.getByText("Bib 101 belongs to another entrant.")).toBeVisible()
+  await box(page, "Bib").fill("7")
+  await press(page, "Save")
+  await expect(page.getByRole("heading", { name: "Zoë" })).toBeVisible()
+  await press(page, "Close")
+
+  const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Export CSV")])
+  expect(readFileSync(await download.path(), "utf8")).toMatch(/^\ufeffName,[^]*\nAna,.*,paid,101,[^]*\nZoë,.*,paid,7,/)
 })
 
 test("an import asks about its dates and currency, and names its faulty row", async ({ open }) => {

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs"
 import type { Page } from "@playwright/test"
 import { links } from "@racefinder/shared/rules/links"
+import { HOUR, shifted } from "@racefinder/shared/rules/time"
 import { ok, PASSWORD } from "../backend/tests/support/client"
 import { shiftInput } from "../backend/tests/support/crewCast"
 import { publishedRace } from "../backend/tests/support/fixtures"
@@ -136,6 +137,33 @@ test("a link survives signing up, and on a check-in shift ends in a request", as
   await press(director, "Actions for Volunteers")
   const [download] = await Promise.all([director.waitForEvent("download"), press(director, /Export the roster/)])
   expect(readFileSync(await download.path(), "utf8")).toMatch(/^\ufeffName,Email[^]*Zoë Moss,zoe@example.com,,Check-in,2031-05-04 06:00/)
+})
+
+test("a shift's end follows its start to another day, the new clash is named, and a volunteer on duty reports a problem", async ({ open }) => {
+  const [dana, ana] = await Promise.all(["Dana Dale", "Ana Alder"].map((name) => site.member(name)))
+  const race = await publishedRace(dana)
+  const plan = [
+    { role: "Medals", startsAt: "2031-05-03T04:00:00Z", endsAt: "2031-05-03T06:00:00Z" },
+    { role: "Set-up", startsAt: new Date().toISOString(), endsAt: shifted(new Date(), HOUR).toISOString() },
+    {},
+  ]
+  const [medals, onNow] = await Promise.all(plan.map(async (fields) => {
+    const shift = await ok(dana.post(`/events/${race.id}/shifts`, shiftInput(fields)))
+    await ok(ana.post(`/shifts/${shift.id}/join`))
+    return shift
+  }))
+  const director = await open(site, dana, links.shift(medals.id))
+  await press(director, "Edit shift")
+  await type(director, "Starts, date", "2031-05-04")
+  await expect(director.getByRole("textbox", { name: "Ends, date" })).toHaveValue("2031-05-04")
+  await press(director, "Save")
+  await shown(director, "Ana Alder also has Water station, Sun 4 May, 06:00–08:00.")
+
+  const volunteer = await open(site, ana, links.shift(onNow.id))
+  await volunteer.getByRole("link", { name: "Report a problem" }).click()
+  await type(volunteer, "Title", "The van is locked")
+  await press(volunteer, "Report")
+  await shown(volunteer, "Reported by Ana Alder")
 })
 
 test("a director reuses a plan, fills its gaps, and delays it once over a bad connection", async ({ open }) => {

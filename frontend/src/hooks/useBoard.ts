@@ -1,14 +1,14 @@
 import type { Page } from "@racefinder/shared/schemas/common"
 import type { BoardView, SearchHit, ThreadSummary } from "@racefinder/shared/schemas/thread"
+import { useQuery } from "@tanstack/react-query"
 import { useEffect } from "react"
-import { useDebounce } from "use-debounce"
-import { fetchBoardThreads, searchBoard } from "@/services/boardService"
+import { fetchAcknowledgements, fetchBoardAttention, fetchBoardThreads, searchBoard } from "@/services/boardService"
 import { logKey } from "@/store/messageLogs"
-import { queryClient } from "@/store/queryClient"
+import { KEPT_OFFLINE, queryClient } from "@/store/queryClient"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
+import { useSettledText } from "./useSettledText"
 
 const THREADS_STORED_AHEAD = 10
-const TYPING_PAUSE_MS = 250
 
 /** The top threads are stored unopened, so that they can be read where there is no signal. */
 export const useBoardThreads = (eventId: string, view: BoardView): PagedQuery<Page<ThreadSummary>> => {
@@ -21,6 +21,11 @@ export const useBoardThreads = (eventId: string, view: BoardView): PagedQuery<Pa
 }
 
 export const useBoardSearch = (eventId: string, typed: string): PagedQuery<Page<SearchHit>> => {
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
+  const q = useSettledText(typed)
   return usePagedQuery(["board", eventId, "search", q], (cursor) => searchBoard(eventId, { q, cursor }), { enabled: q !== "", keepsPrevious: true })
 }
+
+export const useBoardAttention = (eventId: string) => useQuery({ queryKey: ["board", eventId, "attention"], queryFn: () => fetchBoardAttention(eventId), ...KEPT_OFFLINE })
+
+export const useAcknowledgements = ({ id, eventId }: ThreadSummary, state: "missing" | "acknowledged") =>
+  usePagedQuery(["board", eventId, "acknowledgements", id, state], (cursor) => fetchAcknowledgements(id, { state, cursor }))

@@ -1,7 +1,7 @@
 import { ANOTHER_RACE, refusedScan, type Verdict } from "@racefinder/shared/rules/checkIn"
 import { parseTicket } from "@racefinder/shared/rules/ticket"
 import { onlineManager, useQueryClient } from "@tanstack/react-query"
-import { useState } from "react"
+import { useCallback, useState } from "react"
 import { messageOf } from "@/services/api"
 import { type Attempt, checkInLocally } from "@/store/checkIn"
 import { sendQueuedScans } from "@/store/scanQueue"
@@ -23,6 +23,8 @@ export interface CheckInDesk {
 export const useCheckInDesk = (eventId: string): CheckInDesk => {
   const queryClient = useQueryClient()
   const [atDesk, setAtDesk] = useState<AtDesk | null>(null)
+
+  const show = useCallback((registrationId: string | null) => setAtDesk(registrationId ? { registrationId } : null), [])
 
   const attend = async (attempt: Attempt): Promise<void> => {
     const { registrationId } = attempt
@@ -47,7 +49,7 @@ export const useCheckInDesk = (eventId: string): CheckInDesk => {
 
   return {
     atDesk,
-    show: (registrationId) => setAtDesk(registrationId ? { registrationId } : null),
+    show,
     checkIn: (registrationId) => attend({ eventId, registrationId }),
     async scan(text) {
       const ticket = parseTicket(text)

@@ -13,5 +13,8 @@ export const useEntryTotals = (eventId: string): UseQueryResult<EntryTotals> => 
 export const useDiscountCodes = (eventId: string): PagedQuery<Page<DiscountCode>> => usePagedQuery(["entrants", eventId, "codes"], (cursor) => fetchDiscountCodes(eventId, cursor))
 
 /** A director's write to the entrants or the discount codes. */
-export const useEntrantAction = <Outcome, Input = void>(eventId: string, write: (input: Input) => Promise<Outcome>, success?: string): Action<Input, Outcome> =>
-  useAction(write, { refreshes: [["entrants", eventId], ["event", eventId]], success })
+export const useEntrantAction = <Outcome, Input = void>(
+  eventId: string,
+  write: (input: Input) => Promise<Outcome>,
+  success?: string | ((outcome: Outcome) => string),
+): Action<Input, Outcome> => useAction(write, { refreshes: [["entrants", eventId], ["event", eventId]], success })

@@ -38,7 +38,8 @@ const subscribeToFocus = (onChange: () => void): (() => void) => focusManager.su
 /** Marks the thread read up to `seq` while someone is looking at it. */
 export const useReadMark = ({ id, eventId, readSeq }: ThreadSummary, seq: number): void => {
   const inFront = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused())
-  const [isShown, online] = [useIsFocused(), useOnline()]
+  const isShown = useIsFocused()
+  const online = useOnline()
   const isDue = inFront && isShown && online && seq > readSeq
   useEffect(() => {
     if (!isDue) return

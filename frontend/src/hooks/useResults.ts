@@ -1,15 +1,15 @@
 import type { ResultColumns, ResultsPage, ResultsPreview } from "@racefinder/shared/schemas/results"
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { useDebounce } from "use-debounce"
 import type { PickedFile } from "@/device/files.types"
 import { fetchResults, previewResults } from "@/services/resultService"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
 import { useUserId } from "./useSession"
+import { useSettledText } from "./useSettledText"
 
 const VISITOR_POLL_MS = 10_000
 
 export const useResults = (eventId: string, distanceId: string | undefined, typed: string): PagedQuery<ResultsPage> => {
-  const [q] = useDebounce(typed.trim(), 200)
+  const q = useSettledText(typed)
   // The socket is for members, and a spectator should see finishers arrive too.
   const pollMs = useUserId() ? undefined : VISITOR_POLL_MS
   return usePagedQuery(["results", eventId, distanceId, q], (cursor) => fetchResults(eventId, { distanceId, q, cursor, limit: 50 }), { keepsPrevious: true, pollMs })

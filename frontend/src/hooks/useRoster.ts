@@ -2,9 +2,7 @@ import type { Page } from "@racefinder/shared/schemas/common"
 import type { CrewLink, EarlierPlan, RosterEntry, RosterQuery } from "@racefinder/shared/schemas/shift"
 import type { Person } from "@racefinder/shared/schemas/user"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { saveFile } from "@/device/saveFile"
-import { fetchCrewLinks, fetchEarlierPlans, fetchFreeCrew, fetchRoster, fetchRosterCsv } from "@/services/volunteerService"
-import { type Action, useAction } from "./useAction"
+import { fetchCrewLinks, fetchEarlierPlans, fetchFreeCrew, fetchRoster } from "@/services/volunteerService"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
 
 export type RosterFilter = Omit<RosterQuery, "limit" | "cursor">
@@ -24,7 +22,3 @@ export const useFreeCrew = (eventId: string, shiftId: string): UseQueryResult<{ 
 
 export const useEarlierPlans = (eventId: string): UseQueryResult<Page<EarlierPlan>> =>
   useQuery({ queryKey: ["crew", eventId, "earlierPlans"], queryFn: () => fetchEarlierPlans(eventId) })
-
-// Decoding the reply drops the byte order mark, which Excel needs to read accents.
-export const useExportRoster = (eventId: string): Action<void, void> =>
-  useAction(async () => saveFile("roster.csv", (await fetchRosterCsv(eventId)).replace(/^\ufeff?/, "\ufeff"), "text/csv"))

@@ -1,8 +1,9 @@
 import { countOf } from "@racefinder/shared/rules/text"
-import type { Coverage, Shift, ShiftPage } from "@racefinder/shared/schemas/shift"
+import type { Coverage, MovedShifts, Shift, ShiftPage } from "@racefinder/shared/schemas/shift"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useRef } from "react"
 import { fetchCoverage, fetchShifts, moveShifts } from "@/services/volunteerService"
+import { warnOfClashes } from "@/store/crewClashes"
 import { KEPT_OFFLINE } from "@/store/queryClient"
 import { type Action, useAction } from "./useAction"
 
@@ -21,11 +22,17 @@ export const useCrewAction = <Outcome, Input = void>(
 ): Action<Input, Outcome> => useAction(write, { ...options, refreshes: [["shifts", eventId], ["crew", eventId], ["event", eventId], ["myShifts"], ["calendar"]] })
 
 /** Every try names the last shift as it was at the first, in case a move went through and its answer was lost. */
-export const useMoveShifts = (eventId: string, onSuccess?: () => void): Action<number, { count: number }> => {
+export const useMoveShifts = (eventId: string, onSuccess?: () => void): Action<number, MovedShifts> => {
   const { data: plan } = useShifts(eventId)
   const seen = useRef<Shift>(undefined)
   return useCrewAction(eventId, (minutes: number) => {
     seen.current ??= plan?.items.findLast(({ phase }) => phase !== "over")
     return moveShifts(eventId, minutes, seen.current && { id: seen.current.id, endsAt: seen.current.endsAt })
-  }, { success: ({ count }) => `${countOf(count, "shift")} moved`, onSuccess })
+  }, {
+    success: ({ count }) => `${countOf(count, "shift")} moved`,
+    onSuccess({ clashes }) {
+      onSuccess?.()
+      void warnOfClashes(clashes)
+    },
+  })
 }

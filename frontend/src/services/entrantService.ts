@@ -5,6 +5,7 @@ import { request } from "./api"
 export const fetchEntrants = (id: string, query: QueryOf<typeof api.list>) => request(api.list, { params: { id }, query })
 export const fetchEntrantsCsv = (id: string, query: QueryOf<typeof api.exportCsv>) => request(api.exportCsv, { params: { id }, query })
 export const addEntrant = (id: string, body: BodyOf<typeof api.add>) => request(api.add, { params: { id }, body })
+export const numberBibs = (id: string, body: BodyOf<typeof api.numberBibs>) => request(api.numberBibs, { params: { id }, body })
 export const fetchEntryTotals = (id: string) => request(api.totals, { params: { id } })
 export const fetchDiscountCodes = (id: string, cursor?: string) => request(api.listCodes, { params: { id }, query: { cursor } })
 export const createDiscountCode = (id: string, body: BodyOf<typeof api.createCode>) => request(api.createCode, { params: { id }, body })

@@ -1,9 +1,7 @@
 import type { BodyOf } from "@racefinder/shared/api/endpoint"
 import { raceDayApi } from "@racefinder/shared/api/raceDay"
-import { registrationsApi } from "@racefinder/shared/api/registrations"
 import { request } from "./api"
 
 export const fetchStartList = (id: string, since?: string) => request(raceDayApi.roster, { params: { id }, query: { since } })
 export const sendScans = (id: string, body: BodyOf<typeof raceDayApi.checkIn>) => request(raceDayApi.checkIn, { params: { id }, body })
 export const markMerchCollected = (id: string, collected: boolean) => request(raceDayApi.collectMerch, { params: { id }, body: { collected } })
-export const assignBib = (id: string, bib: number) => request(registrationsApi.update, { params: { id }, body: { bib } })

@@ -8,8 +8,8 @@ import Segmented from "@/components/ui/Segmented"
 import Sheet from "@/components/ui/Sheet"
 import { deviceZone } from "@/device/zone"
 import { useAction } from "@/hooks/useAction"
-import { usePagedQuery } from "@/hooks/usePagedQuery"
-import { fetchAcknowledgements, nudge } from "@/services/boardService"
+import { useAcknowledgements } from "@/hooks/useBoard"
+import { nudge } from "@/services/boardService"
 import type { Announcement } from "./threadStatus"
 
 const peopleOf = (count: number): string => countOf(count, "person", "people")
@@ -17,7 +17,7 @@ const peopleOf = (count: number): string => countOf(count, "person", "people")
 const AcknowledgementsSheet = ({ thread, announcement, onClose }: { thread: ThreadSummary, announcement: Announcement, onClose: () => void }) => {
   const missingCount = announcement.audienceCount - announcement.acknowledgedCount
   const [state, setState] = useState<"missing" | "acknowledged">(missingCount > 0 ? "missing" : "acknowledged")
-  const people = usePagedQuery(["board", thread.eventId, "acknowledgements", thread.id, state], (cursor) => fetchAcknowledgements(thread.id, { state, cursor }))
+  const people = useAcknowledgements(thread, state)
   const remind = useAction(() => nudge(thread.id), { success: ({ recipientCount }) => `Nudged ${peopleOf(recipientCount)}` })
   const othersMissing = missingCount - Number(announcement.awaited)
   return (

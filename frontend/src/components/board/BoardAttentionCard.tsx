@@ -1,7 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
 import { formatCount } from "@racefinder/shared/rules/text"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
-import { useQuery } from "@tanstack/react-query"
 import RoundIcon from "@/components/threads/RoundIcon"
 import Button from "@/components/ui/Button"
 import Card from "@/components/ui/Card"
@@ -11,14 +10,13 @@ import ListRow from "@/components/ui/ListRow"
 import Loaded from "@/components/ui/Loaded"
 import Row from "@/components/ui/Row"
 import Stat from "@/components/ui/Stat"
-import { fetchBoardAttention } from "@/services/boardService"
-import { KEPT_OFFLINE } from "@/store/queryClient"
+import { useBoardAttention } from "@/hooks/useBoard"
 import ThreadBadges from "./ThreadBadges"
 import { emblemOf } from "./threadStatus"
 
 /** For a race's directors: the open problems, and the announcements that someone has yet to acknowledge. */
 const BoardAttentionCard = ({ event }: { event: Pick<EventDetail, "id"> }) => {
-  const attention = useQuery({ queryKey: ["board", event.id, "attention"], queryFn: () => fetchBoardAttention(event.id), ...KEPT_OFFLINE })
+  const attention = useBoardAttention(event.id)
   return (
     <Card title="Message board">
       <Loaded query={attention}>

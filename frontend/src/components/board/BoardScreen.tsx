@@ -1,5 +1,6 @@
 import { links } from "@racefinder/shared/rules/links"
 import type { BoardView } from "@racefinder/shared/schemas/thread"
+import type { ThreadPurpose } from "@racefinder/shared/schemas/threadKinds"
 import { useState } from "react"
 import Screen from "@/components/layout/Screen"
 import SplitView from "@/components/threads/SplitView"
@@ -17,7 +18,8 @@ import { useThreadSelection } from "@/hooks/useThreadSelection"
 import { isWithdrawn } from "@/services/api"
 import BoardSearchResults from "./BoardSearchResults"
 import BoardThreadRow from "./BoardThreadRow"
-import NewThreadSheet from "./NewThreadSheet"
+import NewThreadForm from "./NewThreadForm"
+import PurposeSheet from "./PurposeSheet"
 
 const VIEWS: { value: BoardView, label: string, title: string, message: string }[] = [
   { value: "all", label: "All", title: "The board is empty", message: "Announcements, problems and the crew's discussions appear here." },
@@ -26,16 +28,20 @@ const VIEWS: { value: BoardView, label: string, title: string, message: string }
   { value: "problems", label: "Problems", title: "No problems reported", message: "If something goes wrong, report it with the add button." },
 ]
 
-const BoardScreen = ({ eventId }: { eventId: string }) => {
+const BoardScreen = ({ eventId, opensOnProblem }: { eventId: string, opensOnProblem: boolean }) => {
   const [view, setView] = useState<BoardView>("all")
   const [typed, setTyped] = useState("")
-  const [adding, setAdding] = useState(false)
-  const [isWide, selection, event] = [useIsWide(), useThreadSelection(), useEvent(eventId).data]
-  const [threads, audiences] = [useBoardThreads(eventId, view), useAudiences(eventId)]
+  const [adding, setAdding] = useState<ThreadPurpose | "undecided" | null>(opensOnProblem ? "problem" : null)
+  const isWide = useIsWide()
+  const selection = useThreadSelection()
+  const { data: event } = useEvent(eventId)
+  const threads = useBoardThreads(eventId, view)
+  const audiences = useAudiences(eventId).data ?? []
   const isCrew = !isWithdrawn(threads.error)
   const searching = isCrew && typed.trim() !== ""
   const empty = VIEWS.find(({ value }) => value === view)
-  const add = { label: "New thread", onPress: () => setAdding(true) }
+  const add = { label: "New thread", onPress: () => setAdding("undecided") }
+  const close = (): void => setAdding(null)
 
   return (
     <Screen
@@ -66,7 +72,8 @@ const BoardScreen = ({ eventId }: { eventId: string }) => {
           />
         )}
       </SplitView>
-      {adding && <NewThreadSheet eventId={eventId} audiences={audiences.data ?? []} onStarted={selection.open} onClose={() => setAdding(false)} />}
+      {adding === "undecided" && <PurposeSheet canAnnounce={audiences.some(({ canAnnounce }) => canAnnounce)} onChoose={setAdding} onClose={close} />}
+      {adding && adding !== "undecided" && <NewThreadForm eventId={eventId} purpose={adding} audiences={audiences} onStarted={selection.open} onClose={close} />}
     </Screen>
   )
 }

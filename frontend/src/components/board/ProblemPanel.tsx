@@ -29,7 +29,15 @@ const ProblemPanel = ({ thread, problem }: { thread: ThreadSummary, problem: Pro
       {steps.length > 0 && (
         <Row>
           {steps.map(({ step, label }, index) => (
-            <Button key={step} label={label} variant={index === 0 && step !== "reopen" ? "primary" : "secondary"} writes disabled={move.isPending} onPress={() => move.run(step)} style={layout.fill} />
+            <Button
+              key={step}
+              label={label}
+              variant={index === 0 && step !== "reopen" ? "primary" : "secondary"}
+              writes
+              disabled={move.isPending}
+              onPress={() => move.run(step)}
+              style={layout.fill}
+            />
           ))}
         </Row>
       )}

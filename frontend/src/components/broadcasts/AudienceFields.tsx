@@ -4,6 +4,8 @@ import { type Control, useController } from "react-hook-form"
 import FieldFrame from "@/components/forms/FieldFrame"
 import ToggleField from "@/components/forms/ToggleField"
 import Chip from "@/components/ui/Chip"
+import ChipChoice from "@/components/ui/ChipChoice"
+import { optionsOf } from "@/components/ui/optionsOf"
 import Row from "@/components/ui/Row"
 
 export const CHANNELS = { push: { label: "Push", icon: "bell" }, email: { label: "Email", icon: "mail" } } as const
@@ -14,11 +16,12 @@ const AudienceFields = ({ control, distances }: { control: Control<BroadcastInpu
   return (
     <>
       <FieldFrame label="To">
-        <Row wrap role="radiogroup" aria-label="To" style={{ rowGap: 0 }}>
-          {[{ id: undefined, name: "All entrants" }, ...distances].map(({ id, name }) => (
-            <Chip key={id ?? "all"} role="radio" label={name} selected={filter?.distanceId === id} onPress={() => setFilter({ ...filter, distanceId: id })} />
-          ))}
-        </Row>
+        <ChipChoice
+          label="To"
+          options={[{ value: undefined, label: "All entrants" }, ...optionsOf(distances)]}
+          value={filter?.distanceId}
+          onChange={(distanceId) => setFilter({ ...filter, distanceId })}
+        />
       </FieldFrame>
       <ToggleField control={control} name="filter.notCheckedIn" label="Only those not checked in" />
       <FieldFrame label="By" error={error?.message}>
@@ -34,7 +37,12 @@ const AudienceFields = ({ control, distances }: { control: Control<BroadcastInpu
         </Row>
       </FieldFrame>
       {channels.includes("email") && (
-        <ToggleField control={control} name="operational" label="Needed to take part" hint="Such as parking or bib pick-up. The email then also goes to those who unsubscribed from your news." />
+        <ToggleField
+          control={control}
+          name="operational"
+          label="Needed to take part"
+          hint="Such as parking or bib pick-up. The email then also goes to those who unsubscribed from your news."
+        />
       )}
     </>
   )

@@ -27,7 +27,8 @@ const BroadcastCard = ({ broadcast, event }: { broadcast: Broadcast, event: Even
   const distance = filter.distanceId ? event.distances.find((candidate) => candidate.id === filter.distanceId)?.name ?? "One distance" : "All entrants"
 
   const askToCancel = async (): Promise<void> => {
-    if (await askToConfirm({ title: "Cancel this message?", message: `“${subject}” will not be sent.`, confirmLabel: "Cancel message", cancelLabel: "Keep it", destructive: true })) cancel.run(id)
+    const question = { title: "Cancel this message?", message: `“${subject}” will not be sent.`, confirmLabel: "Cancel message", cancelLabel: "Keep it", destructive: true }
+    if (await askToConfirm(question)) cancel.run(id)
   }
 
   return (

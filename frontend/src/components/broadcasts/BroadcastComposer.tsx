@@ -54,7 +54,13 @@ const BroadcastComposer = ({ event }: { event: EventDetail }) => {
       <TextField control={control} name="body" label="Message" multiline hint={`${body.length} of ${countOf(MAX_BROADCAST_LENGTH, "character")}. A push shows the beginning.`} />
       <Toggle label="Send later" hint={later ? "It goes to whoever matches at that time" : undefined} value={later} onChange={chooseLater} />
       {later && <DateTimeField control={control} name="sendAt" label="Send at" zone={event.timezone} />}
-      <SubmitButton control={control} label={later ? "Schedule" : "Send"} icon={later ? "clock" : "send"} disabled={!later && preview.data?.recipientCount === 0} onPress={submit} />
+      <SubmitButton
+        control={control}
+        label={later ? "Schedule" : "Send"}
+        icon={later ? "clock" : "send"}
+        disabled={!later && preview.data?.recipientCount === 0}
+        onPress={submit}
+      />
     </Card>
   )
 }

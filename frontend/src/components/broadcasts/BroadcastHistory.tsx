@@ -1,8 +1,8 @@
 import type { EventDetail } from "@racefinder/shared/schemas/event"
-import Button from "@/components/ui/Button"
 import EmptyState from "@/components/ui/EmptyState"
 import Loaded from "@/components/ui/Loaded"
 import Section from "@/components/ui/Section"
+import ShowMore from "@/components/ui/ShowMore"
 import Text from "@/components/ui/Text"
 import { useBroadcasts } from "@/hooks/useBroadcasts"
 import BroadcastCard from "./BroadcastCard"
@@ -15,7 +15,7 @@ const BroadcastHistory = ({ event }: { event: EventDetail }) => {
         {({ items }) => items.length === 0 ? <EmptyState icon="megaphone" title="No messages yet" message="What you send or schedule is listed here, with how far it got." /> : (
           <>
             {items.map((broadcast) => <BroadcastCard key={broadcast.id} broadcast={broadcast} event={event} />)}
-            {query.hasNextPage && <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />}
+            <ShowMore query={query} />
             <Text variant="small" tone="muted">
               Handed over means that a push service or mail server took it, which does not prove that it arrived. Not pushed means no device, push turned off, or read already.
             </Text>

@@ -7,7 +7,11 @@ import { messageOf } from "@/services/api"
 
 const ReachSummary = ({ preview, channels }: { preview: UseQueryResult<BroadcastPreview>, channels: BroadcastInput["channels"] }) => {
   if (preview.error) {
-    return <Notice tone="danger" title="The count did not load" message={messageOf(preview.error)}><Button label="Try again" variant="secondary" onPress={() => void preview.refetch()} /></Notice>
+    return (
+      <Notice tone="danger" title="The count did not load" message={messageOf(preview.error)}>
+        <Button label="Try again" variant="secondary" onPress={() => void preview.refetch()} />
+      </Notice>
+    )
   }
   if (!preview.data) return <Notice icon="people" title={preview.isPaused ? "You are offline" : "Counting…"} message="Only current entrants are counted." />
 

@@ -14,7 +14,11 @@ import { entryCountOf } from "./raceFacts"
 
 const CancelEventSheet = ({ event, onCancelled, onClose }: { event: EventDetail, onCancelled: () => void, onClose: () => void }) => {
   const { control, submitWith } = useZodForm(cancellation, { reason: "" })
-  const cancel = useAction((body: { reason?: string }) => cancelEvent(event.id, body), { refreshes: showingEvent(event.id), success: "The race is cancelled", onSuccess: onCancelled })
+  const cancel = useAction((body: { reason?: string }) => cancelEvent(event.id, body), {
+    refreshes: showingEvent(event.id),
+    success: "The race is cancelled",
+    onSuccess: onCancelled,
+  })
   const entries = entryCountOf(event)
   const refunds = entries > 0 ? `${countOf(entries, "entry", "entries")} will be refunded in full. ` : ""
 

@@ -1,15 +1,16 @@
 import { links } from "@racefinder/shared/rules/links"
 import type { DashboardView } from "@racefinder/shared/schemas/directing"
 import { useState } from "react"
-import { useDebounce } from "use-debounce"
 import Screen from "@/components/layout/Screen"
 import AddButton from "@/components/ui/AddButton"
 import Button from "@/components/ui/Button"
 import EmptyState from "@/components/ui/EmptyState"
+import ListToolbar from "@/components/ui/ListToolbar"
 import PagedList from "@/components/ui/PagedList"
 import SearchField from "@/components/ui/SearchField"
 import Segmented, { type Option } from "@/components/ui/Segmented"
 import { useDirectedEvents } from "@/hooks/useDirecting"
+import { useSettledText } from "@/hooks/useSettledText"
 import DirectedEventRow from "./DirectedEventRow"
 
 const VIEWS: Option<DashboardView>[] = [{ value: "upcoming", label: "Upcoming" }, { value: "drafts", label: "Drafts" }, { value: "past", label: "Past" }]
@@ -23,7 +24,7 @@ const WHEN_EMPTY: Record<DashboardView, { title: string, message: string }> = {
 const Dashboard = () => {
   const [view, setView] = useState<DashboardView>("upcoming")
   const [typed, setTyped] = useState("")
-  const [search] = useDebounce(typed.trim(), 250)
+  const search = useSettledText(typed)
   const events = useDirectedEvents(view, search)
 
   const empty = search
@@ -37,7 +38,12 @@ const Dashboard = () => {
       width="wide"
       scroll={false}
       actions={<Button label="Import" icon="upload" variant="plain" href={links.importEvents} />}
-      toolbar={<><SearchField label="Search your races" value={typed} onChangeText={setTyped} /><Segmented options={VIEWS} value={view} onChange={setView} /></>}
+      toolbar={(
+        <ListToolbar
+          search={<SearchField label="Search your races" value={typed} onChangeText={setTyped} />}
+          views={<Segmented options={VIEWS} value={view} onChange={setView} />}
+        />
+      )}
       floating={<AddButton label="Create event" href={links.newEvent} />}
     >
       <PagedList query={events} keyOf={(event) => event.id} renderItem={(event) => <DirectedEventRow event={event} />} empty={empty} />

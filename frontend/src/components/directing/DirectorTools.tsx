@@ -1,41 +1,33 @@
 import { links } from "@racefinder/shared/rules/links"
+import { countOf } from "@racefinder/shared/rules/text"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
-import { StyleSheet } from "react-native"
-import Card from "@/components/ui/Card"
-import Icon from "@/components/ui/Icon"
-import type { IconName } from "@/components/ui/icons"
 import Row from "@/components/ui/Row"
-import Section from "@/components/ui/Section"
-import Text from "@/components/ui/Text"
-import { space, surfaces } from "@/theme"
+import Tile from "@/components/ui/Tile"
+import { useBoardAttention } from "@/hooks/useBoard"
+import { useCoverage } from "@/hooks/useShifts"
 
-const TOOLS: { label: string, icon: IconName, page: (eventId: string) => string, forDrafts?: boolean }[] = [
-  { label: "Entrants", icon: "ticket", page: links.entrants },
-  { label: "Message athletes", icon: "megaphone", page: links.broadcasts },
-  { label: "Volunteers", icon: "volunteer", page: links.roster, forDrafts: true },
-  { label: "Message board", icon: "board", page: links.board, forDrafts: true },
-  { label: "Race-day console", icon: "qr", page: links.console },
-  { label: "Race alert", icon: "alert", page: links.raceAlert },
-  { label: "Results", icon: "trophy", page: links.resultsEntry },
-  { label: "Discount codes", icon: "discount", page: links.discounts, forDrafts: true },
-  { label: "Reported content", icon: "flag", page: links.eventReports },
-]
-
-const DirectorTools = ({ event }: { event: EventDetail }) => (
-  <Section title="Tools">
-    <Row wrap align="stretch">
-      {TOOLS.filter((tool) => tool.forDrafts || event.status !== "draft").map(({ label, icon, page }) => (
-        <Card key={label} href={page(event.id)} style={styles.tile}>
-          <Icon name={icon} size={24} color={surfaces.card.link} />
-          <Text variant="label" center style={{ maxWidth: "100%" }}>{label}</Text>
-        </Card>
-      ))}
+const DirectorTools = ({ event: { id, status } }: { event: EventDetail }) => {
+  const problems = useBoardAttention(id).data?.openProblemCount
+  const gaps = useCoverage(id).data?.gapCount
+  const isPublic = status !== "draft"
+  const isOn = status !== "cancelled"
+  return (
+    <Row wrap align="stretch" role="navigation" aria-label="Tools">
+      <Tile label="Volunteers" icon="volunteer" href={links.roster(id)} alert={isOn && gaps ? countOf(gaps, "gap") : undefined} />
+      <Tile label="Board" icon="board" href={links.board(id)} alert={isOn && problems ? countOf(problems, "problem") : undefined} />
+      {isPublic && (
+        <>
+          <Tile label="Entrants" icon="ticket" href={links.entrants(id)} />
+          <Tile label="Messaging" icon="megaphone" href={links.broadcasts(id)} />
+          <Tile label="Console" icon="qr" href={links.console(id)} />
+          <Tile label="Race alert" icon="alert" href={links.raceAlert(id)} />
+          <Tile label="Results" icon="trophy" href={links.resultsEntry(id)} />
+          <Tile label="Moderation" icon="flag" href={links.eventReports(id)} />
+        </>
+      )}
+      <Tile label="Discounts" icon="discount" href={links.discounts(id)} />
     </Row>
-  </Section>
-)
-
-const styles = StyleSheet.create({
-  tile: { flexBasis: "30%", flexGrow: 1, minHeight: 88, alignItems: "center", justifyContent: "center", gap: space.xs, padding: space.sm },
-})
+  )
+}
 
 export default DirectorTools

@@ -35,7 +35,16 @@ const HandOverSheet = ({ eventId, onClose }: { eventId: string, onClose: () => v
                   key={heir.id}
                   leading={<Avatar person={heir} />}
                   title={heir.displayName}
-                  trailing={<Button label="Make owner" aria-label={`Make ${heir.displayName} the owner`} variant="secondary" writes disabled={handOver.isPending} onPress={() => handOver.run(heir)} />}
+                  trailing={(
+                    <Button
+                      label="Make owner"
+                      aria-label={`Make ${heir.displayName} the owner`}
+                      variant="secondary"
+                      writes
+                      disabled={handOver.isPending}
+                      onPress={() => handOver.run(heir)}
+                    />
+                  )}
                 />
               ))}
             </>

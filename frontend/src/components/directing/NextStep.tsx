@@ -33,7 +33,7 @@ const NextStep = ({ event }: { event: EventDetail }) => {
   }
   return isRaceDay(event, now) && (
     <Notice tone="warning" icon="stopwatch" title="Race day" message="Open the console while you have signal. It then checks runners in without any.">
-      <Button label="Open the console" icon="qr" href={links.console(event.id)} />
+      <Button label="Console" aria-label="Open the console" href={links.console(event.id)} />
       <Button label="Delay or warn" variant="secondary" href={links.raceAlert(event.id)} />
     </Notice>
   )

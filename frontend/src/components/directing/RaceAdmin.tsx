@@ -21,7 +21,8 @@ const RaceAdmin = ({ event }: { event: EventDetail }) => {
     onSuccess: () => router.dismissTo(links.dashboard),
   })
   const askToStepDown = async (): Promise<void> => {
-    if (await askToConfirm({ title: "Stop co-directing?", message: `Only ${event.owner.displayName} can add you again.`, confirmLabel: "Step down", destructive: true })) stepDown.run()
+    const question = { title: "Stop co-directing?", message: `Only ${event.owner.displayName} can add you again.`, confirmLabel: "Step down", destructive: true }
+    if (await askToConfirm(question)) stepDown.run()
   }
 
   return (

@@ -1,43 +1,48 @@
 import { links } from "@racefinder/shared/rules/links"
 import BoardAttentionCard from "@/components/board/BoardAttentionCard"
-import EntrySummaryCard from "@/components/entries/EntrySummaryCard"
-import LoadedScreen from "@/components/layout/LoadedScreen"
+import EntrySummaryCard from "@/components/entrants/EntrySummaryCard"
+import ShareButton from "@/components/events/ShareButton"
 import Screen from "@/components/layout/Screen"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
-import Button from "@/components/ui/Button"
-import EmptyState from "@/components/ui/EmptyState"
 import Panes from "@/components/ui/Panes"
 import CoverageCard from "@/components/volunteers/CoverageCard"
-import { useEvent } from "@/hooks/useEvent"
+import { useIsWide } from "@/hooks/useIsWide"
 import CheckInCard from "./CheckInCard"
+import DirectorsOnly from "./DirectorsOnly"
 import DirectorTools from "./DirectorTools"
 import NextStep from "./NextStep"
 import RaceAdmin from "./RaceAdmin"
 import RaceSummary from "./RaceSummary"
 
-const RaceOverview = ({ eventId }: { eventId: string }) => (
-  <LoadedScreen query={useEvent(eventId)} title="Race overview" back={links.dashboard}>
-    {(event) => (
-      <Screen title={event.title} subtitle="Race overview" back={links.dashboard} width="wide">
-        {event.viewer.isDirector
-          ? (
-            <Panes
-              main={(
-                <>
-                  <RaceAlertBanner event={event} />
-                  <NextStep event={event} />
-                  <RaceSummary event={event} />
-                  {event.status !== "cancelled" && <><CheckInCard event={event} /><BoardAttentionCard event={event} /><CoverageCard event={event} /></>}
-                  {event.status !== "draft" && <EntrySummaryCard event={event} />}
-                </>
-              )}
-              side={<><DirectorTools event={event} /><RaceAdmin event={event} /></>}
-            />
-          )
-          : <EmptyState icon="lock" title="For this race's directors"><Button label="Go to the race page" href={links.event(event.id)} /></EmptyState>}
-      </Screen>
-    )}
-  </LoadedScreen>
-)
+/** What needs the directors now. On a phone the tools come before the cards, which run to several screens. */
+const RaceOverview = ({ eventId }: { eventId: string }) => {
+  const isWide = useIsWide()
+  return (
+    <DirectorsOnly eventId={eventId} title="Race overview" back={links.dashboard}>
+      {(event, { title, back }) => (
+        <Screen title={event.title} subtitle={title} back={back} width="wide" actions={event.status === "published" && <ShareButton race={event} />}>
+          <Panes
+            main={(
+              <>
+                <RaceAlertBanner event={event} />
+                <NextStep event={event} />
+                <RaceSummary event={event} />
+                {!isWide && <DirectorTools event={event} />}
+                {event.status !== "cancelled" && <><CheckInCard event={event} /><BoardAttentionCard event={event} /><CoverageCard event={event} /></>}
+              </>
+            )}
+            side={(
+              <>
+                {isWide && <DirectorTools event={event} />}
+                {event.status !== "draft" && <EntrySummaryCard event={event} />}
+                <RaceAdmin event={event} />
+              </>
+            )}
+          />
+        </Screen>
+      )}
+    </DirectorsOnly>
+  )
+}
 
 export default RaceOverview

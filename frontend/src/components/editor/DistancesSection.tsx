@@ -3,6 +3,7 @@ import { likelyCurrency } from "@racefinder/shared/rules/localCurrency"
 import { MAX_DISTANCES } from "@racefinder/shared/schemas/eventInput"
 import { useController, useFieldArray, useWatch } from "react-hook-form"
 import AskForFeesButton from "@/components/accounts/AskForFeesButton"
+import FieldFrame from "@/components/forms/FieldFrame"
 import Card from "@/components/ui/Card"
 import Chip from "@/components/ui/Chip"
 import Notice from "@/components/ui/Notice"
@@ -22,6 +23,7 @@ const DistancesSection = ({ form, limits }: { form: EditorForm, limits: EditorLi
   const { fields, append, remove } = useFieldArray({ control, name: "distances", keyName: "key" })
   const { field: { value: currency }, fieldState: { error } } = useController({ control, name: "currency" })
   const zone = useWatch({ control, name: "timezone" })
+  const add = (name: string, meters: number): void => append(newDistance(name, meters, firstStartOf(form.getValues("distances"))))
 
   return (
     <Section title="Distances and fees">
@@ -43,11 +45,11 @@ const DistancesSection = ({ form, limits }: { form: EditorForm, limits: EditorLi
         />
       ))}
       {fields.length < MAX_DISTANCES && (
-        <Row wrap style={{ rowGap: 0 }}>
-          {PRESETS.map(([label, name, meters]) => (
-            <Chip key={label} icon="add" label={label} aria-label={`Add a distance: ${label}`} onPress={() => append(newDistance(name, meters, firstStartOf(form.getValues("distances"))))} />
-          ))}
-        </Row>
+        <FieldFrame label="Add a distance">
+          <Row wrap style={{ rowGap: 0 }}>
+            {PRESETS.map(([label, name, meters]) => <Chip key={label} icon="add" label={label} aria-label={`Add a distance: ${label}`} onPress={() => add(name, meters)} />)}
+          </Row>
+        </FieldFrame>
       )}
     </Section>
   )

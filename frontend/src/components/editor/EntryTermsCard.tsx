@@ -27,7 +27,7 @@ const EntryTermsCard = ({ form }: { form: EditorForm }) => {
       {canCancel && (
         <>
           <NumberField control={control} name="refundPercent" label="They get back (%)" hint={refundPercent === null ? "While this is empty, runners cannot cancel." : undefined} />
-          <DateTimeField control={control} name="refundUntil" label="They can cancel until" zone={zone} hint="Leave empty for the start." />
+          <DateTimeField control={control} name="refundUntil" label="They can cancel until" zone={zone} usualTime="23:59" hint="Leave empty for the start." />
         </>
       )}
       <NumberField control={control} name="minAge" label="Minimum age on race day" placeholder="None" />

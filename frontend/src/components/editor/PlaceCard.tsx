@@ -1,8 +1,10 @@
 import type { Point } from "@racefinder/shared/rules/geo"
 import { likelyCurrency } from "@racefinder/shared/rules/localCurrency"
 import { zoneName } from "@racefinder/shared/rules/time"
+import type { Place } from "@racefinder/shared/schemas/place"
 import { useState } from "react"
 import { useController, useWatch } from "react-hook-form"
+import FieldFrame from "@/components/forms/FieldFrame"
 import TextField from "@/components/forms/TextField"
 import PinPicker from "@/components/maps/PinPicker"
 import PlaceSearch from "@/components/places/PlaceSearch"
@@ -15,7 +17,8 @@ import { changeCurrency, changeZone, setField } from "./formEdits"
 
 const PlaceCard = ({ form, isNew }: { form: EditorForm, isNew: boolean }) => {
   const { control } = form
-  const { field: { value: lat }, fieldState: { error } } = useController({ control, name: "lat" })
+  const { field: { value: lat, ref: showLat }, fieldState: { error } } = useController({ control, name: "lat" })
+  const { field: { onChange: setHalfTyped, ref: showHalfTyped }, fieldState: { error: unchosen } } = useController({ control, name: "halfTypedPlace" })
   const [lon, timezone] = useWatch({ control, name: ["lon", "timezone"] })
   const [town, setTown] = useState<{ label: string } | null>(null)
 
@@ -25,15 +28,25 @@ const PlaceCard = ({ form, isNew }: { form: EditorForm, isNew: boolean }) => {
     setField(form, "lat", point.lat)
     setField(form, "lon", point.lon)
   }
+  const chooseTown = (place: Place): void => {
+    setTown(place)
+    setHalfTyped(false)
+    moveTo(place, place.timezone)
+    setField(form, "placeLabel", place.label)
+  }
   const dropPin = useAction(fetchPlaceAt, { onSuccess: (nearest, pin) => moveTo(pin, nearest.timezone) })
 
   return (
     <Card title="Where">
-      <PlaceSearch label={isNew ? "Location" : "Move to another town"} value={town} error={error?.message} onChange={(place) => {
-        setTown(place)
-        moveTo(place, place.timezone)
-        setField(form, "placeLabel", place.label)
-      }} />
+      <FieldFrame ref={lat === undefined ? showLat : showHalfTyped}>
+        <PlaceSearch
+          label={isNew ? "Location" : "Move to another town"}
+          value={town}
+          error={(error ?? unchosen)?.message}
+          onType={(text) => setHalfTyped(text !== "")}
+          onChange={chooseTown}
+        />
+      </FieldFrame>
       {lat !== undefined && lon !== undefined && (
         <>
           <TextField control={control} name="placeLabel" label="Venue" hint="As runners will read it, such as “Town Hall steps, Keswick”" />

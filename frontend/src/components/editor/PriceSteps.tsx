@@ -23,7 +23,7 @@ const PriceSteps = ({ form, index, canAdd }: { form: EditorForm, index: number, 
     <>
       {fields.map(({ id }, step) => (
         <Column key={id} gap="sm" style={{ padding: space.md, borderRadius: radius.md, backgroundColor: surfaces.card.inset }}>
-          <DateTimeField control={control} name={`${path}.${step}.from`} label="Price changes on" zone={zone} />
+          <DateTimeField control={control} name={`${path}.${step}.from`} label="Price changes on" zone={zone} usualTime="00:00" />
           <Row align="flex-end">
             <MoneyField control={control} name={`${path}.${step}.feeCents`} label="New fee" currency={currency} fill />
             <IconButton icon="delete" label={`Remove price change ${step + 1}`} onPress={() => remove(step)} />

@@ -14,7 +14,12 @@ const TeamCard = ({ form: { control }, owner }: { form: EditorForm, owner?: Pers
     ? (
       <Card title="Directors">
         {[owner, ...team.value].map((member) => (
-          <ListRow key={member.id} leading={<Avatar person={member} size={32} />} title={member.displayName} detail={member === owner ? "Owner, who chooses the co-directors" : undefined} />
+          <ListRow
+            key={member.id}
+            leading={<Avatar person={member} size={32} />}
+            title={member.displayName}
+            detail={member === owner ? "Owner, who chooses the co-directors" : undefined}
+          />
         ))}
       </Card>
     )

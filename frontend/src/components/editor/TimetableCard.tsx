@@ -1,5 +1,5 @@
 import { firstStartOf } from "@racefinder/shared/rules/eventTimes"
-import { dateIn, formatDate, zoneName } from "@racefinder/shared/rules/time"
+import { dateIn, formatDate, timeIn, zoneName } from "@racefinder/shared/rules/time"
 import { localDate } from "@racefinder/shared/schemas/common"
 import { useController, useFormState, useWatch } from "react-hook-form"
 import DateBox from "@/components/forms/DateBox"
@@ -25,7 +25,7 @@ const TimetableCard = ({ form }: { form: EditorForm }) => {
     if (isDate) changeRaceDate(form, text)
   }
   const error = fieldState.invalid || halfTyped?.length === 10 || (!date && submitCount > 0) ? NOT_A_DATE : undefined
-  const hint = date && `${formatDate(date)}${date < today ? ", which has passed" : ""}. Changing it moves every start.`
+  const hint = date && `${formatDate(date)} at ${timeIn(first, zone)}${date < today ? ", which has passed" : ""}. A new date moves every start. Times are set under Distances.`
 
   return (
     <Card title="When">

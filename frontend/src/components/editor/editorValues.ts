@@ -8,6 +8,7 @@ import type { ZodForm } from "@/hooks/useZodForm"
 import { type DraftPhoto, toDraftPhoto } from "@/services/mediaService"
 
 export const NOT_A_DATE = "Enter a date as YYYY-MM-DD"
+const NOT_A_PLACE = "Choose a place from the list"
 
 const storedId = z.string().optional()
 
@@ -15,7 +16,9 @@ export const editorSchema = eventInput.omit({ startDate: true, coverId: true, co
   timezone: z.string(),
   /** The race's date is its first start's, so only an unfinished one is held here. It stops the old date from being saved. */
   halfTypedDate: z.string().nullable().refine((text): boolean => text === null, NOT_A_DATE),
-  lat: z.number("Choose a place from the list"),
+  /** A town that was typed but not chosen. It stops the old place from being saved. */
+  halfTypedPlace: z.boolean().refine((isTyping): boolean => !isTyping, NOT_A_PLACE),
+  lat: z.number(NOT_A_PLACE),
   cover: z.array(z.custom<DraftPhoto>()),
   coDirectors: z.array(person).max(MAX_CO_DIRECTORS),
   distances: z.array(distanceInput.extend({ id: storedId })),
@@ -41,6 +44,7 @@ export const blankValues = (timezone: string): Partial<EditorValues> => ({
   lon: undefined,
   timezone,
   halfTypedDate: null,
+  halfTypedPlace: false,
   currency: likelyCurrency(timezone),
   distances: [newDistance("10K", 10_000)],
   merchItems: [],
@@ -58,6 +62,7 @@ export const valuesOf = (event: EventSetup): EditorValues => {
   return {
     title, type, description, placeLabel, lat, lon, timezone, currency, customEndsAt, refundPercent, refundUntil, minAge, waiverText, coDirectors,
     halfTypedDate: null,
+    halfTypedPlace: false,
     cover: event.coverId && event.coverUrl ? [toDraftPhoto({ id: event.coverId, url: event.coverUrl })] : [],
     registrationClosesAt: event.registrationClosesAt === firstStartOf(event.distances) ? null : event.registrationClosesAt,
     distances: event.distances.map(({ id, name, meters, startTime, feeCents, priceSteps, cap }) => ({ id, name, meters, startTime, feeCents, priceSteps, cap })),

@@ -3,6 +3,7 @@ import type { EventSetup } from "@racefinder/shared/schemas/directing"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import { useQueryClient } from "@tanstack/react-query"
 import { useState } from "react"
+import { changedFields } from "@/components/forms/changedFields"
 import { useAction } from "@/hooks/useAction"
 import { showingEvent } from "@/hooks/useDirecting"
 import { useToast } from "@/hooks/useToast"
@@ -11,15 +12,16 @@ import { createDraft, type EventEdit, fetchEventSetup, type NewEvent, publishEve
 import { uploadPhotos } from "@/services/mediaService"
 import { previewScheduleNotice } from "@/services/scheduleService"
 import { askToConfirm } from "@/store/confirmation"
-import { changedFields, mergeEdits, scheduleEdit, type ScheduleEdit } from "./editorChanges"
 import { type EditorForm, type EditorValues, valuesOf } from "./editorValues"
+import { mergeEdits } from "./mergeEdits"
+import { type ScheduleEdit, scheduleEdit } from "./scheduleEdit"
 
 export interface SavedEvent {
   id: string
   firstStartMovedMinutes: number
 }
 
-const toBody = async ({ cover, coDirectors, halfTypedDate, ...fields }: Partial<EditorValues>): Promise<EventEdit> => ({
+const toBody = async ({ cover, coDirectors, halfTypedDate, halfTypedPlace, ...fields }: Partial<EditorValues>): Promise<EventEdit> => ({
   ...fields,
   coverId: cover && ((await uploadPhotos(cover))[0] ?? null),
   coDirectorIds: coDirectors?.map(({ id }) => id),

@@ -17,7 +17,8 @@ const DiscountRow = ({ event, discount: { id, code, percent, amountCents, uses, 
   const hasEnded = expiresAt !== null && new Date(expiresAt) <= now
 
   const confirmEnd = async (): Promise<void> => {
-    if (await askToConfirm({ title: `End ${code}?`, message: "Nobody new can use it. Entries that used it keep their price.", confirmLabel: "End the code", destructive: true })) end.run()
+    const question = { title: `End ${code}?`, message: "Nobody new can use it. Entries that used it keep their price.", confirmLabel: "End the code", destructive: true }
+    if (await askToConfirm(question)) end.run()
   }
 
   const detail = [

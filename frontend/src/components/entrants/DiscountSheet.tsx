@@ -33,7 +33,7 @@ const DiscountSheet = ({ event, onClose }: { event: EventDetail, onClose: () => 
         ? <NumberField control={control} name="percent" label="Percent off the entry fee" />
         : <MoneyField control={control} name="amountCents" label="Amount off the entry fee" currency={event.currency} />}
       <NumberField control={control} name="maxUses" label="Use limit (optional)" placeholder="No limit" />
-      <DateTimeField control={control} name="expiresAt" label="Expires (optional)" zone={event.timezone} />
+      <DateTimeField control={control} name="expiresAt" label="Expires (optional)" zone={event.timezone} usualTime="23:59" />
     </FormSheet>
   )
 }

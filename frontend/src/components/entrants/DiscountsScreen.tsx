@@ -1,23 +1,20 @@
-import { links } from "@racefinder/shared/rules/links"
 import { useState } from "react"
-import LoadedScreen from "@/components/layout/LoadedScreen"
+import DirectorsOnly from "@/components/directing/DirectorsOnly"
 import Screen from "@/components/layout/Screen"
 import AddButton from "@/components/ui/AddButton"
 import EmptyState from "@/components/ui/EmptyState"
 import PagedList from "@/components/ui/PagedList"
 import { useDiscountCodes } from "@/hooks/useEntrants"
-import { useEvent } from "@/hooks/useEvent"
 import DiscountRow from "./DiscountRow"
 import DiscountSheet from "./DiscountSheet"
 
 const DiscountsScreen = ({ eventId }: { eventId: string }) => {
   const codes = useDiscountCodes(eventId)
   const [adding, setAdding] = useState(false)
-  const header = { title: "Discount codes", back: links.manage(eventId) }
   return (
-    <LoadedScreen query={useEvent(eventId)} {...header}>
-      {(event) => (
-        <Screen {...header} subtitle={event.title} scroll={false} floating={codes.data && <AddButton label="New discount code" onPress={() => setAdding(true)} />}>
+    <DirectorsOnly eventId={eventId} title="Discount codes">
+      {(event, header) => (
+        <Screen {...header} scroll={false} floating={codes.data && <AddButton label="New discount code" onPress={() => setAdding(true)} />}>
           <PagedList
             query={codes}
             keyOf={(discount) => discount.id}
@@ -27,7 +24,7 @@ const DiscountsScreen = ({ eventId }: { eventId: string }) => {
           {adding && <DiscountSheet event={event} onClose={() => setAdding(false)} />}
         </Screen>
       )}
-    </LoadedScreen>
+    </DirectorsOnly>
   )
 }
 

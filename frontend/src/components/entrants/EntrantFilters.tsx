@@ -1,25 +1,26 @@
 import { ENTRANT_GROUPS, type EntrantFilter } from "@racefinder/shared/schemas/entrant"
 import type { Distance } from "@racefinder/shared/schemas/event"
-import { ScrollView } from "react-native"
-import Chip from "@/components/ui/Chip"
-import Row from "@/components/ui/Row"
-import { space } from "@/theme"
+import ChipFilter from "@/components/ui/ChipFilter"
+import Column from "@/components/ui/Column"
+import { optionsOf } from "@/components/ui/optionsOf"
 
 const GROUP_LABELS: Record<EntrantFilter["group"], string> = {
   paid: "Entered", checkedIn: "Checked in", notCheckedIn: "Not checked in", withdrawn: "Withdrawn", refundOwed: "Refund owed",
 }
 
+const OTHER_GROUPS = ENTRANT_GROUPS.filter((group) => group !== "paid").map((value) => ({ value, label: GROUP_LABELS[value] }))
+
 const EntrantFilters = ({ distances, filter, onChange }: { distances: Distance[], filter: EntrantFilter, onChange: (filter: EntrantFilter) => void }) => (
-  <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg }}>
-    <Row role="radiogroup" aria-label="Status">
-      {ENTRANT_GROUPS.map((group) => <Chip key={group} role="radio" label={GROUP_LABELS[group]} selected={filter.group === group} onPress={() => onChange({ ...filter, group })} />)}
-    </Row>
-    <Row>
-      {distances.length > 1 && distances.map(({ id, name }) => (
-        <Chip key={id} label={name} selected={filter.distanceId === id} onPress={() => onChange({ ...filter, distanceId: filter.distanceId === id ? undefined : id })} />
-      ))}
-    </Row>
-  </ScrollView>
+  <Column gap="none">
+    <ChipFilter
+      label="Status"
+      allLabel={GROUP_LABELS.paid}
+      options={OTHER_GROUPS}
+      value={filter.group === "paid" ? undefined : filter.group}
+      onChange={(group) => onChange({ ...filter, group: group ?? "paid" })}
+    />
+    <ChipFilter label="Distance" allLabel="All distances" options={optionsOf(distances)} value={filter.distanceId} onChange={(distanceId) => onChange({ ...filter, distanceId })} />
+  </Column>
 )
 
 export default EntrantFilters

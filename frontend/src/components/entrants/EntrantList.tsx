@@ -8,34 +8,43 @@ import EmptyState from "@/components/ui/EmptyState"
 import PagedList from "@/components/ui/PagedList"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
-import { saveFile } from "@/device/saveFile"
-import { useAction } from "@/hooks/useAction"
+import { useCsvDownload } from "@/hooks/useCsvDownload"
 import { useEntrants } from "@/hooks/useEntrants"
 import { useIsWide } from "@/hooks/useIsWide"
 import { fetchEntrantsCsv } from "@/services/entrantService"
+import EntrantFilters from "./EntrantFilters"
 import EntrantRow from "./EntrantRow"
 import EntrantSheet from "./EntrantSheet"
+import NumberBibsSheet from "./NumberBibsSheet"
 import TableHeader from "./TableHeader"
 
 // A new page or a live change redraws only the rows that differ.
 const StableRow = memo(EntrantRow)
 
-const EntrantList = ({ event, filter }: { event: EventDetail, filter: EntrantFilter }) => {
+const EntrantList = ({ event, filter, onFilter }: { event: EventDetail, filter: EntrantFilter, onFilter: (filter: EntrantFilter) => void }) => {
   const query = useEntrants(event.id, filter)
   const isWide = useIsWide()
   const [opened, setOpened] = useState<Entrant | null>(null)
-  const exportCsv = useAction(async () => saveFile("entrants.csv", await fetchEntrantsCsv(event.id, filter), "text/csv"))
+  const [numbering, setNumbering] = useState(false)
+  const exportCsv = useCsvDownload("entrants.csv", () => fetchEntrantsCsv(event.id, filter))
   const isFiltered = Boolean(filter.q || filter.distanceId) || filter.group !== "paid"
 
-  const header = query.data?.total ? (
+  const total = query.data?.total ?? 0
+  const header = (
     <Column gap="none">
-      <Row justify="space-between">
-        <Text variant="label" aria-live="polite">{countOf(query.data.total, "entrant")}</Text>
-        <Button label="Export CSV" icon="download" variant="plain" writes busy={exportCsv.isPending} onPress={() => exportCsv.run()} />
-      </Row>
-      {isWide && <TableHeader />}
+      <EntrantFilters distances={event.distances} filter={filter} onChange={onFilter} />
+      {total > 0 && (
+        <Row wrap justify="space-between">
+          <Text variant="label" aria-live="polite">{countOf(total, "entrant")}</Text>
+          <Row wrap gap="none">
+            {event.status !== "cancelled" && <Button label="Bibs" aria-label="Number the bibs" icon="bib" variant="plain" writes onPress={() => setNumbering(true)} />}
+            <Button label="Export CSV" icon="download" variant="plain" writes busy={exportCsv.isPending} onPress={() => exportCsv.run()} />
+          </Row>
+        </Row>
+      )}
+      {total > 0 && isWide && <TableHeader />}
     </Column>
-  ) : null
+  )
 
   return (
     <>
@@ -48,6 +57,7 @@ const EntrantList = ({ event, filter }: { event: EventDetail, filter: EntrantFil
           ? <EmptyState icon="search" title="Nobody matches" message="Try part of a name, a bib, or another filter." />
           : <EmptyState icon="people" title="No entrants yet" message="Share the race's page, or add an entry by hand." />}
       />
+      {numbering && <NumberBibsSheet event={event} distanceId={filter.distanceId} onClose={() => setNumbering(false)} />}
       {opened && <EntrantSheet entrant={query.data?.items.find(({ id }) => id === opened.id) ?? opened} event={event} onClose={() => setOpened(null)} />}
     </>
   )

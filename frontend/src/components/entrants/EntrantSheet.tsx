@@ -1,23 +1,27 @@
 import { formatMoney } from "@racefinder/shared/rules/money"
-import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import type { Entrant } from "@racefinder/shared/schemas/entrant"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
+import { openURL } from "expo-linking"
+import { useState } from "react"
 import OrderLines from "@/components/entries/OrderLines"
 import RefundNotice from "@/components/entries/RefundNotice"
 import Button from "@/components/ui/Button"
-import Column from "@/components/ui/Column"
 import Row from "@/components/ui/Row"
 import Sheet from "@/components/ui/Sheet"
-import Text from "@/components/ui/Text"
 import { useEntrantAction } from "@/hooks/useEntrants"
 import { useToast } from "@/hooks/useToast"
 import { refundRegistration, retryRefund } from "@/services/registrationService"
 import { askToConfirm } from "@/store/confirmation"
+import EditEntrantSheet from "./EditEntrantSheet"
 import EntrantBadge from "./EntrantBadge"
+import EntrantDetails from "./EntrantDetails"
+
+const GROWS = { flexGrow: 1 }
 
 const EntrantSheet = ({ entrant, event, onClose }: { entrant: Entrant, event: EventDetail, onClose: () => void }) => {
   const toast = useToast()
-  const { id, athleteName, amountCents, waiverAcceptedAt, checkedInAt } = entrant
+  const [editing, setEditing] = useState(false)
+  const { id, athleteName, amountCents, email } = entrant
   const isOwed = entrant.refund !== null && entrant.refund.status !== "done"
   const refund = useEntrantAction(event.id, async (send: typeof refundRegistration) => {
     const { refund: state } = await send(id)
@@ -33,40 +37,35 @@ const EntrantSheet = ({ entrant, event, onClose }: { entrant: Entrant, event: Ev
     if (await askToConfirm({ title: `Withdraw ${athleteName}?`, message, confirmLabel: "Yes, withdraw", destructive: true })) refund.run(refundRegistration)
   }
 
-  const details = Object.entries({
-    Email: entrant.email,
-    Bib: entrant.bib,
-    "Birth date": entrant.birthDate,
-    Gender: entrant.gender,
-    "Emergency contact": entrant.emergencyContact,
-    Guardian: entrant.guardianName,
-    "Shirt size": entrant.shirtSize,
-    Waiver: waiverAcceptedAt && `Version ${entrant.waiverVersion}, ${formatDayAndTime(waiverAcceptedAt, event.timezone)}`,
-    "Checked in": checkedInAt && formatDayAndTime(checkedInAt, event.timezone),
-    "Paid with": entrant.paidWith === "test" ? "A test card" : entrant.paidWith,
-  }).filter(([, value]) => value !== null)
-
   const footer = (
     <>
       {isOwed && <Button label="Try the refund again" icon="refresh" writes busy={refund.isPending} onPress={() => refund.run(retryRefund)} />}
       {entrant.status === "paid" && !entrant.refundRequestedAt && (
-        <Button label={amountCents > 0 ? `Refund ${amount}` : "Remove entry"} icon="refund" variant="danger" writes busy={refund.isPending} onPress={confirmRefund} />
+        <Row wrap>
+          <Button label="Edit" icon="edit" variant="secondary" writes onPress={() => setEditing(true)} style={GROWS} />
+          <Button
+            label={amountCents > 0 ? `Refund ${amount}` : "Remove entry"}
+            icon="refund"
+            variant="danger"
+            writes
+            busy={refund.isPending}
+            onPress={confirmRefund}
+            style={GROWS}
+          />
+        </Row>
       )}
     </>
   )
 
+  if (editing) return <EditEntrantSheet entrant={entrant} onClose={() => setEditing(false)} />
   return (
     <Sheet title={athleteName} onClose={onClose} footer={footer}>
-      <Row><EntrantBadge entrant={entrant} /></Row>
+      <Row justify="space-between">
+        <EntrantBadge entrant={entrant} />
+        {email && <Button label="Email" aria-label={`Email ${athleteName}`} icon="mail" variant="plain" onPress={() => void openURL(`mailto:${email}`)} />}
+      </Row>
       <RefundNotice entry={entrant} currency={event.currency} reason />
-      <Column gap="sm">
-        {details.map(([label, value]) => (
-          <Row key={label} align="flex-start">
-            <Text variant="small" tone="muted" style={{ flex: 2 }}>{label}</Text>
-            <Text variant="label" selectable style={{ flex: 3 }}>{value}</Text>
-          </Row>
-        ))}
-      </Column>
+      <EntrantDetails entrant={entrant} event={event} />
       <OrderLines distanceName={entrant.distance.name} order={entrant} currency={event.currency} />
     </Sheet>
   )

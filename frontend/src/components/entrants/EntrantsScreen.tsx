@@ -1,10 +1,8 @@
-import { links } from "@racefinder/shared/rules/links"
-import LoadedScreen from "@/components/layout/LoadedScreen"
-import { useEvent } from "@/hooks/useEvent"
+import DirectorsOnly from "@/components/directing/DirectorsOnly"
 import Entrants from "./Entrants"
 
 const EntrantsScreen = ({ eventId }: { eventId: string }) => (
-  <LoadedScreen title="Entrants" back={links.manage(eventId)} query={useEvent(eventId)}>{(event) => <Entrants event={event} />}</LoadedScreen>
+  <DirectorsOnly eventId={eventId} title="Entrants">{(event, header) => <Entrants event={event} header={header} />}</DirectorsOnly>
 )
 
 export default EntrantsScreen

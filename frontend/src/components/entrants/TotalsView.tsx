@@ -1,13 +1,13 @@
 import { formatMoney } from "@racefinder/shared/rules/money"
 import { formatCount } from "@racefinder/shared/rules/text"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
-import EntryFigures, { moneyLabel } from "@/components/entries/EntryFigures"
-import RefundsOwedNotice from "@/components/entries/RefundsOwedNotice"
 import Card from "@/components/ui/Card"
 import Loaded from "@/components/ui/Loaded"
 import Panes from "@/components/ui/Panes"
 import { useEntryTotals } from "@/hooks/useEntrants"
 import EntriesChart from "./EntriesChart"
+import EntryFigures, { moneyLabel } from "./EntryFigures"
+import RefundsOwedNotice from "./RefundsOwedNotice"
 import Tally from "./Tally"
 
 const TotalsView = ({ event: { id, currency } }: { event: EventDetail }) => (

@@ -1,8 +1,7 @@
 import { formatDate } from "@racefinder/shared/rules/time"
-import { dateOrder, type DateOrder, type ImportPreview } from "@racefinder/shared/schemas/eventImport"
+import { type DateOrder, dateOrder, type ImportPreview } from "@racefinder/shared/schemas/eventImport"
 import Card from "@/components/ui/Card"
-import Chip from "@/components/ui/Chip"
-import Row from "@/components/ui/Row"
+import ChipChoice from "@/components/ui/ChipChoice"
 import Text from "@/components/ui/Text"
 
 interface Props {
@@ -14,9 +13,7 @@ interface Props {
 const DateOrderQuestion = ({ date, value, onChange }: Props) => (
   <Card title={`Which day is ${date.text}?`}>
     <Text>The date in row {date.row} can be read two ways. Your answer holds for the whole file.</Text>
-    <Row wrap role="radiogroup" aria-label="Order of day and month">
-      {dateOrder.options.map((order) => <Chip key={order} role="radio" label={formatDate(date[order])} selected={order === value} onPress={() => onChange(order)} />)}
-    </Row>
+    <ChipChoice label="Order of day and month" options={dateOrder.options.map((order) => ({ value: order, label: formatDate(date[order]) }))} value={value} onChange={onChange} />
   </Card>
 )
 

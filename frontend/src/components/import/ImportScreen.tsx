@@ -10,8 +10,7 @@ import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
 import type { PickedFile } from "@/device/files.types"
 import { pickSpreadsheet } from "@/device/pickFile"
-import { saveFile } from "@/device/saveFile"
-import { useAction } from "@/hooks/useAction"
+import { useCsvDownload } from "@/hooks/useCsvDownload"
 import { fetchImportTemplate } from "@/services/directingService"
 import ImportResult from "./ImportResult"
 import ImportReview from "./ImportReview"
@@ -19,7 +18,7 @@ import ImportReview from "./ImportReview"
 const ImportScreen = () => {
   const [file, setFile] = useState<PickedFile | null>(null)
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null)
-  const template = useAction(async () => saveFile("races-template.csv", await fetchImportTemplate(), "text/csv"))
+  const template = useCsvDownload("races-template.csv", fetchImportTemplate)
   const choose = async (): Promise<void> => {
     const picked = await pickSpreadsheet()
     if (!picked) return

@@ -6,7 +6,7 @@ import Row from "@/components/ui/Row"
 import { useAction } from "@/hooks/useAction"
 import { type ListedEntrant, startListKey } from "@/hooks/useStartList"
 import { useZodForm } from "@/hooks/useZodForm"
-import { assignBib } from "@/services/raceDayService"
+import { updateRegistration } from "@/services/registrationService"
 
 const bibInput = resultInput.pick({ bib: true })
 
@@ -19,12 +19,13 @@ interface Props {
 
 const BibForm = ({ eventId, entrant, nextFreeBib, onDone }: Props) => {
   const { control, submitWith } = useZodForm(bibInput, { bib: entrant.bib ?? nextFreeBib })
-  const assign = useAction((bib: number) => assignBib(entrant.id, bib), { refreshes: [startListKey(eventId)], onSuccess: onDone })
+  const assign = useAction((bib: number) => updateRegistration(entrant.id, { bib }), { refreshes: [startListKey(eventId)], onSuccess: onDone })
+  const submit = submitWith(({ bib }) => assign.submit(bib))
   return (
     <Row align="flex-start">
-      <NumberField control={control} name="bib" label="Bib" hint={`Next free: ${nextFreeBib}`} fill />
+      <NumberField control={control} name="bib" label="Bib" hint={`Next free: ${nextFreeBib}`} selectTextOnFocus onSubmitEditing={submit} fill />
       <Column fill style={{ paddingTop: 25 }}>
-        <SubmitButton control={control} label="Assign bib" variant="secondary" onPress={submitWith(({ bib }) => assign.submit(bib))} />
+        <SubmitButton control={control} label="Assign bib" variant="secondary" onPress={submit} />
       </Column>
     </Row>
   )

@@ -1,13 +1,12 @@
 import { foldForSearch } from "@racefinder/shared/rules/text"
 import { parseTicket } from "@racefinder/shared/rules/ticket"
 import type { Roster } from "@racefinder/shared/schemas/raceDay"
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react"
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react"
 import { FlatList, Keyboard, Platform, ScrollView, type TextInput, View } from "react-native"
 import Button from "@/components/ui/Button"
 import Column from "@/components/ui/Column"
 import { useContentInsets } from "@/components/ui/contentInsets"
 import EmptyState from "@/components/ui/EmptyState"
-import ListRow from "@/components/ui/ListRow"
 import Row from "@/components/ui/Row"
 import SearchField from "@/components/ui/SearchField"
 import { useCheckInDesk } from "@/hooks/useCheckInDesk"
@@ -16,10 +15,15 @@ import { type ListedEntrant, useEntrantsByName } from "@/hooks/useStartList"
 import type { QueuedScan } from "@/store/scanQueue"
 import { layout } from "@/styles/layout"
 import { space } from "@/theme"
-import CheckInBadge from "./CheckInBadge"
 import ConsoleStatus from "./ConsoleStatus"
 import DeskCard from "./DeskCard"
+import { distanceNameOf } from "./startListFacts"
+import StartListRow from "./StartListRow"
 import TicketScanner from "./TicketScanner"
+
+const TOP = { offset: 0, animated: false }
+// The default of 21 builds hundreds of rows that a desk, which searches, never sees.
+const SCREENS_DRAWN = 7
 
 const matching = (entrants: ListedEntrant[], typed: string): ListedEntrant[] => {
   const words = foldForSearch(typed).split(" ")
@@ -38,24 +42,26 @@ const Console = ({ list, scans }: { list: Roster, scans: QueuedScan[] }) => {
   const searched = useDeferredValue(typed)
   const matches = useMemo(() => matching(entrants, searched), [entrants, searched])
 
-  const revealDesk = (): void => {
+  const { show } = desk
+  const choose = useCallback((registrationId: string): void => {
+    show(registrationId)
     if (isWide) return
     Keyboard.dismiss()
-    scroller.current?.scrollToOffset({ offset: 0, animated: false })
-  }
-  const choose = (entrant: ListedEntrant): void => {
-    desk.show(entrant.id)
-    revealDesk()
-  }
+    scroller.current?.scrollToOffset(TOP)
+  }, [show, isWide])
   const scan = (text: string): void => {
     void desk.scan(text)
-    scroller.current?.scrollToOffset({ offset: 0, animated: false })
+    scroller.current?.scrollToOffset(TOP)
+  }
+  const nextRunner = (): void => {
+    show(null)
+    setTyped("")
   }
   // A USB scanner types the ticket's text and presses Enter.
   const submit = (text: string): void => {
     const [only, another] = matching(entrants, text)
     if (parseTicket(text)) scan(text)
-    else if (only && !another) choose(only)
+    else if (only && !another) choose(only.id)
     else return
     setTyped("")
   }
@@ -67,7 +73,7 @@ const Console = ({ list, scans }: { list: Roster, scans: QueuedScan[] }) => {
     if (isWide && Platform.OS === "web") search.current?.focus()
   }, [isWide, step])
 
-  const deskCard = <DeskCard key={atDesk?.id} list={list} entrant={atDesk} desk={desk} />
+  const deskCard = <DeskCard key={atDesk?.id} list={list} entrant={atDesk} desk={desk} onNext={nextRunner} />
   const status = <ConsoleStatus list={list} entrants={entrants} scans={scans} />
   const camera = scanning && <TicketScanner onScan={scan} />
 
@@ -76,7 +82,16 @@ const Console = ({ list, scans }: { list: Roster, scans: QueuedScan[] }) => {
       <Column fill gap="sm">
         <Row>
           <View style={layout.fill}>
-            <SearchField ref={search} label="Name, bib or ticket" value={typed} onChangeText={setTyped} maxLength={300} blurOnSubmit={false} onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)} />
+            <SearchField
+              ref={search}
+              label="Name, bib or ticket"
+              placeholder={isWide ? "Name, bib or ticket" : "Name or bib"}
+              value={typed}
+              onChangeText={setTyped}
+              maxLength={300}
+              blurOnSubmit={false}
+              onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+            />
           </View>
           <Button label={scanning ? "Stop" : "Scan"} icon="qr" variant={scanning ? "secondary" : "primary"} onPress={() => setScanning(!scanning)} />
         </Row>
@@ -86,20 +101,22 @@ const Console = ({ list, scans }: { list: Roster, scans: QueuedScan[] }) => {
           data={matches}
           keyExtractor={(entrant) => entrant.id}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ gap: space.sm, paddingBottom }}
-          ListHeaderComponent={isWide ? null : <Column gap="sm">{deskCard}{searched === "" && status}</Column>}
+          contentContainerStyle={{ paddingBottom }}
+          windowSize={SCREENS_DRAWN}
+          ListHeaderComponent={isWide ? null : <Column gap="sm" style={{ paddingBottom: space.sm }}>{deskCard}{searched === "" && status}</Column>}
           ListEmptyComponent={<EmptyState icon="search" title="Nobody found" message={searched ? "Try part of the name, or the bib." : "Paid entries appear here."} />}
           renderItem={({ item }) => (
-            <ListRow
-              title={item.name}
-              detail={`${list.distances.find(({ id }) => id === item.distanceId)?.name} · ${item.bib === null ? "No bib" : `Bib ${item.bib}`}`}
-              trailing={<CheckInBadge entrant={item} zone={list.timezone} />}
-              onPress={() => choose(item)}
-            />
+            <StartListRow entrant={item} distanceName={distanceNameOf(list, item)} zone={list.timezone} isAtDesk={item.id === atDesk?.id} onChoose={choose} />
           )}
         />
       </Column>
-      {isWide && <ScrollView style={layout.fill} contentContainerStyle={{ gap: space.md, paddingBottom }}>{status}{camera}{deskCard}</ScrollView>}
+      {isWide && (
+        <ScrollView style={layout.fill} contentContainerStyle={{ gap: space.md, paddingBottom }}>
+          {status}
+          {camera}
+          {desk.atDesk ? deskCard : <EmptyState icon="ticket" title="Ready for the next runner" message="Scan a ticket, or type a name or a bib and press Enter." />}
+        </ScrollView>
+      )}
     </Row>
   )
 }

@@ -12,8 +12,9 @@ import Console from "./Console"
 import RefusedScans from "./RefusedScans"
 
 const ConsoleScreen = ({ eventId }: { eventId: string }) => {
-  const header = { title: "Race-day console", back: links.event(eventId) }
   const query = useStartList(eventId)
+  // Only a director's list is free of check-in windows.
+  const header = { title: "Race-day console", back: query.data?.windows === null ? links.manage(eventId) : links.event(eventId) }
   const scans = useQueuedScans(eventId)
   useEffect(prepareQrDecoder, [])
 

@@ -11,17 +11,17 @@ import type { ListedEntrant } from "@/hooks/useStartList"
 import BibForm from "./BibForm"
 import CheckInBadge from "./CheckInBadge"
 import MerchHandover from "./MerchHandover"
+import { distanceNameOf, nextFreeBib } from "./startListFacts"
 import VerdictBanner from "./VerdictBanner"
 
-const nextFreeBib = ({ entries }: Roster): number => {
-  const taken = new Set(entries.map((entry) => entry.bib))
-  // Counting on from the lowest keeps a race whose bibs start at 101 in its own range.
-  let bib = entries.reduce<number | null>((lowest, entry) => entry.bib !== null && (lowest === null || entry.bib < lowest) ? entry.bib : lowest, null) ?? 1
-  while (taken.has(bib)) bib++
-  return bib
+interface Props {
+  list: Roster
+  entrant: ListedEntrant | undefined
+  desk: CheckInDesk
+  onNext: () => void
 }
 
-const DeskCard = ({ list, entrant, desk }: { list: Roster, entrant: ListedEntrant | undefined, desk: CheckInDesk }) => {
+const DeskCard = ({ list, entrant, desk, onNext }: Props) => {
   const [changingBib, setChangingBib] = useState(false)
   const verdict = desk.atDesk?.verdict
   if (!entrant) return verdict && <VerdictBanner {...verdict} />
@@ -33,11 +33,11 @@ const DeskCard = ({ list, entrant, desk }: { list: Roster, entrant: ListedEntran
         <Column gap="xs" fill>
           <Text variant="title">{entrant.name}</Text>
           <Row wrap>
-            <Text variant="strong">{list.distances.find(({ id }) => id === entrant.distanceId)?.name}</Text>
+            <Text variant="strong">{distanceNameOf(list, entrant)}</Text>
             <CheckInBadge entrant={entrant} zone={list.timezone} />
           </Row>
         </Column>
-        <IconButton icon="close" label="Next runner" onPress={() => desk.show(null)} />
+        <IconButton icon="close" label="Next runner" onPress={onNext} />
       </Row>
       {entrant.status === "paid" && (
         <>

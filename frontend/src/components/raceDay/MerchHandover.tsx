@@ -1,3 +1,6 @@
+import { describeMerch } from "@racefinder/shared/rules/order"
+import Column from "@/components/ui/Column"
+import Fact from "@/components/ui/Fact"
 import Toggle from "@/components/ui/Toggle"
 import { useAction } from "@/hooks/useAction"
 import { useOnline } from "@/hooks/useOnline"
@@ -8,11 +11,15 @@ const MerchHandover = ({ eventId, entrant }: { eventId: string, entrant: ListedE
   const mark = useAction((collected: boolean) => markMerchCollected(entrant.id, collected), { refreshes: [startListKey(eventId)] })
   const online = useOnline()
   const goods = [
-    ...entrant.shirtSize ? [`Race shirt, ${entrant.shirtSize}`] : [],
-    ...entrant.merch.map(({ name, size, qty }) => `${qty} × ${name}${size && `, ${size}`}`),
+    ...entrant.shirtSize ? [`Race shirt (${entrant.shirtSize})`] : [],
+    ...entrant.merch.map(describeMerch),
   ]
+  // The goods stand apart from the switch, which fades offline, when they must still be read.
   return goods.length > 0 && (
-    <Toggle label="Merchandise collected" hint={goods.join("\n")} value={entrant.merchCollectedAt !== null} disabled={!online || mark.isPending} onChange={mark.run} />
+    <Column gap="xs">
+      {goods.map((item) => <Fact key={item} icon="shirt">{item}</Fact>)}
+      <Toggle label="Merchandise collected" value={entrant.merchCollectedAt !== null} disabled={!online || mark.isPending} onChange={mark.run} />
+    </Column>
   )
 }
 

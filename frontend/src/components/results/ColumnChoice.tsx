@@ -1,6 +1,5 @@
 import FieldFrame from "@/components/forms/FieldFrame"
-import Chip from "@/components/ui/Chip"
-import Row from "@/components/ui/Row"
+import ChipChoice from "@/components/ui/ChipChoice"
 
 interface Props {
   label: string
@@ -11,12 +10,16 @@ interface Props {
   optional?: boolean
 }
 
+const NONE = -1
+
 const ColumnChoice = ({ label, headers, value, onChange, optional }: Props) => (
   <FieldFrame label={label} error={value === undefined && !optional ? "Choose the column" : undefined}>
-    <Row wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
-      {optional && <Chip role="radio" label="None" selected={(value ?? -1) === -1} onPress={() => onChange(-1)} />}
-      {headers.map((header, column) => <Chip key={column} role="radio" label={header || `Column ${column + 1}`} selected={column === value} onPress={() => onChange(column)} />)}
-    </Row>
+    <ChipChoice
+      label={label}
+      options={[...optional ? [{ value: NONE, label: "None" }] : [], ...headers.map((header, column) => ({ value: column, label: header || `Column ${column + 1}` }))]}
+      value={value ?? NONE}
+      onChange={onChange}
+    />
   </FieldFrame>
 )
 

@@ -24,7 +24,15 @@ const ImportResultsSheet = ({ eventId, file, onClose }: { eventId: string, file:
     onSuccess: onClose,
   })
   const readyCount = preview.data?.readyCount ?? 0
-  const footer = <Button writes label={`Import ${countOf(readyCount, "result")}`} disabled={readyCount === 0 || preview.isFetching} busy={importing.isPending} onPress={() => importing.run()} />
+  const footer = (
+    <Button
+      writes
+      label={`Import ${countOf(readyCount, "result")}`}
+      disabled={readyCount === 0 || preview.isFetching}
+      busy={importing.isPending}
+      onPress={() => importing.run()}
+    />
+  )
 
   return (
     <Sheet title={file.name} onClose={onClose} footer={footer}>
@@ -33,13 +41,25 @@ const ImportResultsSheet = ({ eventId, file, onClose }: { eventId: string, file:
           <>
             <ColumnChoice label="Bib column" headers={headers} value={columns.bibColumn} onChange={(bibColumn) => setChosen({ ...chosen, bibColumn })} />
             <ColumnChoice label="Time column" headers={headers} value={columns.timeColumn} onChange={(timeColumn) => setChosen({ ...chosen, timeColumn })} />
-            <ColumnChoice label="DNF, DNS or DSQ also stands in" optional headers={headers} value={columns.statusColumn} onChange={(statusColumn) => setChosen({ ...chosen, statusColumn })} />
+            <ColumnChoice
+              label="DNF, DNS or DSQ also stands in"
+              optional
+              headers={headers}
+              value={columns.statusColumn}
+              onChange={(statusColumn) => setChosen({ ...chosen, statusColumn })}
+            />
             {sample.length > 0 && (
               <Section title="The first rows, as read">
                 {sample.map((row) => <Row key={row.bib} justify="space-between"><Text>{row.bib} · {row.name}</Text><Text variant="strong">{formatFinish(row)}</Text></Row>)}
               </Section>
             )}
-            {errorCount > 0 && <Notice tone="warning" title={`${countOf(errorCount, "row")} will be left out`} message={errors.map(({ row, message }) => `Row ${row}: ${message}`).join("\n")} />}
+            {errorCount > 0 && (
+              <Notice
+                tone="warning"
+                title={`${countOf(errorCount, "row")} will be left out`}
+                message={errors.map(({ row, message }) => `Row ${row}: ${message}`).join("\n")}
+              />
+            )}
           </>
         )}
       </Loaded>

@@ -24,7 +24,7 @@ const ResultForm = ({ eventId }: { eventId: string }) => {
   return (
     <Card title="Enter or correct a time">
       <Row align="flex-start">
-        <NumberField control={control} name="bib" label="Bib" fill />
+        <NumberField control={control} name="bib" label="Bib" enterKeyHint="next" blurOnSubmit={false} onSubmitEditing={() => setFocus("time")} fill />
         <TextField
           control={control}
           name="time"

@@ -1,10 +1,10 @@
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import type { Result, ResultsPage } from "@racefinder/shared/schemas/results"
 import { type ReactNode, useState } from "react"
-import Chip from "@/components/ui/Chip"
+import ChipFilter from "@/components/ui/ChipFilter"
 import EmptyState from "@/components/ui/EmptyState"
+import { optionsOf } from "@/components/ui/optionsOf"
 import PagedList from "@/components/ui/PagedList"
-import Row from "@/components/ui/Row"
 import SearchField from "@/components/ui/SearchField"
 import { useResults } from "@/hooks/useResults"
 import ResultRow from "./ResultRow"
@@ -26,13 +26,7 @@ const ResultList = ({ event, intro, actionFor, emptyMessage }: Props) => {
     <>
       {results.data && intro?.(results.data)}
       <SearchField label="Name or bib" value={typed} onChangeText={setTyped} />
-      {several && (
-        <Row wrap role="radiogroup" aria-label="Distance" style={{ rowGap: 0 }}>
-          {[{ id: undefined, name: "All" }, ...event.distances].map(({ id, name }) => (
-            <Chip key={id ?? "all"} role="radio" label={name} selected={id === distanceId} onPress={() => setDistanceId(id)} />
-          ))}
-        </Row>
-      )}
+      <ChipFilter label="Distance" allLabel="All" options={optionsOf(event.distances)} value={distanceId} onChange={setDistanceId} />
     </>
   )
   return (
@@ -43,7 +37,9 @@ const ResultList = ({ event, intro, actionFor, emptyMessage }: Props) => {
       renderItem={(result) => (
         <ResultRow result={result} distanceName={several ? event.distances.find(({ id }) => id === result.distanceId)?.name : undefined} action={actionFor?.(result)} />
       )}
-      empty={typed ? <EmptyState icon="search" title="Nobody found" message="Try part of the name, or the bib." /> : <EmptyState icon="stopwatch" title="No results yet" message={emptyMessage} />}
+      empty={typed
+        ? <EmptyState icon="search" title="Nobody found" message="Try part of the name, or the bib." />
+        : <EmptyState icon="stopwatch" title="No results yet" message={emptyMessage} />}
     />
   )
 }

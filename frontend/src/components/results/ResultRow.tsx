@@ -12,7 +12,11 @@ const PODIUM = 3
 const ResultRow = ({ result, distanceName, action }: { result: Result, distanceName?: string, action?: ReactNode }) => (
   <ListRow
     leading={(
-      <View role="img" aria-label={result.place ? `Place ${result.place}` : "No place"} style={[layout.centered, styles.place, result.place !== null && result.place <= PODIUM && styles.podium]}>
+      <View
+        role="img"
+        aria-label={result.place ? `Place ${result.place}` : "No place"}
+        style={[layout.centered, styles.place, result.place !== null && result.place <= PODIUM && styles.podium]}
+      >
         <Text variant="heading">{result.place ?? "–"}</Text>
       </View>
     )}

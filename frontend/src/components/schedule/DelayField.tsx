@@ -3,15 +3,14 @@ import type { EventDetail } from "@racefinder/shared/schemas/event"
 import { MAX_DELAY_MINUTES } from "@racefinder/shared/schemas/raceAlert"
 import { type Control, useController } from "react-hook-form"
 import NumberField from "@/components/forms/NumberField"
-import Chip from "@/components/ui/Chip"
+import ChipChoice from "@/components/ui/ChipChoice"
 import Column from "@/components/ui/Column"
 import Fact from "@/components/ui/Fact"
 import Notice from "@/components/ui/Notice"
-import Row from "@/components/ui/Row"
 import { useNow } from "@/hooks/useNow"
 import type { RaceAlertDraft } from "@/hooks/useRaceAlerts"
 
-const USUAL_DELAYS = [15, 30, 45, 60]
+const USUAL_DELAYS = [15, 30, 45, 60].map((minutes) => ({ value: minutes, label: `+${minutes}` }))
 
 /** How much later the starts are, with the times that result. */
 const DelayField = ({ control, event }: { control: Control<RaceAlertDraft>, event: EventDetail }) => {
@@ -21,9 +20,7 @@ const DelayField = ({ control, event }: { control: Control<RaceAlertDraft>, even
   return (
     <Column gap="xs">
       <NumberField control={control} name="minutes" label="Minutes later" />
-      <Row wrap>
-        {USUAL_DELAYS.map((delay) => <Chip key={delay} label={`+${delay} min`} selected={delay === field.value} onPress={() => field.onChange(delay)} />)}
-      </Row>
+      <ChipChoice label="Usual delays" options={USUAL_DELAYS} value={field.value} onChange={field.onChange} />
       {event.distances.map(({ id, name, startTime }) => (
         <Fact key={id} icon="clock">
           {`${name}: ${timeIn(shifted(startTime, minutes * MINUTE), event.timezone)}${minutes > 0 ? `, was ${timeIn(startTime, event.timezone)}` : ""}`}

@@ -1,3 +1,4 @@
+import { links } from "@racefinder/shared/rules/links"
 import { countOf } from "@racefinder/shared/rules/text"
 import type { EventDetail, RaceAlert } from "@racefinder/shared/schemas/event"
 import type { RaceAlertDesk } from "@racefinder/shared/schemas/raceAlert"
@@ -15,15 +16,18 @@ const RaceAlertControls = ({ event, desk: { whyClosed, recipientCount } }: { eve
   const [composing, setComposing] = useState<RaceAlert["kind"] | null>(null)
   const [movedBy, setMovedBy] = useState(0)
   const clear = useClearRaceAlert(event.id)
+  const audience = countOf(recipientCount, "entrant or crew member", "entrants and crew")
   const disabled = whyClosed !== null
 
   return (
     <>
       {whyClosed
         ? <Notice icon="clock" message={whyClosed} />
-        : <Text>{`An alert reaches ${countOf(recipientCount, "entrant or crew member", "entrants and crew")} at once, and shows as a banner on the race and in their calendars.`}</Text>}
+        : <Text>An alert reaches {audience} at once, and shows as a banner on the race and in their calendars.</Text>}
       <RaceAlertBanner event={event} />
-      {event.alert && event.alert.kind !== "hold" && <Button label="Take the banner down" icon="close" variant="secondary" writes busy={clear.isPending} onPress={() => clear.run()} />}
+      {event.alert && event.alert.kind !== "hold" && (
+        <Button label="Take the banner down" icon="close" variant="secondary" writes busy={clear.isPending} onPress={() => clear.run()} />
+      )}
       {event.onHoldSince ? (
         <Card title="Ready to go again?">
           <Text>Move every start by the same number of minutes, or keep the times.</Text>
@@ -33,6 +37,7 @@ const RaceAlertControls = ({ event, desk: { whyClosed, recipientCount } }: { eve
         <Card title="Delay the start">
           <Text>For when you cannot name a new time yet. Countdowns and reminders pause until you resume.</Text>
           <Button label="Put on hold" icon="pause" writes disabled={disabled} onPress={() => setComposing("hold")} />
+          {event.status === "published" && <Button label="I know the new time" icon="edit" variant="secondary" href={links.editEvent(event.id)} />}
         </Card>
       )}
       <Card title="Warn everyone">

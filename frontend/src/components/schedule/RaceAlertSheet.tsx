@@ -13,7 +13,12 @@ import { useZodForm } from "@/hooks/useZodForm"
 import DelayField from "./DelayField"
 
 const WORDS = {
-  hold: { title: "Put the race on hold", submit: "Hold the race", intro: `Everyone reads “${HOLD_WORDS}” Countdowns and reminders pause.`, example: "Lightning nearby. Wait in your car." },
+  hold: {
+    title: "Put the race on hold",
+    submit: "Hold the race",
+    intro: `Everyone reads “${HOLD_WORDS}” Countdowns and reminders pause.`,
+    example: "Lightning nearby. Wait in your car.",
+  },
   resumed: { title: "Resume the race", submit: "Resume the race", intro: "Everyone is told the new start times.", example: "Be in the start pen ten minutes before." },
   safety: { title: "Safety message", submit: "Send now", intro: "Only for what people must know at once.", example: "Ice on the bridge at 4 km. Walk across." },
 } as const

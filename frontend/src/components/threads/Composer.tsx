@@ -25,7 +25,9 @@ const Composer = ({ thread, onSent }: { thread: ThreadSummary, onSent: () => voi
   const input = useRef<TextInput>(null)
   const [text, setText] = useDraft(thread.id)
   const [photos, setPhotos] = useState<DraftPhoto[]>([])
-  const [online, pickPhotos, insets] = [useOnline(), usePickPhotos(), useSafeAreaInsets()]
+  const online = useOnline()
+  const pickPhotos = usePickPhotos()
+  const insets = useSafeAreaInsets()
 
   const post = (photoIds: string[]): void => {
     sendMessage(thread.id, text.trim(), photoIds)

@@ -21,7 +21,9 @@ const MentionSuggestions = ({ threadId, text, onComplete }: { threadId: string, 
   const people = q === null ? [] : data?.items.filter(({ id, displayName }) => id !== userId && `${displayName} ` !== q) ?? []
   return people.length > 0 && (
     <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: space.sm }}>
-      {people.map(({ id, displayName }) => <Chip key={id} label={displayName} aria-label={`Mention ${displayName}`} onPress={() => onComplete(completeMention(text, displayName))} />)}
+      {people.map(({ id, displayName }) => (
+        <Chip key={id} label={displayName} aria-label={`Mention ${displayName}`} onPress={() => onComplete(completeMention(text, displayName))} />
+      ))}
     </ScrollView>
   )
 }

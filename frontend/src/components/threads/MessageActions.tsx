@@ -31,7 +31,8 @@ const MessageActions = ({ thread, message, onClose }: { thread: ThreadSummary, m
 
   const { id, text, removed, sender } = message
   const confirmDeletion = async (): Promise<void> => {
-    if (await askToConfirm({ title: "Delete this message?", message: "It is removed for everyone.", confirmLabel: "Delete", destructive: true })) change.run(() => deleteMessage(id))
+    const question = { title: "Delete this message?", message: "It is removed for everyone.", confirmLabel: "Delete", destructive: true }
+    if (await askToConfirm(question)) change.run(() => deleteMessage(id))
   }
   const actions: (MenuAction | false)[] = [
     text !== "" && { label: "Copy text", icon: "copy", onPress: () => setStringAsync(text).then(() => toast("Copied")) },

@@ -36,7 +36,9 @@ const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_NEWES
 
 const MessageList = ({ thread, messages, foundSeq, isLive, hasOlder, loadingOlder, loadOlder, onLeavePast }: Props) => {
   const list = useRef<FlatList<TimelineEntry>>(null)
-  const [userId, now, unsent] = [useUserId(), useNow(), useOutbox(thread.id)]
+  const userId = useUserId()
+  const now = useNow()
+  const unsent = useOutbox(thread.id)
   const [nearNewest, setNearNewest] = useState(true)
   const [chosen, setChosen] = useState<Message | null>(null)
   const newestSeq = messages.at(-1)?.seq ?? 0
@@ -70,7 +72,15 @@ const MessageList = ({ thread, messages, foundSeq, isLive, hasOlder, loadingOlde
         aria-label="Messages"
         data={timeline}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => <MessageRow {...item} isOwn={item.message.senderId === userId} isFound={item.message.seq === foundSeq} showsNames={thread.kind !== "direct"} onChoose={setChosen} />}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            isOwn={item.message.senderId === userId}
+            isFound={item.message.seq === foundSeq}
+            showsNames={thread.kind !== "direct"}
+            onChoose={setChosen}
+          />
+        )}
         ListHeaderComponent={isLive ? <View>{unsent.map((entry) => <UnsentBubble key={entry.clientId} threadId={thread.id} entry={entry} />)}</View> : null}
         ListFooterComponent={hasOlder ? <View><Button label="Earlier messages" variant="plain" writes busy={loadingOlder} onPress={loadOlder} /></View> : null}
         onEndReached={() => hasOlder && !loadingOlder && loadOlder()}

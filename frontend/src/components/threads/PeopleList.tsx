@@ -2,10 +2,10 @@ import { links } from "@racefinder/shared/rules/links"
 import type { Page } from "@racefinder/shared/schemas/common"
 import type { Person } from "@racefinder/shared/schemas/user"
 import Avatar from "@/components/ui/Avatar"
-import Button from "@/components/ui/Button"
 import Column from "@/components/ui/Column"
 import ListRow from "@/components/ui/ListRow"
 import Loaded from "@/components/ui/Loaded"
+import ShowMore from "@/components/ui/ShowMore"
 import Text from "@/components/ui/Text"
 import type { PagedQuery } from "@/hooks/usePagedQuery"
 
@@ -32,7 +32,7 @@ const PeopleList = <Item extends Person>({ query, empty, detailOf, onLeave }: Pr
             onPress={onLeave}
           />
         ))}
-        {query.hasNextPage && <Button label="Show more" variant="plain" busy={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />}
+        <ShowMore query={query} />
       </Column>
     )}
   </Loaded>

@@ -29,12 +29,19 @@ const ThreadMenu = ({ thread, onGone }: { thread: ThreadSummary, onGone: () => v
       <ActionMenu
         title={thread.title}
         actions={[
-          kind === "direct" && other ? { label: "View profile", icon: "person", href: links.person(other.id) } : { label: "Who is here", icon: "people", onPress: () => setSheet("members") },
+          kind === "direct" && other
+            ? { label: "View profile", icon: "person", href: links.person(other.id) }
+            : { label: "Who is here", icon: "people", onPress: () => setSheet("members") },
           muted
             ? { label: "Unmute", icon: "bell", onPress: () => mute.run() }
             : { label: "Mute", icon: "bellOff", detail: kind === "direct" ? undefined : "You still hear when someone mentions you", onPress: () => mute.run() },
           can.moderate && { label: pinned ? "Unpin" : "Pin to the top", icon: "pin", onPress: () => change.run({ pinned: !pinned }) },
-          can.moderate && { label: locked ? "Unlock" : "Lock", icon: "lock", detail: locked ? undefined : "Only directors can write", onPress: () => change.run({ locked: !locked }) },
+          can.moderate && {
+            label: locked ? "Unlock" : "Lock",
+            icon: "lock",
+            detail: locked ? undefined : "Only directors can write",
+            onPress: () => change.run({ locked: !locked }),
+          },
           can.moderate && { label: "Change the audience", icon: "swap", onPress: () => setSheet("audience") },
           can.remove && { label: "Delete thread", icon: "delete", onPress: confirmEnd(DELETING) },
           kind === "group" && { label: "Leave group", icon: "signOut", onPress: confirmEnd(LEAVING) },

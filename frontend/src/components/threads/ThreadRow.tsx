@@ -34,7 +34,8 @@ const previewOf = ({ kind, lastMessage }: ThreadSummary, userId: string | null):
 }
 
 const ThreadRow = ({ thread, selection, leading, body, badges, footer }: Props) => {
-  const [now, userId] = [useNow(), useUserId()]
+  const now = useNow()
+  const userId = useUserId()
   const isOpen = selection.threadId === thread.id
   const isUnread = thread.unreadCount > 0
   const states = ([["pinned", "pin"], ["locked", "lock"], ["muted", "bellOff"]] as const).filter(([state]) => thread[state])

@@ -28,7 +28,13 @@ const CoverageCard = ({ event }: { event: EventDetail }) => (
           <Column gap="none">
             {requested > 0 && <ListRow icon="clock" title={`${countOf(requested, "request")} to answer`} href={`${links.roster(event.id)}?status=requested`} />}
             {gaps.map((gap) => (
-              <ListRow key={gap.id} title={gap.role} detail={formatSpan(gap, event.timezone)} href={links.shift(gap.id)} trailing={<Badge tone="danger" label={`${gap.missing} short`} />} />
+              <ListRow
+                key={gap.id}
+                title={gap.role}
+                detail={formatSpan(gap, event.timezone)}
+                href={links.shift(gap.id)}
+                trailing={<Badge tone="danger" label={`${gap.missing} short`} />}
+              />
             ))}
           </Column>
           <Button label={gapCount > gaps.length ? `See all ${gapCount} gaps` : "Open the roster"} variant="secondary" href={links.roster(event.id)} />

@@ -32,7 +32,7 @@ const InviteSheet = ({ shift, onClose }: { shift: Shift, onClose: () => void }) 
   const invite = useCrewAction(
     shift.eventId,
     ({ people, pasted }: z.input<typeof inviteForm>) => inviteToShift(shift.id, { userIds: people.map(({ id }) => id), emails: splitAddresses(pasted) }),
-    { success: ({ invited, skipped }) => `${countOf(invited, "invitation")} sent${skipped > 0 ? `, ${skipped} skipped` : ""}` },
+    { success: ({ invited, skipped }) => `${countOf(invited, "invitation")} sent${skipped > 0 ? `. ${skipped} already invited or on the shift.` : ""}` },
   )
   return (
     <FormSheet title={`Invite to ${shift.role}`} form={form} submitLabel="Send invitations" onSubmit={invite.submit} onClose={onClose}>

@@ -8,7 +8,7 @@ import { useUserId } from "@/hooks/useSession"
 import { useCrewAction } from "@/hooks/useShifts"
 import { joinShift } from "@/services/volunteerService"
 import { askToConfirm } from "@/store/confirmation"
-import { missingFrom } from "./shiftFacts"
+import { clashWarning, missingFrom } from "./shiftFacts"
 
 const OUTCOMES: Record<JoinStatus, string> = {
   confirmed: "You are on the crew. Thank you!",
@@ -49,10 +49,10 @@ const JoinButton = ({ shift, link, opensShift }: Props) => {
   } as const
 
   const press = async (): Promise<void> => {
-    const message = `At the same time you have ${clashes.join(" and ")}.`
-    if (clashes.length === 0 || await askToConfirm({ title: "This shift clashes", message, confirmLabel: "Join anyway" })) join.run()
+    if (clashes.length === 0 || await askToConfirm({ ...clashWarning(clashes), confirmLabel: "Join anyway" })) join.run()
   }
-  return signedIn ? <Button {...look} writes busy={join.isPending} onPress={press} /> : <Button {...look} href={links.signIn(links.volunteer(shift.eventId) + (link ? `?link=${link}` : ""))} />
+  if (!signedIn) return <Button {...look} href={links.signIn(links.volunteer(shift.eventId) + (link ? `?link=${link}` : ""))} />
+  return <Button {...look} writes busy={join.isPending} onPress={press} />
 }
 
 export default JoinButton

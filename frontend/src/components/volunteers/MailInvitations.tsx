@@ -1,16 +1,16 @@
-import type { Shift } from "@racefinder/shared/schemas/shift"
-import Button from "@/components/ui/Button"
+import type { Page } from "@racefinder/shared/schemas/common"
+import type { CrewLink } from "@racefinder/shared/schemas/shift"
 import IconButton from "@/components/ui/IconButton"
 import ListRow from "@/components/ui/ListRow"
 import Section from "@/components/ui/Section"
-import { useCrewLinks } from "@/hooks/useRoster"
+import ShowMore from "@/components/ui/ShowMore"
+import type { PagedQuery } from "@/hooks/usePagedQuery"
 import { useCrewAction } from "@/hooks/useShifts"
 import { revokeCrewLink } from "@/services/volunteerService"
 
-const MailInvitations = ({ shift }: { shift: Shift }) => {
-  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useCrewLinks(shift.eventId, shift.id)
-  const withdraw = useCrewAction(shift.eventId, revokeCrewLink, { success: "Invitation withdrawn" })
-  const invitations = data?.items.flatMap(({ id, email }) => email ? [{ id, email }] : []) ?? []
+const MailInvitations = ({ eventId, links }: { eventId: string, links: PagedQuery<Page<CrewLink>> }) => {
+  const withdraw = useCrewAction(eventId, revokeCrewLink, { success: "Invitation withdrawn" })
+  const invitations = links.data?.items.flatMap(({ id, email }) => email ? [{ id, email }] : []) ?? []
   return invitations.length > 0 && (
     <Section title="Invited by email">
       {invitations.map(({ id, email }) => (
@@ -18,7 +18,7 @@ const MailInvitations = ({ shift }: { shift: Shift }) => {
           <IconButton icon="close" label={`Withdraw the invitation of ${email}`} writes onPress={() => withdraw.run(id)} />
         )} />
       ))}
-      {hasNextPage && <Button label="Show more" variant="plain" busy={isFetchingNextPage} onPress={() => fetchNextPage()} />}
+      <ShowMore query={links} />
     </Section>
   )
 }

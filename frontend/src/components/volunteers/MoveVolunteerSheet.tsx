@@ -38,7 +38,14 @@ const MoveVolunteerSheet = ({ eventId, entry: { shift: from, person }, onClose }
             <Column gap="none">
               {targets.map((shift) => (
                 <ListRow key={shift.id} title={shift.role} detail={`${formatSpan(shift, shift.event.timezone)} · ${missingFrom(shift)} short`} trailing={(
-                  <Button label="Move" aria-label={`Move to ${describeShift(shift, shift.event.timezone)}`} variant="secondary" writes disabled={move.isPending} onPress={() => move.run(shift)} />
+                  <Button
+                    label="Move"
+                    aria-label={`Move to ${describeShift(shift, shift.event.timezone)}`}
+                    variant="secondary"
+                    writes
+                    disabled={move.isPending}
+                    onPress={() => move.run(shift)}
+                  />
                 )} />
               ))}
             </Column>

@@ -1,7 +1,7 @@
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
 import Notice from "@/components/ui/Notice"
-import { isOpen, missingFrom } from "./shiftFacts"
+import { clashWarning, isOpen, missingFrom } from "./shiftFacts"
 
 const EXPLANATIONS: Partial<Record<AssignmentStatus, { title: string, message: string }>> = {
   requested: { title: "Waiting for a director", message: "This shift needs a director's approval. You will be told when they answer." },
@@ -22,7 +22,7 @@ const MyStanding = ({ shift, now }: { shift: Shift, now: Date }) => {
           : "The shift has filled up, so accepting puts you on its waiting list."} />
       )}
       {explanation && <Notice tone="warning" {...explanation} />}
-      {clashes.length > 0 && <Notice tone="warning" title="This shift clashes" message={`At the same time you have ${clashes.join(" and ")}.`} />}
+      {clashes.length > 0 && <Notice tone="warning" {...clashWarning(clashes)} />}
     </>
   )
 }

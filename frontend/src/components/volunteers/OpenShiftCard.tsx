@@ -1,4 +1,4 @@
-import { formatMinutes, formatSpan, minutesOf } from "@racefinder/shared/rules/shifts"
+import { formatSpan } from "@racefinder/shared/rules/shifts"
 import { countOf } from "@racefinder/shared/rules/text"
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import Badge from "@/components/ui/Badge"
@@ -18,7 +18,7 @@ const OpenShiftCard = ({ shift, link, now }: { shift: Shift, link?: string, now:
     <Card>
       <Column gap="xs">
         <Text variant="heading" role="heading" aria-level={3}>{shift.role}</Text>
-        <Fact icon="clock">{formatSpan(shift, shift.event.timezone)} · {formatMinutes(minutesOf(shift))}</Fact>
+        <Fact icon="clock">{formatSpan(shift, shift.event.timezone)}</Fact>
         {shift.meetingPoint !== "" && <Fact icon="place">{shift.meetingPoint}</Fact>}
       </Column>
       {shift.viewer.clashes.length > 0 && <Notice tone="warning" message={`Clashes with ${shift.viewer.clashes.join(" and ")}.`} />}

@@ -2,13 +2,14 @@ import { STATUS_LABELS } from "@racefinder/shared/rules/shifts"
 import { countOf } from "@racefinder/shared/rules/text"
 import { ASSIGNMENT_STATUSES, type AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
 import { useState } from "react"
-import { useDebounce } from "use-debounce"
+import ChipFilter from "@/components/ui/ChipFilter"
 import Column from "@/components/ui/Column"
 import EmptyState from "@/components/ui/EmptyState"
 import PagedList from "@/components/ui/PagedList"
+import type { Option } from "@/components/ui/Segmented"
 import Text from "@/components/ui/Text"
 import { useRoster } from "@/hooks/useRoster"
-import ChipFilter from "./ChipFilter"
+import { useSettledText } from "@/hooks/useSettledText"
 import type { RosterContext } from "./RosterActions"
 import RosterRow from "./RosterRow"
 
@@ -16,14 +17,14 @@ const STATUS_OPTIONS = ASSIGNMENT_STATUSES.map((value) => ({ value, label: STATU
 
 interface Props extends RosterContext {
   search: string
-  roles: string[]
+  roles: Option<string>[]
   status: AssignmentStatus | undefined
   onStatusChange: (status: AssignmentStatus | undefined) => void
 }
 
 const RosterList = ({ search, roles, status, onStatusChange, ...context }: Props) => {
   const [role, setRole] = useState<string>()
-  const [q] = useDebounce(search.trim() || undefined, 250)
+  const q = useSettledText(search) || undefined
   const roster = useRoster(context.eventId, { q, status, role })
   return (
     <PagedList
@@ -33,7 +34,7 @@ const RosterList = ({ search, roles, status, onStatusChange, ...context }: Props
       header={(
         <Column gap="none">
           <ChipFilter label="Status" allLabel="Any status" options={STATUS_OPTIONS} value={status} onChange={onStatusChange} />
-          <ChipFilter label="Role" allLabel="All roles" options={roles.map((name) => ({ value: name, label: name }))} value={role} onChange={setRole} />
+          <ChipFilter label="Role" allLabel="All roles" options={roles} value={role} onChange={setRole} />
           {roster.data && <Text variant="small" tone="muted">{countOf(roster.data.total, "assignment")}</Text>}
         </Column>
       )}

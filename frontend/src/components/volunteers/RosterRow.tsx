@@ -1,5 +1,5 @@
 import { links } from "@racefinder/shared/rules/links"
-import { describeShift, formatMinutes, formatSpan } from "@racefinder/shared/rules/shifts"
+import { formatMinutes, formatSpan, minutesOf } from "@racefinder/shared/rules/shifts"
 import type { RosterEntry } from "@racefinder/shared/schemas/shift"
 import Avatar from "@/components/ui/Avatar"
 import Column from "@/components/ui/Column"
@@ -23,13 +23,13 @@ const RosterRow = ({ entry, namesShift, ...context }: Props) => {
   const { person, shift, totalMinutes } = entry
   const isWide = useIsWide()
   const contact = [entry.phone, entry.email].filter(Boolean).join(namesShift ? " · " : "\n")
-  const hours = totalMinutes > 0 && <Text variant="small" tone="muted">{formatMinutes(totalMinutes)} in all</Text>
+  const hours = totalMinutes > minutesOf(shift) && <Text variant="small" tone="muted">{formatMinutes(totalMinutes)} in all</Text>
   const status = <StatusBadge status={entry.status} waitlistPlace={entry.waitlistPlace} />
   const actions = <RosterActions entry={entry} {...context} />
 
   if (!isWide) {
     return (
-      <ListRow title={person.displayName} detail={namesShift ? describeShift(shift, context.zone) : undefined} trailing={actions}>
+      <ListRow title={person.displayName} detail={namesShift ? `${shift.role}\n${formatSpan(shift, context.zone)}` : undefined} trailing={actions}>
         <Row wrap style={{ paddingTop: space.xs }}>{status}{hours}</Row>
       </ListRow>
     )

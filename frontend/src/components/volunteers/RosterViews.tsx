@@ -1,3 +1,4 @@
+import { firstStartOf } from "@racefinder/shared/rules/eventTimes"
 import { links } from "@racefinder/shared/rules/links"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
@@ -6,23 +7,23 @@ import Screen from "@/components/layout/Screen"
 import ActionMenu from "@/components/ui/ActionMenu"
 import AddButton from "@/components/ui/AddButton"
 import Button from "@/components/ui/Button"
-import Column from "@/components/ui/Column"
 import EmptyState from "@/components/ui/EmptyState"
+import ListToolbar from "@/components/ui/ListToolbar"
 import Loaded from "@/components/ui/Loaded"
 import Notice from "@/components/ui/Notice"
 import SearchField from "@/components/ui/SearchField"
 import Segmented from "@/components/ui/Segmented"
-import { useIsWide } from "@/hooks/useIsWide"
+import { useCsvDownload } from "@/hooks/useCsvDownload"
 import { useNow } from "@/hooks/useNow"
-import { useExportRoster } from "@/hooks/useRoster"
 import { useShifts } from "@/hooks/useShifts"
+import { fetchRosterCsv } from "@/services/volunteerService"
 import CopyPlanSheet from "./CopyPlanSheet"
 import CoveragePlan from "./CoveragePlan"
 import CoverageSummary from "./CoverageSummary"
 import LinkSheet from "./LinkSheet"
 import MoveShiftsSheet from "./MoveShiftsSheet"
 import RosterList from "./RosterList"
-import { manages, rolesOf } from "./shiftFacts"
+import { manages, roleOptionsOf } from "./shiftFacts"
 import ShiftFormSheet from "./ShiftFormSheet"
 
 const VIEWS = [{ value: "shifts", label: "Shifts" }, { value: "gaps", label: "Gaps" }, { value: "people", label: "People" }] as const
@@ -33,13 +34,13 @@ const RosterViews = ({ event, opensOnRequests }: { event: EventDetail, opensOnRe
   const [status, setStatus] = useState<AssignmentStatus | undefined>(opensOnRequests ? "requested" : undefined)
   const [search, setSearch] = useState("")
   const [sheet, setSheet] = useState<"add" | "copy" | "link" | "move" | null>(null)
-  const isWide = useIsWide()
   const now = useNow()
   const plan = useShifts(eventId)
-  const exportRoster = useExportRoster(eventId)
+  const exportRoster = useCsvDownload("roster.csv", () => fetchRosterCsv(eventId))
 
   const shifts = plan.data?.items.filter(manages) ?? []
   const plans = isDirector && event.status !== "cancelled"
+  const recruits = isDirector && event.status === "published"
   const sheetProps = { eventId, onClose: () => setSheet(null) }
   const showRequests = (): void => {
     setSearch("")
@@ -65,13 +66,13 @@ const RosterViews = ({ event, opensOnRequests }: { event: EventDetail, opensOnRe
         ]} />
       )}
       toolbar={shifts.length > 0 && (
-        <Column gap="sm" style={isWide && { flexDirection: "row", alignItems: "center" }}>
-          <Column fill={isWide}><SearchField label={view === "people" ? "Search people" : "Search shifts"} value={search} onChangeText={setSearch} /></Column>
-          <Column fill={isWide}><Segmented options={VIEWS} value={view} onChange={setView} /></Column>
-        </Column>
+        <ListToolbar
+          search={<SearchField label={view === "people" ? "Search people" : "Search shifts"} value={search} onChangeText={setSearch} />}
+          views={<Segmented options={VIEWS} value={view} onChange={setView} />}
+        />
       )}
     >
-      {view === "people" ? <RosterList {...{ eventId, zone, isDirector, now, search, status }} roles={rolesOf(shifts)} onStatusChange={setStatus} /> : (
+      {view === "people" ? <RosterList {...{ eventId, zone, isDirector, now, search, status }} roles={roleOptionsOf(shifts)} onStatusChange={setStatus} /> : (
         <Loaded query={plan}>
           {() => shifts.length === 0 ? (
             <EmptyState icon="volunteer" title="No shifts yet" message="Add a role such as “Water station, 06:00 to 12:00, every 2 hours, 6 people”.">
@@ -82,13 +83,13 @@ const RosterViews = ({ event, opensOnRequests }: { event: EventDetail, opensOnRe
             <>
               {event.status === "draft" && <Notice message="This race is a draft. People can be invited and sign up once it is published." />}
               {event.status === "cancelled" && <Notice tone="danger" message="This race is cancelled, and so are its shifts. The message board still reaches the crew." />}
-              <CoverageSummary eventId={eventId} onShowRequests={isDirector ? showRequests : undefined} />
+              <CoverageSummary eventId={eventId} onShowRequests={isDirector ? showRequests : undefined} onRecruit={recruits ? () => setSheet("link") : undefined} />
               <CoveragePlan shifts={shifts} search={search} gapsOnly={view === "gaps"} zone={zone} now={now} />
             </>
           )}
         </Loaded>
       )}
-      {sheet === "add" && <ShiftFormSheet purpose="add" raceStart={event.distances.map(({ startTime }) => startTime).sort()[0] ?? event.endsAt} zone={zone} {...sheetProps} />}
+      {sheet === "add" && <ShiftFormSheet purpose="add" raceStart={firstStartOf(event.distances) ?? event.endsAt} zone={zone} {...sheetProps} />}
       {sheet === "copy" && <CopyPlanSheet {...sheetProps} />}
       {sheet === "link" && <LinkSheet {...sheetProps} />}
       {sheet === "move" && <MoveShiftsSheet {...sheetProps} />}

@@ -10,33 +10,35 @@ import DateBlock from "@/components/ui/DateBlock"
 import ListRow from "@/components/ui/ListRow"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
-import NextStepButton from "./NextStepButton"
 import ShiftBadges from "./ShiftBadges"
 import { dayOf } from "./shiftFacts"
 
-/** When, where and whom to ask. The next step comes before the instructions, which can be long. */
+/** When, where and whom to ask. */
 const ShiftDetails = ({ shift, now }: { shift: Shift, now: Date }) => {
   const { lead, event: { timezone: zone, placeLabel } } = shift
   return (
-    <>
-      <Card>
-        <Row gap="md">
-          <DateBlock date={dayOf(shift)} />
-          <Column gap="none" fill>
-            <Text variant="display">{formatHours(shift, zone)}</Text>
-            {dateIn(shift.endsAt, zone) !== dayOf(shift) && <Text variant="label">{formatSpan(shift, zone)}</Text>}
-            <Text variant="small" tone="muted">{formatMinutes(minutesOf(shift))} · {zoneName(zone)}</Text>
-          </Column>
-        </Row>
-        <ShiftBadges shift={shift} now={now}><Countdown start={shift.startsAt} zone={zone} /></ShiftBadges>
-        <Column gap="none">
-          <ListRow icon="place" title={shift.meetingPoint || placeLabel} detail={shift.meetingPoint ? `Meeting point · ${placeLabel}` : "No meeting point is set yet"} />
-          {lead && <ListRow leading={<Avatar person={lead} size={32} />} title={lead.displayName} detail="Shift lead" trailing={!shift.viewer.isLead && <MessageButton person={lead} />} />}
+    <Card>
+      <Row gap="md">
+        <DateBlock date={dayOf(shift)} />
+        <Column gap="none" fill>
+          <Text variant="display">{formatHours(shift, zone)}</Text>
+          {dateIn(shift.endsAt, zone) !== dayOf(shift) && <Text variant="label">{formatSpan(shift, zone)}</Text>}
+          <Text variant="small" tone="muted">{formatMinutes(minutesOf(shift))} · {zoneName(zone)}</Text>
         </Column>
-      </Card>
-      <NextStepButton shift={shift} now={now} />
-      {shift.instructions !== "" && <Card title="Instructions"><Text selectable>{shift.instructions}</Text></Card>}
-    </>
+      </Row>
+      <ShiftBadges shift={shift} now={now}><Countdown start={shift.startsAt} zone={zone} /></ShiftBadges>
+      <Column gap="none">
+        <ListRow icon="place" title={shift.meetingPoint || placeLabel} detail={shift.meetingPoint ? `Meeting point · ${placeLabel}` : "No meeting point is set yet"} />
+        {lead && (
+          <ListRow
+            leading={<Avatar person={lead} size={32} />}
+            title={lead.displayName}
+            detail="Shift lead"
+            trailing={!shift.viewer.isLead && <MessageButton person={lead} />}
+          />
+        )}
+      </Column>
+    </Card>
   )
 }
 

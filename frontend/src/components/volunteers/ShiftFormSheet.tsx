@@ -7,6 +7,7 @@ import type { Person } from "@racefinder/shared/schemas/user"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import type * as z from "zod"
+import { changedFields } from "@/components/forms/changedFields"
 import ChoiceField from "@/components/forms/ChoiceField"
 import DateTimeField from "@/components/forms/DateTimeField"
 import FieldFrame from "@/components/forms/FieldFrame"
@@ -18,6 +19,8 @@ import PersonPicker from "@/components/people/PersonPicker"
 import { useCrewAction } from "@/hooks/useShifts"
 import { useZodForm } from "@/hooks/useZodForm"
 import { createShifts, updateShift } from "@/services/volunteerService"
+import { warnOfClashes } from "@/store/crewClashes"
+import { useEndFollowsStart } from "./useEndFollowsStart"
 
 type Values = z.input<typeof shiftSeriesInput>
 
@@ -52,15 +55,15 @@ const ShiftFormSheet = (props: Props) => {
   const [leads, setLeads] = useState<Person[]>(shift?.lead ? [shift.lead] : [])
   const form = useZodForm(shiftSeriesInput, initial)
   const { control } = form
+  useEndFollowsStart(form, zone)
   const [startsAt, endsAt, everyMinutes, canCheckIn] = useWatch({ control, name: ["startsAt", "endsAt", "everyMinutes", "canCheckIn"] })
   const edited = purpose === "edit" ? shift : undefined
   const asDirector = shift?.viewer.isDirector ?? true
 
-  // Only what was changed is sent, so that someone else's edit of another field is kept.
-  const changesIn = (values: Values): Partial<Values> => Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== initial[field as keyof Values]))
   const save = useCrewAction(eventId, async (values: Values) => {
     if (!edited) return `${countOf((await createShifts(eventId, values)).count, "shift")} added`
-    await updateShift(edited.id, changesIn(values))
+    const { clashes } = await updateShift(edited.id, changedFields(initial, values))
+    void warnOfClashes(clashes)
     return "Shift saved"
   }, { success: (message) => message })
 

@@ -1,3 +1,4 @@
+import { formatSpan } from "@racefinder/shared/rules/shifts"
 import type { RosterEntry, Shift } from "@racefinder/shared/schemas/shift"
 import type { AssignmentStatus } from "@racefinder/shared/schemas/volunteerStatus"
 import { useState } from "react"
@@ -5,11 +6,13 @@ import Button from "@/components/ui/Button"
 import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
 import EmptyState from "@/components/ui/EmptyState"
+import Fact from "@/components/ui/Fact"
 import Loaded from "@/components/ui/Loaded"
 import Meter from "@/components/ui/Meter"
 import Row from "@/components/ui/Row"
+import ShowMore from "@/components/ui/ShowMore"
 import Text from "@/components/ui/Text"
-import { useRoster } from "@/hooks/useRoster"
+import { useCrewLinks, useRoster } from "@/hooks/useRoster"
 import HelpSheet from "./HelpSheet"
 import InviteSheet from "./InviteSheet"
 import LinkSheet from "./LinkSheet"
@@ -26,6 +29,8 @@ const byUrgency = (one: RosterEntry, other: RosterEntry): number => RANKS[one.st
 const ShiftPeople = ({ shift, now }: { shift: Shift, now: Date }) => {
   const { eventId, event, filled, slots } = shift
   const roster = useRoster(eventId, { shiftId: shift.id })
+  const crewLinks = useCrewLinks(eventId, shift.id)
+  const isMailed = crewLinks.data?.items.some(({ email }) => email !== null)
   const [sheet, setSheet] = useState<"invite" | "help" | "link" | null>(null)
   const sheetProps = { shift, onClose: () => setSheet(null) }
   return (
@@ -33,6 +38,7 @@ const ShiftPeople = ({ shift, now }: { shift: Shift, now: Date }) => {
       <Card>
         <Text variant="title" role="heading" aria-level={2}>{filled} of {slots} filled</Text>
         <Meter value={filled} of={slots} label="Slots filled" />
+        <Fact icon="clock" small>{[formatSpan(shift, event.timezone), shift.meetingPoint].filter(Boolean).join(" · ")}</Fact>
         {event.status === "draft" && <Text tone="muted">Publish the race to invite people.</Text>}
         {event.status !== "draft" && isOpen(shift, now) && (
           <Row wrap>
@@ -43,16 +49,16 @@ const ShiftPeople = ({ shift, now }: { shift: Shift, now: Date }) => {
         )}
       </Card>
       <Loaded query={roster}>
-        {({ items }) => items.length === 0 ? <EmptyState icon="people" title="Nobody yet" message="People appear here when they are invited or sign up." /> : (
+        {({ items }) => items.length === 0 ? !isMailed && <EmptyState icon="people" title="Nobody yet" message="Invite people, or share the shift's link." /> : (
           <Column gap="sm">
             {[...items].sort(byUrgency).map((entry) => (
               <RosterRow key={entry.person.id} entry={entry} eventId={eventId} zone={event.timezone} isDirector={shift.viewer.isDirector} now={now} />
             ))}
-            {roster.hasNextPage && <Button label="Show more" variant="plain" busy={roster.isFetchingNextPage} onPress={() => roster.fetchNextPage()} />}
+            <ShowMore query={roster} />
           </Column>
         )}
       </Loaded>
-      <MailInvitations shift={shift} />
+      <MailInvitations eventId={eventId} links={crewLinks} />
       {sheet === "invite" && <InviteSheet {...sheetProps} />}
       {sheet === "help" && <HelpSheet {...sheetProps} />}
       {sheet === "link" && <LinkSheet eventId={eventId} {...sheetProps} />}

@@ -20,8 +20,9 @@ const VolunteerCard = ({ event }: { event: EventDetail }) => {
   const open = shifts.filter((shift) => !isMine(shift))
   const short = open.filter((shift) => missingFrom(shift) > 0)
   const roles = rolesOf(short)
+  const named = roles.slice(0, ROLES_NAMED).join(", ") + (roles.length > ROLES_NAMED ? " and more" : "")
   const call = short.length > 0
-    ? `${countOf(totalOf(short, "slots") - totalOf(short, "filled"), "helper")} still needed: ${roles.slice(0, ROLES_NAMED).join(", ")}${roles.length > ROLES_NAMED ? " and more" : ""}.`
+    ? `${countOf(totalOf(short, "slots") - totalOf(short, "filled"), "helper")} still needed: ${named}.`
     : "Every shift is full, but you can join a waiting list."
 
   return shifts.length > 0 && (

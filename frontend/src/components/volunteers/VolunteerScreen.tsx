@@ -4,6 +4,7 @@ import type { Shift } from "@racefinder/shared/schemas/shift"
 import { useState } from "react"
 import Screen from "@/components/layout/Screen"
 import Button from "@/components/ui/Button"
+import ChipFilter from "@/components/ui/ChipFilter"
 import EmptyState from "@/components/ui/EmptyState"
 import Loaded from "@/components/ui/Loaded"
 import Notice from "@/components/ui/Notice"
@@ -13,10 +14,9 @@ import { useEvent } from "@/hooks/useEvent"
 import { useNow } from "@/hooks/useNow"
 import { useUserId } from "@/hooks/useSession"
 import { useShifts } from "@/hooks/useShifts"
-import ChipFilter from "./ChipFilter"
 import MyShiftRow from "./MyShiftRow"
 import OpenShiftCard from "./OpenShiftCard"
-import { isMine, isOpen, missingFrom, rolesOf } from "./shiftFacts"
+import { isMine, isOpen, missingFrom, roleOptionsOf } from "./shiftFacts"
 
 // Shifts that can be joined outright come first.
 const obstacles = (shift: Shift): number => (missingFrom(shift) > 0 ? 0 : 2) + (shift.viewer.clashes.length > 0 ? 1 : 0)
@@ -41,14 +41,16 @@ const VolunteerScreen = ({ eventId, link }: { eventId: string, link?: string }) 
           return (
             <>
               {event?.status === "cancelled" && <Notice tone="danger" title="This race is cancelled" message="So are its shifts. Thank you for offering to help." />}
-              {link && !working && mine.length === 0 && <Notice tone="warning" title="This link no longer works" message="It was used or revoked. Ask the race's director for a new one." />}
+              {link && !working && mine.length === 0 && (
+                <Notice tone="warning" title="This link no longer works" message="It was used or revoked. Ask the race's director for a new one." />
+              )}
               {!signedIn && open.length > 0 && <Notice icon="volunteer" message="Choose a shift. You will be asked to sign in or create an account, and then brought back here." />}
               {invitedTo && <Section title="You are invited"><OpenShiftCard shift={invitedTo} link={link} now={now} /></Section>}
               {mine.length > 0 && <Section title="Your shifts">{mine.map((shift) => <MyShiftRow key={shift.id} shift={shift} />)}</Section>}
               {others.length > 0 && (
                 <Section title="Open shifts">
                   <Text variant="small" tone="muted">When you join, the directors and the shift&apos;s lead see your contact details.</Text>
-                  <ChipFilter label="Role" allLabel="All roles" options={rolesOf(others).map((name) => ({ value: name, label: name }))} value={role} onChange={setRole} />
+                  <ChipFilter label="Role" allLabel="All roles" options={roleOptionsOf(others)} value={role} onChange={setRole} />
                   {shown.map((shift) => <OpenShiftCard key={shift.id} shift={shift} link={link} now={now} />)}
                 </Section>
               )}

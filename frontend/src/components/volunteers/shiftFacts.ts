@@ -1,6 +1,7 @@
 import { phaseOf } from "@racefinder/shared/rules/shifts"
 import { dateIn } from "@racefinder/shared/rules/time"
 import type { Shift } from "@racefinder/shared/schemas/shift"
+import type { Option } from "@/components/ui/Segmented"
 
 export const isOpen = (shift: Shift, now: Date): boolean => shift.event.status !== "cancelled" && phaseOf(shift, now) !== "over"
 
@@ -19,4 +20,9 @@ export const dayOf = (shift: Shift): string => dateIn(shift.startsAt, shift.even
 
 export const rolesOf = (shifts: Shift[]): string[] => [...new Set(shifts.map(({ role }) => role))]
 
+export const roleOptionsOf = (shifts: Shift[]): Option<string>[] => rolesOf(shifts).map((role) => ({ value: role, label: role }))
+
 export const totalOf = (shifts: Shift[], field: "slots" | "filled"): number => shifts.reduce((sum, shift) => sum + shift[field], 0)
+
+export const clashWarning = (clashes: string[]): { title: string, message: string } =>
+  ({ title: "This shift clashes", message: `At the same time you have ${clashes.join(" and ")}.` })

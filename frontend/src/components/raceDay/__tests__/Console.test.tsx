@@ -7,19 +7,23 @@ import { ticketText } from "@racefinder/shared/rules/ticket"
 import { HOUR, shifted } from "@racefinder/shared/rules/time"
 import { onlineManager } from "@tanstack/react-query"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { defineTask } from "expo-task-manager"
 import { offlineStore } from "@/device/offlineStore"
 import { request } from "@/services/api"
 import { fetchStartList } from "@/services/raceDayService"
 import { cancelShift } from "@/services/volunteerService"
+import "@/store/backgroundSync"
 import { calendarKey, refetchUpcoming } from "@/store/calendarQuery"
 import { checkInLocally } from "@/store/checkIn"
 import { restoreOfflineCache } from "@/store/offlineCache"
 import { queryClient } from "@/store/queryClient"
 import { readScans, sendQueuedScans } from "@/store/scanQueue"
 import { closeSession, currentCredentials, openSession, restoreSession } from "@/store/session"
-import { refreshStartList, wipeExpiredStartLists } from "@/store/startList"
+import { refreshStartList } from "@/store/startList"
 import { ATHLETE, raceInput } from "../../../../../backend/tests/support/fixtures"
 import { openApp } from "../../../../tests/support/openApp"
+
+const [[, runBackgroundTask]] = defineTask.mock.calls
 
 const signUp = async (displayName: string) => {
   const login = { email: `${Math.random()}@example.com`, password: "a long enough password" }
@@ -86,12 +90,12 @@ test("a check-in queued while the calendar's copy is being rewritten: both survi
   await waitFor(async () => expect((await fetchStartList(eventId)).entries[0].checkedInAt).not.toBeNull())
 })
 
-test("the start list is wiped an hour after the shift, and the queue is kept and shown", async () => {
+test("the background task wipes the start list an hour after the shift, and the queue is kept and shown", async () => {
   const { eventId, shift, ticket } = await atTheDesk()
   await checkInLocally(ticket)
   const listsAfter = async (hours: number) => {
-    jest.useFakeTimers({ now: shifted(shift.endsAt, hours * HOUR) })
-    await wipeExpiredStartLists()
+    jest.useFakeTimers({ now: shifted(shift.endsAt, hours * HOUR), advanceTimers: true })
+    await runBackgroundTask()
     jest.useRealTimers()
     return storedLists()
   }

@@ -1,6 +1,9 @@
 import { useLocalSearchParams } from "expo-router"
 import BoardScreen from "@/components/board/BoardScreen"
 
-const BoardPage = () => <BoardScreen eventId={useLocalSearchParams<{ id: string }>().id} />
+const BoardPage = () => {
+  const { id, new: purpose } = useLocalSearchParams<{ id: string, new?: string }>()
+  return <BoardScreen eventId={id} opensOnProblem={purpose === "problem"} />
+}
 
 export default BoardPage

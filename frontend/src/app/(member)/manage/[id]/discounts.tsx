@@ -1,9 +1,6 @@
 import { useLocalSearchParams } from "expo-router"
 import DiscountsScreen from "@/components/entrants/DiscountsScreen"
 
-const DiscountsPage = () => {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return <DiscountsScreen eventId={id} />
-}
+const DiscountsPage = () => <DiscountsScreen eventId={useLocalSearchParams<{ id: string }>().id} />
 
 export default DiscountsPage

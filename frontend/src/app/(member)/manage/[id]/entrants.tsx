@@ -1,9 +1,6 @@
 import { useLocalSearchParams } from "expo-router"
 import EntrantsScreen from "@/components/entrants/EntrantsScreen"
 
-const EntrantsPage = () => {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return <EntrantsScreen eventId={id} />
-}
+const EntrantsPage = () => <EntrantsScreen eventId={useLocalSearchParams<{ id: string }>().id} />
 
 export default EntrantsPage

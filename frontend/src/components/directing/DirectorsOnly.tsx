@@ -1,0 +1,30 @@
+import { links } from "@racefinder/shared/rules/links"
+import type { EventDetail } from "@racefinder/shared/schemas/event"
+import type { ReactNode } from "react"
+import LoadedScreen from "@/components/layout/LoadedScreen"
+import Screen from "@/components/layout/Screen"
+import type { HeaderProps } from "@/components/layout/ScreenHeader"
+import Button from "@/components/ui/Button"
+import EmptyState from "@/components/ui/EmptyState"
+import { useEvent } from "@/hooks/useEvent"
+
+interface Props {
+  eventId: string
+  title: string
+  back?: string
+  /** Renders a whole Screen, which can take this header. */
+  children: (event: EventDetail, header: HeaderProps) => ReactNode
+}
+
+/** Loads the race for one of its directors' screens, and turns anyone else away. */
+const DirectorsOnly = ({ eventId, title, back = links.manage(eventId), children }: Props) => (
+  <LoadedScreen query={useEvent(eventId)} title={title} back={back}>
+    {(event) => event.viewer.isDirector ? children(event, { title, subtitle: event.title, back }) : (
+      <Screen title={title} subtitle={event.title} back={links.event(eventId)}>
+        <EmptyState icon="lock" title="For this race's directors"><Button label="Go to the race page" href={links.event(eventId)} /></EmptyState>
+      </Screen>
+    )}
+  </LoadedScreen>
+)
+
+export default DirectorsOnly

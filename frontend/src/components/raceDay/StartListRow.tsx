@@ -1,0 +1,34 @@
+import { memo } from "react"
+import { StyleSheet } from "react-native"
+import Card from "@/components/ui/Card"
+import Column from "@/components/ui/Column"
+import Text from "@/components/ui/Text"
+import type { ListedEntrant } from "@/hooks/useStartList"
+import { colors, space } from "@/theme"
+import CheckInBadge from "./CheckInBadge"
+
+interface Props {
+  entrant: ListedEntrant
+  distanceName: string | undefined
+  zone: string
+  isAtDesk: boolean
+  onChoose: (registrationId: string) => void
+}
+
+const StartListRow = ({ entrant, distanceName, zone, isAtDesk, onChoose }: Props) => (
+  <Card onPress={() => onChoose(entrant.id)} style={[styles.row, isAtDesk && styles.atDesk]}>
+    <Column gap="none" fill>
+      <Text variant="strong">{entrant.name}</Text>
+      <Text variant="small" tone="muted">{distanceName} · {entrant.bib === null ? "No bib" : `Bib ${entrant.bib}`}</Text>
+    </Column>
+    <CheckInBadge entrant={entrant} zone={zone} />
+  </Card>
+)
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: space.md, marginBottom: space.sm },
+  atDesk: { backgroundColor: colors.white },
+})
+
+// Scrolling, typing and each check-in redraw the list, but only the rows that differ.
+export default memo(StartListRow)

@@ -1,0 +1,31 @@
+import { StyleSheet } from "react-native"
+import { space, surfaces } from "@/theme"
+import Badge from "./Badge"
+import Card from "./Card"
+import Icon from "./Icon"
+import type { IconName } from "./icons"
+import Text from "./Text"
+
+interface Props {
+  label: string
+  icon: IconName
+  href: string
+  /** What waits behind it. */
+  alert?: string
+}
+
+/** A link to a tool. Three share a line of a wrapping Row. */
+const Tile = ({ label, icon, href, alert }: Props) => (
+  <Card href={href} style={styles.tile}>
+    <Icon name={icon} size={22} color={surfaces.card.link} />
+    <Text variant="label" center style={styles.text}>{label}</Text>
+    {alert && <Badge tone="danger" label={alert} />}
+  </Card>
+)
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: "30%", flexGrow: 1, minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  text: { maxWidth: "100%" },
+})
+
+export default Tile
