@@ -30,7 +30,7 @@ const Chip = ({ label, icon, selected, ...props }: Props) => {
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
-  chip: { minHeight: 36, paddingHorizontal: space.md + 2, borderRadius: radius.pill, borderWidth: 1 },
+  chip: { minHeight: 36, paddingHorizontal: space.md, borderRadius: radius.pill, borderWidth: 1 },
 })
 
 export default Chip

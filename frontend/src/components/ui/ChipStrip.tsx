@@ -10,7 +10,7 @@ const FADE_WIDTH = 40
 /** Chips that wrap on a wide screen. On a phone they scroll sideways, fading at the edge to show that there are more. */
 const ChipStrip = ({ children }: { children: ReactNode }) => {
   const fadeId = useId()
-  if (useIsWide()) return <Row wrap style={styles.wrapped}>{children}</Row>
+  if (useIsWide()) return <Row wrap style={{ columnGap: 6, rowGap: 0 }}>{children}</Row>
 
   return (
     <View style={styles.strip}>
@@ -28,7 +28,6 @@ const ChipStrip = ({ children }: { children: ReactNode }) => {
 }
 
 const styles = StyleSheet.create({
-  wrapped: { columnGap: 6, rowGap: 0 },
   strip: { marginHorizontal: -space.lg },
   chips: { gap: 6, paddingLeft: space.lg, paddingRight: FADE_WIDTH },
   fade: { position: "absolute", top: 0, bottom: 0, right: 0, width: FADE_WIDTH, pointerEvents: "none" },

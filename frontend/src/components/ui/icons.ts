@@ -9,12 +9,10 @@ import { faBullseye } from "@fortawesome/free-solid-svg-icons/faBullseye"
 import { faCalendarDays } from "@fortawesome/free-solid-svg-icons/faCalendarDays"
 import { faCalendarPlus } from "@fortawesome/free-solid-svg-icons/faCalendarPlus"
 import { faCamera } from "@fortawesome/free-solid-svg-icons/faCamera"
-import { faChartLine } from "@fortawesome/free-solid-svg-icons/faChartLine"
 import { faCheck } from "@fortawesome/free-solid-svg-icons/faCheck"
 import { faChevronDown } from "@fortawesome/free-solid-svg-icons/faChevronDown"
 import { faChevronLeft } from "@fortawesome/free-solid-svg-icons/faChevronLeft"
 import { faChevronRight } from "@fortawesome/free-solid-svg-icons/faChevronRight"
-import { faChevronUp } from "@fortawesome/free-solid-svg-icons/faChevronUp"
 import { faCircleCheck } from "@fortawesome/free-solid-svg-icons/faCircleCheck"
 import { faCircleInfo } from "@fortawesome/free-solid-svg-icons/faCircleInfo"
 import { faClipboardList } from "@fortawesome/free-solid-svg-icons/faClipboardList"
@@ -92,13 +90,11 @@ export const ICONS = {
   calendarAdd: faCalendarPlus,
   camera: faCamera,
   card: faCreditCard,
-  chart: faChartLine,
   chat: faComments,
   check: faCheck,
   checkCircle: faCircleCheck,
   clock: faClock,
   close: faXmark,
-  collapse: faChevronUp,
   comment: faComment,
   copy: faCopy,
   delete: faTrashCan,
