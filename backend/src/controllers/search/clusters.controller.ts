@@ -7,9 +7,10 @@ import { type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { runStatement } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
+import { slot } from "../../db/statement"
 import { matchingEvents } from "./matches"
 import { type SearchValues, searchValues } from "./searchValues"
-import { statementByShape } from "./statement"
+import { statementByShape } from "./statementByShape"
 
 /** In pixels: a marker's touch target, so that no two overlap. */
 const SPACING = 46
@@ -44,7 +45,7 @@ const mergeCells = (cells: Cell[]): Cluster[] => {
 /** In pixels, with the world's width and the view's centre. */
 type ViewValues = Record<"world" | "centreX" | "centreY" | "reachX" | "reachY", number>
 
-const view = (name: keyof ViewValues): SQL => sql`${sql.placeholder(name)}::float8`
+const view = (name: keyof ViewValues): SQL => sql`${slot(name)}::float8`
 const constant = (number: number): SQL => sql.raw(String(number))
 
 const MARKER_COLUMNS = sql`events.lat, events.lon, events.type, ${view("world")} * (events.lon + 180) / 360 as x, ${view("world")} *

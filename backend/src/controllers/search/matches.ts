@@ -1,12 +1,13 @@
 import { and, type SQL, sql } from "drizzle-orm"
 import { entriesSharedWith } from "../../core/permissions/people"
+import { slot } from "../../db/statement"
 import { placesLeft } from "../registrations/availability"
 import type { SearchValues } from "./searchValues"
-import type { Shape } from "./statement"
+import type { Shape } from "./statementByShape"
 
 export type SearchShape = Shape<SearchValues>
 
-export const given = (name: keyof SearchValues): SQL => sql`${sql.placeholder(name)}`
+export const given = (name: keyof SearchValues): SQL => slot(name)
 
 const NOW = given("now")
 

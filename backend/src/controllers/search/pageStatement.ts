@@ -2,10 +2,11 @@ import type { RaceSummary, SearchSort } from "@racefinder/shared/schemas/search"
 import { type SQL, sql } from "drizzle-orm"
 import { entriesSharedWith } from "../../core/permissions/people"
 import type { Statement } from "../../db/database"
+import { slot } from "../../db/statement"
 import { placesLeft } from "../registrations/availability"
 import { currentFee, fitsSearch, given, matchingEvents, type SearchShape, versine } from "./matches"
 import type { SearchValues } from "./searchValues"
-import { statementByShape } from "./statement"
+import { type Shape, statementByShape } from "./statementByShape"
 
 /** What the sort compares first, then the first start in seconds, then the id. */
 export type SortKey = [rank: number, start: number, id: string]
@@ -60,13 +61,20 @@ const FRIENDS = sql`(
     (array_agg(json_build_object('id', users.id, 'displayName', users.display_name, 'photoId', users.photo_id) order by users.search_name))[1:${FRIENDS_SHOWN}])
   from shared join users on users.id = shared.user_id where shared.event_id = page.id having count(*) > 0)`
 
+/** A subquery that gives the sort key of every match. */
+const rankedMatches = (has: Shape<PageValues>): SQL => {
+  const found = matchingEvents(has, sql`${has.byNearness ? versine : sql`0`}::float8 as rank, date_part('epoch', events.first_start_at) as start, events.id`)
+  // A join, so that a search of the whole world reads the distances in one pass.
+  return has.byPrice ? sql`(
+    select min(${currentFee})::float8 as rank, race.start, race.id from ${found} race
+    join distances on distances.event_id = race.id and ${fitsSearch(has)} group by race.id, race.start)` : found
+}
+
 const fillPage = statementByShape<PageValues>("search page", (has) => {
-  const lowestFee = sql`(select min(${currentFee}) from distances where distances.event_id = events.id and ${fitsSearch(has)})`
-  const rank = has.byNearness ? versine : has.byPrice ? lowestFee : sql`0`
-  const after = sql`where (rank, start, id) > (${sql.placeholder("afterRank")}, ${sql.placeholder("afterStart")}, ${sql.placeholder("afterId")})`
+  const after = sql`where (rank, start, id) > (${slot("afterRank")}, ${slot("afterStart")}, ${slot("afterId")})`
   return sql`
-    with matches as materialized ${matchingEvents(has, sql`${rank}::float8 as rank, date_part('epoch', events.first_start_at) as start, events.id`)},
-    page as materialized (select * from matches ${has.afterId && after} order by rank, start, id limit (select ${sql.placeholder("limit")}::int))
+    with matches as materialized ${rankedMatches(has)},
+    page as materialized (select * from matches ${has.afterId && after} order by rank, start, id limit (select ${slot("limit")}::int))
     ${has.viewerId && sql`, shared as materialized ${entriesSharedWith(VIEWER)}`}
     select counted.total, listed.* from (select count(*)::int as total from matches) counted left join (
       select page.*, race.lat, race.lon, row_to_json(race)::text as summary, ${has.viewerId ? FRIENDS : sql`null`} as friends from page, lateral (
@@ -79,5 +87,9 @@ const fillPage = statementByShape<PageValues>("search page", (has) => {
 })
 
 /** One round trip: the index alone gives the total and the page's ids, and only those rows are read in full. */
-export const pageStatement = (values: SearchValues, sort: SearchSort, limit: number, after?: SortKey): Statement =>
-  fillPage({ limit, byNearness: sort === "near", byPrice: sort === "price", afterRank: after?.[0], afterStart: after?.[1], afterId: after?.[2], ...values })
+export const pageStatement = (values: SearchValues, sort: SearchSort, limit: number, after?: SortKey): Statement => {
+  const [afterRank, afterStart, afterId] = after ?? []
+  const { name, ...statement } = fillPage({ limit, byNearness: sort === "near", byPrice: sort === "price", afterRank, afterStart, afterId, ...values })
+  // A search of the whole world is planned each time: a kept plan would look up every race's distances one by one.
+  return { name: values.starts && name, ...statement }
+}

@@ -7,7 +7,7 @@ import { onlyRow, runStatement } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { matchingEvents } from "./matches"
 import { type SearchValues, searchValues } from "./searchValues"
-import { statementByShape } from "./statement"
+import { statementByShape } from "./statementByShape"
 
 const LOOSENED: [Widening["kind"], (keyof SearchFilters)[]][] = [
   ["dates", ["from", "to"]],
