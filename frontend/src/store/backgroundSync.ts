@@ -7,7 +7,7 @@ import { claimToShow } from "./shownNotices"
 import { wipeExpiredStartLists } from "./startList"
 
 /** What a closed phone app does when the system wakes it: rebuilds its reminders, and raises what it missed. */
-export const catchUp = async (): Promise<void> => {
+const catchUp = async (): Promise<void> => {
   await restoreSession()
   await wipeExpiredStartLists()
   if (!currentCredentials() || await pushGateway.permission() !== "granted") return

@@ -1,3 +1,4 @@
+import { twoDigits } from "@racefinder/shared/rules/text"
 import { formatDayAndTime, HOUR, MINUTE, SECOND } from "@racefinder/shared/rules/time"
 import type { Registration } from "@racefinder/shared/schemas/registration"
 import Fact from "@/components/ui/Fact"
@@ -9,7 +10,7 @@ const HoldTimer = ({ hold: { holdExpiresAt, charging }, zone }: { hold: Registra
   if (charging) return <Fact small icon="clock">Your place is held while we wait for your bank.</Fact>
   if (left <= 0) return <Fact small icon="alert">Your hold has run out. You can still pay if a place is free.</Fact>
   if (left >= HOUR) return <Fact small icon="clock">Your place is held until {formatDayAndTime(expiry, zone)}</Fact>
-  const seconds = String(Math.floor(left % MINUTE / SECOND)).padStart(2, "0")
+  const seconds = twoDigits(Math.floor(left % MINUTE / SECOND))
   return <Fact small icon="clock">Your place is held for {Math.floor(left / MINUTE)}:{seconds}</Fact>
 }
 

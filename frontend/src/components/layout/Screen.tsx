@@ -11,7 +11,7 @@ import { colors, contentWidths, space, surfaces } from "@/theme"
 import OfflineBanner from "./OfflineBanner"
 import ScreenHeader, { type HeaderProps } from "./ScreenHeader"
 
-export interface ScreenProps extends HeaderProps {
+interface ScreenProps extends HeaderProps {
   width?: keyof typeof contentWidths
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean

@@ -4,7 +4,7 @@ import type { IconName } from "@/components/ui/icons"
 import { useUserId } from "@/hooks/useSession"
 import { useUnreadChats } from "@/hooks/useThreads"
 
-export interface Destination {
+interface Destination {
   label: string
   icon: IconName
   href: string

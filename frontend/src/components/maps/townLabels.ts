@@ -7,7 +7,7 @@ interface Box extends Pixel {
   halfHeight: number
 }
 
-export interface TownLabel extends Pixel {
+interface TownLabel extends Pixel {
   key: string
   name: string
   fontSize: number

@@ -4,7 +4,7 @@ import SwitchKnob from "./SwitchKnob"
 import Text from "./Text"
 import Touchable from "./Touchable"
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string
   hint?: string
   value: boolean
