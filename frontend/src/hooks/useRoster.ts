@@ -5,7 +5,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { fetchCrewLinks, fetchEarlierPlans, fetchFreeCrew, fetchRoster } from "@/services/volunteerService"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
 
-export type RosterFilter = Omit<RosterQuery, "limit" | "cursor">
+type RosterFilter = Omit<RosterQuery, "limit" | "cursor">
 
 /** The whole roster and each shift's own are kept for race morning. Searches are not. */
 export const useRoster = (eventId: string, filter: RosterFilter): PagedQuery<Page<RosterEntry> & { total: number }> =>

@@ -27,7 +27,7 @@ export const editorSchema = eventInput.omit({ startDate: true, coverId: true, co
 
 export type EditorValues = z.input<typeof editorSchema>
 export type EditorForm = ZodForm<EditorValues>
-export type DistanceValues = EditorValues["distances"][number]
+type DistanceValues = EditorValues["distances"][number]
 
 /** What the server says may not be changed. */
 export type EditorLimits = Pick<EventSetup, "whyNoFees" | "currencyLocked" | "boughtIds">

@@ -24,6 +24,8 @@ import TicketScanner from "./TicketScanner"
 const TOP = { offset: 0, animated: false }
 // The default of 21 builds hundreds of rows that a desk, which searches, never sees.
 const SCREENS_DRAWN = 7
+// Few enough to be drawn within one frame.
+const ROWS_PER_BATCH = 4
 
 const matching = (entrants: ListedEntrant[], typed: string): ListedEntrant[] => {
   const words = foldForSearch(typed).split(" ")
@@ -103,6 +105,7 @@ const Console = ({ list, scans }: { list: Roster, scans: QueuedScan[] }) => {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom }}
           windowSize={SCREENS_DRAWN}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
           ListHeaderComponent={isWide ? null : <Column gap="sm" style={{ paddingBottom: space.sm }}>{deskCard}{searched === "" && status}</Column>}
           ListEmptyComponent={<EmptyState icon="search" title="Nobody found" message={searched ? "Try part of the name, or the bib." : "Paid entries appear here."} />}
           renderItem={({ item }) => (

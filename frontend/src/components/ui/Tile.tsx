@@ -24,7 +24,7 @@ const Tile = ({ label, icon, href, alert }: Props) => (
 )
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: "30%", flexGrow: 1, minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  tile: { flexBasis: "30%", flexGrow: 1, alignItems: "center", gap: 2, paddingHorizontal: space.xs, paddingVertical: space.sm + 2 },
   text: { maxWidth: "100%" },
 })
 

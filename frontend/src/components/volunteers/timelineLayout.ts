@@ -2,7 +2,7 @@ import { HOUR, MINUTE, type Moment, timeIn } from "@racefinder/shared/rules/time
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import type { DimensionValue } from "react-native"
 
-export interface TimeAxis {
+interface TimeAxis {
   /** The start of each hour at the venue. */
   hours: number[]
   covers(moment: Moment): boolean
