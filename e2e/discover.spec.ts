@@ -1,5 +1,5 @@
 import { addDaysToDate, dateIn, instantAt } from "@racefinder/shared/rules/time"
-import { ok } from "../backend/tests/support/client"
+import { ok, PASSWORD } from "../backend/tests/support/client"
 import { BERLIN, enter, publishedRace } from "../backend/tests/support/fixtures"
 import { DESKTOP } from "./playwright.config"
 import { expect, test, testSite } from "./support/site"
@@ -88,13 +88,20 @@ test("a friend who has entered is on the card and under attending", async ({ ope
   await expect(page.getByRole("link", { name: "Femi Oak", exact: true })).toBeVisible()
 })
 
-test("a shared link opens signed out, and saving leads through Sign in", async ({ open }) => {
+test("a shared link opens signed out, and a save is made after Sign in", async ({ open }) => {
   const page = await open(site, null, `/events/${lakeside.id}`, { permissions: ["clipboard-read", "clipboard-write"] })
   await button(page, "Share").click()
   await expect(page.getByText("Link copied")).toBeVisible()
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(`${site.origin}/events/${lakeside.id}`)
   await page.getByRole("link", { name: "Save Lakeside 10K" }).click()
   await expect(page).toHaveURL(new RegExp(`sign-in.*${lakeside.id}`))
+  const runner = await site.member()
+  await page.getByRole("textbox", { name: "Email" }).fill(runner.email)
+  await page.getByRole("textbox", { name: "Password" }).fill(PASSWORD)
+  await page.keyboard.press("Enter")
+  await expect(page).toHaveURL(`/events/${lakeside.id}`)
+  await expect(chip(page, "Save Lakeside 10K")).toBeChecked()
+  await expect.poll(async () => (await ok(runner.get(`/events/${lakeside.id}`))).viewer.saved).toBe(true)
 })
 
 test("filters live in the address and are remembered, and Back keeps the scroll position", async ({ open }) => {
@@ -132,6 +139,17 @@ test("filters live in the address and are remembered, and Back keeps the scroll 
   await page.goForward()
   await expect(page.getByRole("heading", { name: "Week 25 Dash" })).toBeVisible()
   await expect(page.getByRole("dialog")).toBeHidden()
+})
+
+test("a marker low on a phone's map is lifted clear of its preview", async ({ open }) => {
+  const page = await open(site, null, `/?view=map&lat=${lakeside.lat + 0.3}&lon=${lakeside.lon}&radiusKm=40&q=Lakeside`)
+  const marker = button(page, "1 race here")
+  const before = await marker.boundingBox()
+  await marker.click()
+  await expect(card(page, "Lakeside 10K")).toBeVisible()
+  const [after, preview] = [await marker.boundingBox(), await page.getByRole("region", { name: "Races at this marker" }).boundingBox()]
+  expect(after.y).toBeLessThan(before.y)
+  expect(after.y + after.height).toBeLessThanOrEqual(preview.y)
 })
 
 test("beside the list, the map shows every match, previews a race and searches where it is dragged", async ({ open }) => {

@@ -3,8 +3,8 @@ import type { NotificationSettings } from "@racefinder/shared/schemas/push"
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query"
 import { updateAccount } from "@/services/accountService"
 import { resubscribe } from "@/services/broadcastService"
-import { removeDevice, sendTest, setMuted, setQuietHours } from "@/services/notificationService"
-import { notificationSettingsQuery } from "@/store/pushRegistration"
+import { sendTest, setMuted, setQuietHours } from "@/services/notificationService"
+import { notificationSettingsQuery, unregisterDevice } from "@/store/pushRegistration"
 import { useAction } from "./useAction"
 import { useUserId } from "./useSession"
 
@@ -19,6 +19,6 @@ export const useSetCategories = () => {
 
 export const useSetQuietHours = () => useAction(setQuietHours, { refreshes })
 export const useSetMuted = () => useAction(({ eventId, muted }: { eventId: string, muted: boolean }) => setMuted(eventId, muted), { refreshes })
-export const useRemoveDevice = () => useAction(removeDevice, { refreshes, success: "Device removed" })
+export const useRemoveDevice = () => useAction(unregisterDevice, { refreshes, success: "Device removed" })
 export const useResubscribe = () => useAction(resubscribe, { refreshes, success: "You will get their news again" })
 export const useSendTest = () => useAction(sendTest)

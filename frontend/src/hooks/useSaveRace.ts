@@ -1,10 +1,12 @@
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import type { SearchResults } from "@racefinder/shared/schemas/search"
 import type { InfiniteData } from "@tanstack/react-query"
+import { useEffect, useEffectEvent } from "react"
 import { setEventSaved } from "@/services/eventService"
 import { queryClient } from "@/store/queryClient"
 import { type Action, useAction } from "./useAction"
 import { useOfferPush } from "./usePush"
+import { useUserId } from "./useSession"
 
 // Changed in place, because refetching a long list would move it under the thumb.
 const showAsSaved = (eventId: string, saved: boolean): void => {
@@ -15,15 +17,34 @@ const showAsSaved = (eventId: string, saved: boolean): void => {
   })
 }
 
+// Kept out of the address, so that no link can save a race for whoever opens it.
+let wantedByVisitor: string | undefined
+
+export const saveAfterSignIn = (eventId: string): void => {
+  wantedByVisitor = eventId
+}
+
+const takeWish = (eventId: string): boolean => {
+  const isWanted = wantedByVisitor === eventId
+  if (isWanted) wantedByVisitor = undefined
+  return isWanted
+}
+
 /** Run it with true to save, and false to stop saving. */
 export const useSaveRace = (eventId: string): Action<boolean, unknown> => {
   const offerPush = useOfferPush()
-  return useAction((saved: boolean) => setEventSaved(eventId, saved), {
-    refreshes: [["calendar"]],
+  const save = useAction((saved: boolean) => setEventSaved(eventId, saved), {
+    refreshes: [["calendar"], ["event", eventId]],
     success: (_, saved) => saved ? "Saved to your calendar" : "No longer saved",
     onSuccess(_, saved) {
       showAsSaved(eventId, saved)
       if (saved) offerPush()
     },
   })
+  const userId = useUserId()
+  const grantWish = useEffectEvent(() => takeWish(eventId) && save.run(true))
+  useEffect(() => {
+    if (userId) grantWish()
+  }, [userId])
+  return save
 }

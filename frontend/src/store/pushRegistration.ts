@@ -3,9 +3,10 @@ import { queryOptions } from "@tanstack/react-query"
 import { localReminderKeys } from "@/device/localReminders"
 import { offlineStore } from "@/device/offlineStore"
 import { pushGateway } from "@/device/push"
-import { fetchNotificationSettings, sendPushToken } from "@/services/notificationService"
+import { fetchNotificationSettings, removeDevice, sendPushToken } from "@/services/notificationService"
 import { ACCOUNT_PREFIX } from "./offlineCache"
 import { KEPT_OFFLINE, queryClient } from "./queryClient"
+import { takeTurns } from "./takeTurns"
 
 const SENT_TOKEN = `${ACCOUNT_PREFIX}pushToken`
 
@@ -29,11 +30,12 @@ const wasRemoved = async (): Promise<boolean> => {
   return sent !== null && !devices.some(({ current }) => current) && sent === (await pushGateway.register(webPushKey))?.token
 }
 
-/** Keeps the server's record of this device up to date. A failure waits for the next start or sync. */
-export const registerDevice = async (): Promise<void> => {
-  try {
-    if (await pushGateway.permission() === "granted" && !await wasRemoved()) await sendRegistration()
-  } catch {
-    // Offline, or signed out meanwhile.
-  }
-}
+const inTurn = takeTurns()
+
+/** Keeps the server's record of this device up to date. A failure, as when offline or signed out meanwhile, waits for the next start or sync. */
+export const registerDevice = (): Promise<void> => inTurn(async () => {
+  if (await pushGateway.permission() === "granted" && !await wasRemoved()) await sendRegistration()
+}).catch(() => undefined)
+
+/** Waits for a registration that is under way, which would put the device back. */
+export const unregisterDevice = (deviceId: string): Promise<unknown> => inTurn(() => removeDevice(deviceId))

@@ -10,13 +10,14 @@ import { refetchUpcoming } from "./calendarQuery"
 import { notificationSettingsQuery, registerDevice } from "./pushRegistration"
 import { queryClient } from "./queryClient"
 import { currentCredentials } from "./session"
+import { takeTurns } from "./takeTurns"
 
 type Quieting = Pick<NotificationSettings, "mutedEvents" | "quietHours" | "timezone">
 
-let lastTurn: Promise<void> = Promise.resolve()
+const nextTurn = takeTurns()
 
 // One at a time, so that a slow rebuild cannot outlive a newer one or a sign-out. A failure is made good by the next sync.
-const inTurn = (work: () => Promise<void>): Promise<void> => lastTurn = lastTurn.then(work).catch((error: unknown) => console.warn("Reminders were not updated", error))
+const inTurn = (work: () => Promise<void>): Promise<void> => nextTurn(work).catch((error: unknown) => console.warn("Reminders were not updated", error))
 
 export const clearReminders = (): Promise<void> => inTurn(clearLocalReminders)
 

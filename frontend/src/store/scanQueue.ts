@@ -7,6 +7,7 @@ import { askToConfirm } from "./confirmation"
 import { queryClient } from "./queryClient"
 import { currentCredentials } from "./session"
 import { recordCheckIns } from "./startList"
+import { takeTurns } from "./takeTurns"
 
 export interface QueuedScan {
   userId: string
@@ -66,10 +67,10 @@ const sendWaiting = async (): Promise<ScanOutcome[]> => {
   return [...outcomes, ...await sendWaiting()]
 }
 
-let lastSending = Promise.resolve<ScanOutcome[]>([])
+const inTurn = takeTurns()
 
 /** Sends what waits, after any sending under way. If the server cannot be reached, the scans keep waiting. */
-export const sendQueuedScans = (): Promise<ScanOutcome[]> => lastSending = lastSending.then(sendWaiting).catch(() => [])
+export const sendQueuedScans = (): Promise<ScanOutcome[]> => inTurn(sendWaiting).catch(() => [])
 
 export const countUnsent = (scans: QueuedScan[]): number => scans.filter((scan) => !scan.refusal).length
 

@@ -10,6 +10,8 @@ import RaceCard from "./RaceCard"
 // Covers rounding in the cluster's mean point.
 const SLACK_KM = 0.005
 
+export const MAX_PREVIEW_HEIGHT = 230
+
 /** The races under one marker. */
 const MapPreview = ({ search, cluster, centre }: { search: SearchInput, cluster: Cluster, centre: Point | null }) => {
   const races = useRaces({ ...search, lat: cluster.lat, lon: cluster.lon, radiusKm: cluster.radiusKm + SLACK_KM })
@@ -22,7 +24,7 @@ const MapPreview = ({ search, cluster, centre }: { search: SearchInput, cluster:
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: 230, borderRadius: radius.md + space.xs, backgroundColor: colors.white, boxShadow: `0 2px 10px ${colors.outline}` },
+  panel: { maxHeight: MAX_PREVIEW_HEIGHT, borderRadius: radius.md + space.xs, backgroundColor: colors.white, boxShadow: `0 2px 10px ${colors.outline}` },
 })
 
 export default MapPreview

@@ -1,6 +1,6 @@
 import { aroundCentre } from "@racefinder/shared/rules/discoverFilters"
 import { type Circle, greatCircleKm } from "@racefinder/shared/rules/geo"
-import { clamp, kmPerPixel, MAX_ZOOM } from "@racefinder/shared/rules/mercator"
+import { type Camera, clamp, kmPerPixel, MAX_ZOOM, moveCamera, toScreen } from "@racefinder/shared/rules/mercator"
 import { MAX_RADIUS_KM } from "@racefinder/shared/rules/searchPresets"
 import { countOf } from "@racefinder/shared/rules/text"
 import { type Cluster, MAX_MAP_PIXELS, type SearchInput } from "@racefinder/shared/schemas/search"
@@ -17,13 +17,14 @@ import { type ClusterView, useClusters } from "@/hooks/useSearch"
 import { messageOf } from "@/services/api"
 import { fetchPlaceAt } from "@/services/placeService"
 import { layout } from "@/styles/layout"
-import { radius, space } from "@/theme"
-import MapPreview from "./MapPreview"
+import { radius, space, TOUCH_TARGET } from "@/theme"
+import MapPreview, { MAX_PREVIEW_HEIGHT } from "./MapPreview"
 import { NO_MATCHES } from "./words"
 
 const WHOLE_WORLD: Circle = { lat: 0, lon: 12, radiusKm: 18_000 }
 /** Races this close together share a venue, and no zoom would part them. */
 const ONE_VENUE_KM = 0.1
+const MAX_PREVIEW_WIDTH = 440
 
 const toClusterView = ({ camera, width, height }: Viewport): ClusterView =>
   ({ viewLat: camera.lat, viewLon: camera.lon, zoom: camera.zoom, width: Math.min(width, MAX_MAP_PIXELS), height: Math.min(height, MAX_MAP_PIXELS) })
@@ -36,13 +37,20 @@ const circleInView = ({ camera, width, height }: Viewport): Circle => ({
 
 const differ = (one: Circle, other: Circle): boolean => greatCircleKm(one, other) + Math.abs(one.radiusKm - other.radiusKm) > other.radiusKm / 4
 
+/** A camera that lifts the marker clear of its preview, if it needs lifting. */
+const clearOfPreview = (marker: Cluster, view: Viewport): Camera | undefined => {
+  const at = toScreen(marker, view.camera, view)
+  const lowest = Math.max(TOUCH_TARGET, view.height - space.xl - MAX_PREVIEW_HEIGHT - TOUCH_TARGET / 2)
+  return at.y > lowest && at.x < space.sm + MAX_PREVIEW_WIDTH + TOUCH_TARGET / 2 ? moveCamera(view.camera, view, at, { x: at.x, y: lowest }) : undefined
+}
+
 const RaceMap = ({ discover, search, total }: { discover: Discover, search: SearchInput, total?: number }) => {
   const { lat, lon, radiusKm } = search
   const ring = useMemo(() => lat === undefined || lon === undefined || radiusKm === undefined ? undefined : { lat, lon, radiusKm }, [lat, lon, radiusKm])
   const besideList = useIsWide()
   const [view, setView] = useState<Viewport>()
   // Each lapses with the search that it was made in.
-  const [zoomed, setZoomed] = useState<{ ring?: Circle, into: Circle }>()
+  const [zoomed, setZoomed] = useState<{ ring?: Circle, into: Circle | Camera }>()
   const [picked, setPicked] = useState<{ searchKey: string, cluster: Cluster }>()
   const searchKey = JSON.stringify(search)
   const chosen = picked?.searchKey === searchKey ? picked.cluster : undefined
@@ -55,7 +63,8 @@ const RaceMap = ({ discover, search, total }: { discover: Discover, search: Sear
   const open = (cluster: Cluster): void => {
     const staysTogether = cluster.radiusKm < ONE_VENUE_KM || view?.camera.zoom === MAX_ZOOM
     setPicked(staysTogether ? { searchKey, cluster } : undefined)
-    if (!staysTogether) setZoomed({ ring, into: { ...cluster, radiusKm: cluster.radiusKm * 1.2 } })
+    const into = staysTogether ? view && clearOfPreview(cluster, view) : { ...cluster, radiusKm: cluster.radiusKm * 1.2 }
+    if (into) setZoomed({ ring, into })
   }
   const markers = (clusters.data?.items ?? []).map((cluster) => ({
     lat: cluster.lat,
@@ -87,7 +96,7 @@ const RaceMap = ({ discover, search, total }: { discover: Discover, search: Sear
 
 const styles = StyleSheet.create({
   top: { position: "absolute", top: space.sm, left: 0, right: 0, alignItems: "center", pointerEvents: "box-none" },
-  bottom: { position: "absolute", left: space.sm, right: space.sm, bottom: space.xl, maxWidth: 440, gap: space.sm, pointerEvents: "box-none" },
+  bottom: { position: "absolute", left: space.sm, right: space.sm, bottom: space.xl, maxWidth: MAX_PREVIEW_WIDTH, gap: space.sm, pointerEvents: "box-none" },
 })
 
 export default RaceMap

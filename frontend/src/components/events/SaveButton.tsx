@@ -5,7 +5,7 @@ import { ICONS } from "@/components/ui/icons"
 import { useSurface } from "@/components/ui/surface"
 import Touchable from "@/components/ui/Touchable"
 import { useOnline } from "@/hooks/useOnline"
-import { useSaveRace } from "@/hooks/useSaveRace"
+import { saveAfterSignIn, useSaveRace } from "@/hooks/useSaveRace"
 import { useUserId } from "@/hooks/useSession"
 import { layout } from "@/styles/layout"
 import { colors, TOUCH_TARGET } from "@/theme"
@@ -16,7 +16,7 @@ interface Props {
   style?: StyleProp<ViewStyle>
 }
 
-/** A bookmark: hollow, and filled once saved. A visitor signs in first, and comes back to the race. */
+/** A bookmark: hollow, and filled once saved. A visitor signs in first, and comes back to the race saved. */
 const SaveButton = ({ race, saved, style }: Props) => {
   const save = useSaveRace(race.id)
   const online = useOnline()
@@ -24,7 +24,7 @@ const SaveButton = ({ race, saved, style }: Props) => {
   const shown = save.isPending ? !saved : saved
   const control = useUserId()
     ? { role: "checkbox" as const, "aria-checked": shown, disabled: !online, onPress: () => save.isPending || save.run(!saved) }
-    : { href: links.signIn(links.event(race.id)) }
+    : { href: links.signIn(links.event(race.id)), onPress: () => saveAfterSignIn(race.id) }
   return (
     <Touchable aria-label={`Save ${race.title}`} style={[layout.centered, { width: TOUCH_TARGET, height: TOUCH_TARGET }, style]} {...control}>
       <Svg width={22} height={22} viewBox="-32 -32 448 576" aria-hidden>

@@ -18,8 +18,8 @@ const cameraOver = ({ lat, lon, radiusKm }: Circle, { width, height }: Size): Ca
 /** Holds the camera, so that every ground behaves alike. */
 const MapFrame = ({ label: _label, focus, onView, children, ...content }: MapProps) => {
   const [size, setSize] = useState<Size>()
-  const [moved, setMoved] = useState<{ from: Circle, camera: Camera }>()
-  const camera = moved?.from === focus ? moved.camera : size && cameraOver(focus, size)
+  const [moved, setMoved] = useState<{ from: MapProps["focus"], camera: Camera }>()
+  const camera = moved?.from === focus ? moved.camera : size && ("zoom" in focus ? focus : cameraOver(focus, size))
   const move = (to: Camera): void => setMoved({ from: focus, camera: { lat: to.lat, lon: wrapLongitude(to.lon), zoom: clamp(to.zoom, MIN_ZOOM, MAX_ZOOM) } })
 
   const reportView = useEffectEvent(() => camera && size && onView?.({ camera, ...size }))

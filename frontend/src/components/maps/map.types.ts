@@ -32,7 +32,7 @@ export interface GroundProps extends MapContent, Viewport {
 export interface MapProps extends MapContent {
   label: string
   /** What to show. The map returns to it whenever this is a new object. */
-  focus: Circle
+  focus: Circle | Camera
   /** Called once the map has come to rest. */
   onView?: (view: Viewport) => void
   /** Drawn over the map. */
