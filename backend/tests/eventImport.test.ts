@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from "fflate"
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import Papa from "papaparse"
 import writeXlsx from "write-excel-file/node"
 import { readSheet } from "../src/services/spreadsheet/readSheet"
@@ -147,6 +147,12 @@ describe("a file that cannot be read says why", () => {
   ])("%s", async (words, make) => {
     expect((await upload(await make()).expect(400)).body.error.fields.file).toContain(words)
   })
+})
+
+test.each([["Fee", "F2", "#N/A"], ["Cap", "J2", "#REF!"]])("a failed formula under %s is reported, not taken for an empty cell", async (_column, address, failure) => {
+  const parts = unzipSync(await workbook([[...HEADER.split(","), "Cap"], ["Süd Lauf", "road", day("2028-03-25"), hours(9), "5 km", 0, "Berlin", 52.5, 13.4, 100]]))
+  const sheet = strFromU8(parts["xl/worksheets/sheet1.xml"]).replace(new RegExp(`<c r="${address}".*?</c>`), `<c r="${address}" t="e"><f>Other!A1</f><v>${failure}</v></c>`)
+  expect(await ok(upload(zipSync({ ...parts, "xl/worksheets/sheet1.xml": strToU8(sheet) })))).toMatchObject({ created: 0, errors: [{ row: 2, message: expect.stringContaining(failure) }] })
 })
 
 test("a workbook's dates, times and durations come out as text", async () => {

@@ -59,13 +59,17 @@ const elementsFit = (xml: string): boolean => Object.entries(MAX_ELEMENTS).every
   return count <= limit
 })
 
+const ERROR_CELL = /(<(?:[\w.-]{1,40}:)?c\s[^<>]{0,200}?\bt\s*=\s*["'])e(?=["'])/g
+
 /** The workbook's XML, packed again without compression once it is known to be of a safe size. */
 export const boundedWorkbook = (content: Buffer): Uint8Array => {
   const parts = unpack(content)
-  for (const part of parts.values()) {
+  for (const [name, part] of parts) {
     const xml = part.toString("latin1")
     if (!elementsFit(xml)) throw new UnreadableSheet("This workbook holds too much to read. Save just the one sheet as CSV")
     if (xml.includes("sheetData") && !gridFits(xml)) throw new UnreadableSheet("This workbook has too many cells, or some far outside its table. Save just the table as CSV")
+    // The reader takes a failed formula for an empty cell. As text, such as #REF!, it is reported like any other bad value.
+    if (xml.search(ERROR_CELL) >= 0) parts.set(name, Buffer.from(xml.replace(ERROR_CELL, "$1str"), "latin1"))
   }
   return zipSync(Object.fromEntries(parts), { level: 0 })
 }
