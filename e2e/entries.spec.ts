@@ -127,6 +127,8 @@ test.describe("with test cards", () => {
     await button(desk, "Refund €25").click()
     await button(desk, "Yes, withdraw").click()
     await expect(desk.getByText("No entrants yet")).toBeVisible()
+    await desk.getByText("Totals").click()
+    await expect(desk.getByText(/Place held until/)).toBeVisible()
 
     await expect(shown(page, /A place is held for you until/)).toBeVisible()
     await page.getByRole("link", { name: "Register", exact: true }).first().click()

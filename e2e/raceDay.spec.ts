@@ -98,6 +98,10 @@ test("a director checks in by search, hands out bibs, and publishes results that
 
   const spectator = await open(site, await site.member(), `/events/${race.id}/results`)
   await expect(spectator.getByText("No results yet")).toBeVisible()
+  await page.goto(`/manage/${race.id}/entrants`)
+  await page.getByRole("button", { name: /Zoë/ }).click()
+  await page.getByRole("button", { name: "Undo check-in" }).click()
+  await expect.poll(checkedIn).toEqual(["Ana"])
   await page.goto(`/manage/${race.id}/results`)
   for (const [bib, time] of [["1", "52:10"], ["2", "48:05"]]) {
     await page.getByRole("textbox", { name: "Bib", exact: true }).fill(bib)

@@ -34,6 +34,17 @@ describe("check-in", () => {
     expect((await ok(runner.get(`/registrations/${id}`))).checkedInAt).toBe("2027-03-07T07:10:00.000Z")
   })
 
+  test("a director, and nobody else, takes a check-in back, and the desks hear of it", async () => {
+    const { director, race, entries: [{ id, runner }] } = await raceWith(1)
+    const checkIn = () => scan(director, race, { registrationId: id, at: app.now().toISOString() })
+    await checkIn()
+    await runner.delete(`/registrations/${id}/check-in`).expect(403)
+    const { mark } = await ok(director.get(`/events/${race.id}/start-list`))
+    await ok(director.delete(`/registrations/${id}/check-in`))
+    expect((await ok(director.get(`/events/${race.id}/start-list`, { since: mark }))).entries).toMatchObject([{ id, checkedInAt: null }])
+    expect(await checkIn()).toMatchObject([{ status: "checkedIn" }])
+  })
+
   test("desks that send at once agree on one check-in", async () => {
     const { director, race, entries: [{ id }] } = await raceWith(1)
     await app.setClock(START)

@@ -422,6 +422,16 @@ describe("the waiting list", () => {
     expect((await enter(c, distanceId)).status).toBe("paid")
   })
 
+  test("directors see who waits, in order, and whose turn it is", async () => {
+    const { director, runners: [, b, c], race, entry, refund } = await queued()
+    await refund(entry)
+    await app.settle()
+    const first = await ok(director.get(`/events/${race.id}/waiting-list`, { limit: 1 }))
+    expect(first.items).toMatchObject([{ name: b.displayName, offerExpiresAt: expect.any(String) }])
+    expect(await ok(director.get(`/events/${race.id}/waiting-list`, { cursor: first.nextCursor }))).toMatchObject({ items: [{ name: c.displayName, offerExpiresAt: null }] })
+    await b.get(`/events/${race.id}/waiting-list`).expect(403)
+  })
+
   test("an offer that is not taken passes on, and then the place is on sale", async () => {
     const { runners: [, b, c], race, entry, distanceId, distance, refund } = await queued()
     expect((await ok(c.get(`/events/${race.id}/checkout`))).waiting).toEqual([{ distanceId, position: 2, offerExpiresAt: null }])

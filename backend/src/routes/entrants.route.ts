@@ -5,6 +5,7 @@ import { exportEntrants, listEntrants } from "../controllers/registrations/entra
 import { addEntryByHand } from "../controllers/registrations/handEntry.controller"
 import { readEntryTotals } from "../controllers/registrations/totals.controller"
 import { readEntry } from "../controllers/registrations/views"
+import { listWaiters } from "../controllers/registrations/waiters.controller"
 import { route } from "./route"
 
 export const entrantRoutes = [
@@ -14,6 +15,7 @@ export const entrantRoutes = [
   route(entrantsApi.exportCsv, async ({ deps, user, params, query }) =>
     ({ content: await exportEntrants(deps, user, params.id, query), contentType: "text/csv; charset=utf-8", fileName: "entrants.csv" })),
   route(entrantsApi.totals, ({ deps, user, params }) => readEntryTotals(deps, user, params.id)),
+  route(entrantsApi.listWaiters, ({ deps, user, params, query }) => listWaiters(deps, user, params.id, query)),
   route(entrantsApi.listCodes, ({ deps, user, params, query }) => listDiscountCodes(deps, user, params.id, query)),
   route(entrantsApi.createCode, ({ deps, user, params, body }) => createDiscountCode(deps, user, params.id, body)),
   route(entrantsApi.endCode, ({ deps, user, params }) => endDiscountCode(deps, user, params.id, params.codeId)),

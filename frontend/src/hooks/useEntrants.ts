@@ -1,7 +1,7 @@
 import type { Page } from "@racefinder/shared/schemas/common"
-import type { DiscountCode, EntrantFilter, EntrantPage, EntryTotals } from "@racefinder/shared/schemas/entrant"
+import type { DiscountCode, EntrantFilter, EntrantPage, EntryTotals, Waiter } from "@racefinder/shared/schemas/entrant"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { fetchDiscountCodes, fetchEntrants, fetchEntryTotals } from "@/services/entrantService"
+import { fetchDiscountCodes, fetchEntrants, fetchEntryTotals, fetchWaiters } from "@/services/entrantService"
 import { type Action, useAction } from "./useAction"
 import { type PagedQuery, usePagedQuery } from "./usePagedQuery"
 
@@ -9,6 +9,8 @@ export const useEntrants = (eventId: string, filter: EntrantFilter): PagedQuery<
   usePagedQuery(["entrants", eventId, "list", filter], (cursor) => fetchEntrants(eventId, { ...filter, cursor, limit: 100 }), { keepsPrevious: true })
 
 export const useEntryTotals = (eventId: string): UseQueryResult<EntryTotals> => useQuery({ queryKey: ["entrants", eventId, "totals"], queryFn: () => fetchEntryTotals(eventId) })
+
+export const useWaiters = (eventId: string): PagedQuery<Page<Waiter>> => usePagedQuery(["entrants", eventId, "waiters"], (cursor) => fetchWaiters(eventId, cursor))
 
 export const useDiscountCodes = (eventId: string): PagedQuery<Page<DiscountCode>> => usePagedQuery(["entrants", eventId, "codes"], (cursor) => fetchDiscountCodes(eventId, cursor))
 

@@ -7,6 +7,7 @@ export const fetchEntrantsCsv = (id: string, query: QueryOf<typeof api.exportCsv
 export const addEntrant = (id: string, body: BodyOf<typeof api.add>) => request(api.add, { params: { id }, body })
 export const numberBibs = (id: string, body: BodyOf<typeof api.numberBibs>) => request(api.numberBibs, { params: { id }, body })
 export const fetchEntryTotals = (id: string) => request(api.totals, { params: { id } })
+export const fetchWaiters = (id: string, cursor?: string) => request(api.listWaiters, { params: { id }, query: { cursor } })
 export const fetchDiscountCodes = (id: string, cursor?: string) => request(api.listCodes, { params: { id }, query: { cursor } })
 export const createDiscountCode = (id: string, body: BodyOf<typeof api.createCode>) => request(api.createCode, { params: { id }, body })
 export const endDiscountCode = (id: string, codeId: string) => request(api.endCode, { params: { id, codeId } })

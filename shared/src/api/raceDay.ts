@@ -12,6 +12,7 @@ export const raceDayApi = {
     method: "post", path: "/events/:id/check-ins", summary: "Check runners in; the earliest time wins", access: "member",
     body: scansInput, reply: pageOf(scanOutcome),
   }),
+  undoCheckIn: endpoint({ method: "delete", path: "/registrations/:id/check-in", summary: "Take back a check-in", access: "member", reply: acknowledgement }),
   collectMerch: endpoint({
     method: "put", path: "/registrations/:id/merch-collected", summary: "Mark merchandise as collected, or not", access: "member",
     body: z.object({ collected: z.boolean() }), reply: acknowledgement,

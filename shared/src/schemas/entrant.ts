@@ -83,3 +83,6 @@ export const discountCode = z.object({
   uses: z.int(),
 })
 export type DiscountCode = z.output<typeof discountCode>
+
+export const waiter = z.object({ id: z.int(), name: z.string(), distanceName: z.string(), joinedAt: timestamp, offerExpiresAt: timestamp.nullable() })
+export type Waiter = z.output<typeof waiter>

@@ -6,6 +6,7 @@ import type * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { conflict, found } from "../../core/errors"
 import { requireCheckInPower, requireCheckInRole } from "../../core/permissions/checkIn"
+import { requireDirector } from "../../core/permissions/events"
 import { isAnyOf } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { registrations } from "../../db/schema/registrations"
@@ -46,6 +47,16 @@ export const checkIn = ({ db, clock, live }: Deps, user: UserRow, eventId: strin
   }
   return { items, nextCursor: null }
 })
+
+/** For directors alone, because it lets the runner cancel or switch again. */
+export const undoCheckIn = async ({ db, live }: Deps, user: UserRow, registrationId: string): Promise<void> => {
+  const thisEntry = eq(registrations.id, registrationId)
+  const { eventId, userId } = found(await db.select({ eventId: registrations.eventId, userId: registrations.userId }).from(registrations).where(thisEntry), "entry")
+  await requireDirector(db, user, eventId)
+  await db.update(registrations).set({ checkedInAt: null }).where(thisEntry)
+  live.touchEvent(db, eventId, "entrants")
+  if (userId) live.touchUsers(db, [userId], "registrations")
+}
 
 export const markMerchCollected = async ({ db, clock, live }: Deps, user: UserRow, registrationId: string, collected: boolean): Promise<void> => {
   const thisEntry = eq(registrations.id, registrationId)

@@ -10,6 +10,7 @@ import Row from "@/components/ui/Row"
 import Sheet from "@/components/ui/Sheet"
 import { useEntrantAction } from "@/hooks/useEntrants"
 import { useToast } from "@/hooks/useToast"
+import { undoCheckIn } from "@/services/raceDayService"
 import { refundRegistration, retryRefund } from "@/services/registrationService"
 import { askToConfirm } from "@/store/confirmation"
 import EditEntrantSheet from "./EditEntrantSheet"
@@ -29,6 +30,7 @@ const EntrantSheet = ({ entrant, event, onClose }: { entrant: Entrant, event: Ev
     toast(state ? `${athleteName} has been refunded.` : `${athleteName} has been removed.`)
     onClose()
   })
+  const undo = useEntrantAction(event.id, () => undoCheckIn(id).then(onClose), `${athleteName} is no longer checked in.`)
 
   const amount = formatMoney(amountCents, event.currency)
   const confirmRefund = async (): Promise<void> => {
@@ -40,6 +42,7 @@ const EntrantSheet = ({ entrant, event, onClose }: { entrant: Entrant, event: Ev
   const footer = (
     <>
       {isOwed && <Button label="Try the refund again" icon="refresh" writes busy={refund.isPending} onPress={() => refund.run(retryRefund)} />}
+      {entrant.checkedInAt && <Button label="Undo check-in" variant="plain" writes busy={undo.isPending} onPress={() => undo.run()} />}
       {entrant.status === "paid" && !entrant.refundRequestedAt && (
         <Row wrap>
           <Button label="Edit" icon="edit" variant="secondary" writes onPress={() => setEditing(true)} style={GROWS} />

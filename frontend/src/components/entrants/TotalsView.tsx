@@ -9,8 +9,9 @@ import EntriesChart from "./EntriesChart"
 import EntryFigures, { moneyLabel } from "./EntryFigures"
 import RefundsOwedNotice from "./RefundsOwedNotice"
 import Tally from "./Tally"
+import WaitersCard from "./WaitersCard"
 
-const TotalsView = ({ event: { id, currency } }: { event: EventDetail }) => (
+const TotalsView = ({ event, event: { id, currency } }: { event: EventDetail }) => (
   <Loaded query={useEntryTotals(id)}>
     {(totals) => (
       <Panes
@@ -33,6 +34,7 @@ const TotalsView = ({ event: { id, currency } }: { event: EventDetail }) => (
         side={<>
           <Tally title="Shirt sizes" rows={totals.shirtSizes.map(({ size, count }) => [size, formatCount(count)])} />
           <Tally title="Merchandise sold" rows={totals.merch.map(({ name, size, qty }) => [size ? `${name} (${size})` : name, formatCount(qty)])} />
+          {totals.waiting > 0 && <WaitersCard event={event} />}
         </>}
       />
     )}
