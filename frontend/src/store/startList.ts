@@ -15,9 +15,12 @@ const readStored = async (eventId: string): Promise<Roster | null> => {
   return stored && new Date(stored.keepUntil) > new Date() ? stored : null
 }
 
-/** The device's copy of an event's start list, which is what the console shows, online or not. */
+/**
+ * The device's copy of an event's start list, which is what the console shows, online or not. It is read from storage
+ * only once, because a second read could overwrite a change that has yet to be stored.
+ */
 export const storedStartList = (eventId: string) =>
-  ({ queryKey: ["storedStartList", eventId], queryFn: () => readStored(eventId), networkMode: "always", staleTime: Infinity, structuralSharing: false }) as const
+  ({ queryKey: ["storedStartList", eventId], queryFn: () => readStored(eventId), networkMode: "always", staleTime: "static", structuralSharing: false }) as const
 
 const wipe = async (eventId: string): Promise<void> => {
   queryClient.setQueryData(storedStartList(eventId).queryKey, null)
@@ -33,10 +36,14 @@ const change = async (eventId: string, update: (list: Roster | null) => Roster |
   await offlineStore.setItem(LIST_PREFIX + eventId, JSON.stringify(list))
 }
 
-const merge = (known: RosterEntry[], changed: RosterEntry[]): RosterEntry[] => {
+/** The reply may have been read just before a check-in that this device has had confirmed since it asked. */
+const merge = (known: RosterEntry[], changed: RosterEntry[], whenAsked: RosterEntry[]): RosterEntry[] => {
   const byId = new Map(known.map((entry) => [entry.id, entry]))
-  // A reply may have been read just before a check-in that this device has since had confirmed.
-  for (const entry of changed) byId.set(entry.id, { ...entry, checkedInAt: entry.checkedInAt ?? byId.get(entry.id)?.checkedInAt ?? null })
+  const inBefore = new Set(whenAsked.filter((entry) => entry.checkedInAt).map((entry) => entry.id))
+  for (const entry of changed) {
+    const confirmedSince = inBefore.has(entry.id) ? null : byId.get(entry.id)?.checkedInAt
+    byId.set(entry.id, { ...entry, checkedInAt: entry.checkedInAt ?? confirmedSince ?? null })
+  }
   return [...byId.values()]
 }
 
@@ -49,7 +56,7 @@ export const refreshStartList = async (eventId: string, since?: string): Promise
     throw error
   })
   // A reply that arrives after signing out must not put the list back.
-  if (currentCredentials() === asker) await change(eventId, (list) => ({ ...fresh, entries: merge(list?.entries ?? [], fresh.entries) }))
+  if (currentCredentials() === asker) await change(eventId, (list) => ({ ...fresh, entries: merge(list?.entries ?? [], fresh.entries, stored?.entries ?? []) }))
   return fresh.mark
 }
 

@@ -5,12 +5,12 @@ import { volunteersApi } from "@racefinder/shared/api/volunteers"
 import { links } from "@racefinder/shared/rules/links"
 import { ticketText } from "@racefinder/shared/rules/ticket"
 import { HOUR, shifted } from "@racefinder/shared/rules/time"
-import { onlineManager } from "@tanstack/react-query"
+import { onlineManager, QueryObserver } from "@tanstack/react-query"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { defineTask } from "expo-task-manager"
 import { offlineStore } from "@/device/offlineStore"
 import { request } from "@/services/api"
-import { fetchStartList } from "@/services/raceDayService"
+import { fetchStartList, undoCheckIn } from "@/services/raceDayService"
 import { cancelShift } from "@/services/volunteerService"
 import "@/store/backgroundSync"
 import { calendarKey, refetchUpcoming } from "@/store/calendarQuery"
@@ -19,7 +19,7 @@ import { restoreOfflineCache } from "@/store/offlineCache"
 import { queryClient } from "@/store/queryClient"
 import { readScans, sendQueuedScans } from "@/store/scanQueue"
 import { closeSession, currentCredentials, openSession, restoreSession } from "@/store/session"
-import { refreshStartList } from "@/store/startList"
+import { refreshStartList, storedStartList } from "@/store/startList"
 import { ATHLETE, raceInput } from "../../../../../backend/tests/support/fixtures"
 import { openApp } from "../../../../tests/support/openApp"
 
@@ -163,4 +163,35 @@ test("a start list that arrives after signing out is not stored", async () => {
   jest.spyOn(service, "fetchStartList").mockImplementation(() => closeSession({ expired: false }).then(() => list))
   await refreshStartList(eventId)
   expect(await storedLists()).toEqual([])
+})
+
+const heldList = (eventId: string) => queryClient.getQueryData(storedStartList(eventId).queryKey)
+
+test("a reconnection while the list is on its way does not put the older copy back", async () => {
+  const { eventId } = await atTheDesk()
+  const stopWatching = new QueryObserver(queryClient, storedStartList(eventId)).subscribe(() => undefined)
+  let finishReading
+  const slowRead = new Promise((resolve) => finishReading = resolve)
+  jest.spyOn(offlineStore, "getItem").mockImplementation(() => slowRead)
+  const reconnection = queryClient.invalidateQueries()
+  await refreshStartList(eventId)
+  finishReading(null)
+  await reconnection
+  stopWatching()
+  expect(heldList(eventId)).toMatchObject({ entries: [{ name: "Ana Entrant" }] })
+})
+
+test("a check-in outlasts a reply read before it, and goes when a director takes it back", async () => {
+  const { eventId, director, ticket } = await atTheDesk()
+  await openSession(director)
+  await refreshStartList(eventId)
+  const earlier = await fetchStartList(eventId)
+  jest.spyOn(jest.requireActual("@/services/raceDayService"), "fetchStartList")
+    .mockImplementationOnce(() => checkInLocally(ticket).then(sendQueuedScans).then(() => earlier))
+  await refreshStartList(eventId)
+  expect(heldList(eventId)).toMatchObject({ entries: [{ checkedInAt: expect.any(String) }] })
+
+  await undoCheckIn(ticket.registrationId)
+  await refreshStartList(eventId)
+  expect(heldList(eventId)).toMatchObject({ entries: [{ checkedInAt: null }] })
 })
