@@ -194,9 +194,16 @@ test.describe("with an operator's gateway", () => {
 
   test("the card is entered on the gateway's own page", async ({ open }) => {
     const runner = await site.member()
-    const page = await open(site, runner, `/checkout/${(await publishedRace(await site.member())).id}`)
+    const page = await open(site, runner, "/api/health")
+    let answerSlowly
+    const slowAnswer = new Promise((resolve) => answerSlowly = resolve)
+    await page.route("**/api/site", (route) => slowAnswer.then(() => route.continue()))
+    await page.goto(`/checkout/${(await publishedRace(await site.member())).id}`)
     await fillAthlete(page)
     await button(page, "Continue to payment").click()
+    // Until the app knows how this server takes cards.
+    await expect(button(page, "Pay €25")).toBeDisabled()
+    answerSlowly()
     const [popup] = await Promise.all([page.waitForEvent("popup"), button(page, "Pay €25").click()])
     await popup.getByRole("link", { name: "Confirm 2500" }).click()
     await expect(ticketCode(page)).toBeVisible()

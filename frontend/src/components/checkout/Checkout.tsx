@@ -6,6 +6,7 @@ import { useState } from "react"
 import { standingIn } from "@/components/entries/standing"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
+import { useSite } from "@/hooks/useSite"
 import { useToast } from "@/hooks/useToast"
 import { useOfferPush } from "@/hooks/usePush"
 import { useZodForm } from "@/hooks/useZodForm"
@@ -30,6 +31,8 @@ const Checkout = (props: Props) => {
   const { event, state } = props
   const toast = useToast()
   const offerPush = useOfferPush()
+  // Fetched now, so that the payment step opens with its card form.
+  useSite()
   const first = firstChoice(props)
   const [hold, setHold] = useState(() => first && standingIn(event, first, state, new Date()).hold)
   const [paying, setPaying] = useState(hold !== undefined)

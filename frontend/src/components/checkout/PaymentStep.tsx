@@ -56,7 +56,7 @@ const PaymentStep = ({ event, hold: firstCopy, onChangeOrder, onPaid }: Props) =
       distanceName={hold.distance.name}
       order={hold}
       hold={hold}
-      button={<SubmitButton control={payment.form.control} label={label} icon="lock" disabled={charging} onPress={pay} />}
+      button={<SubmitButton control={payment.form.control} label={label} icon="lock" disabled={charging || payment.method === "loading"} onPress={pay} />}
       orderActions={(
         <Row wrap justify="space-between">
           <Button label="Change order" icon="edit" variant="plain" disabled={charging} onPress={onChangeOrder} />

@@ -41,10 +41,11 @@ const SwitchSheet = ({ entry, event, onClose }: Props) => {
     toast("Your distance has been switched.")
     onClose()
   })
+  const isReady = distanceId !== "" && payment.method !== "loading"
   const label = expectedCents > 0 ? `Pay ${formatMoney(expectedCents, event.currency)} and switch` : "Switch"
 
   return (
-    <Sheet title="Switch distance" onClose={onClose} footer={<SubmitButton control={payment.form.control} label={label} disabled={distanceId === ""} onPress={submit} />}>
+    <Sheet title="Switch distance" onClose={onClose} footer={<SubmitButton control={payment.form.control} label={label} disabled={!isReady} onPress={submit} />}>
       <Text tone="muted">You keep your {entry.distance.name} place until the switch is done.</Text>
       <Loaded query={options}>
         {({ items }) => (
