@@ -41,9 +41,17 @@ const securityHeaders = ({ settings, publicUrl }: Deps): RequestHandler => {
 // The quickest settings: on JSON the slower ones save little. The web build is compressed ahead of time.
 const compressReplies = compression({ threshold: 2048, level: 1, brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } })
 
-const allowDevelopmentOrigins = cors({
-  origin: (origin, allow) => allow(null, origin !== undefined && URL.canParse(origin) && isPrivateHost(new URL(origin).hostname)),
-})
+const allowCrossOrigin = cors({ origin: true })
+
+/** Local mode answers only to private names, and lets Expo's development server call it. */
+const guardLocalMode = (deps: Deps): RequestHandler => (request, response, next) => {
+  const { host, origin } = request.headers
+  requireAllowedHost(deps, host)
+  const forwardedHost = request.get("x-forwarded-host")
+  if (forwardedHost !== undefined) requireAllowedHost(deps, forwardedHost)
+  if (origin !== undefined && URL.canParse(origin) && isPrivateHost(new URL(origin).hostname)) allowCrossOrigin(request, response, next)
+  else next()
+}
 
 /**
  * Options for `createServer`. Express swaps the prototype of every request and response, which slows all the code
@@ -62,13 +70,7 @@ export const setUpApp = (app: Express, deps: Deps): Express => {
   let openApiDocument: object | undefined
 
   app.use(securityHeaders(deps), compressReplies)
-  if (!deps.settings.production) {
-    app.use(allowDevelopmentOrigins, (request, _response, next) => {
-      requireAllowedHost(deps, request.get("host"))
-      requireAllowedHost(deps, request.get("x-forwarded-host"))
-      next()
-    })
-  }
+  if (!deps.settings.production) app.use(guardLocalMode(deps))
   app.get("/api/openapi.json", (_request, response) => {
     response.json(openApiDocument ??= buildOpenApiDocument(allRoutes.map(({ endpoint }) => endpoint)))
   })

@@ -6,6 +6,7 @@ import sharp from "sharp"
 import supertest from "supertest"
 import { ok } from "./support/client"
 import { BERLIN, draftRace, enter, publishedRace } from "./support/fixtures"
+import { uploadPhoto } from "./support/photos"
 import { testServer } from "./support/testServer"
 
 const webDir = mkdtempSync(path.join(tmpdir(), "racefinder-web-"))
@@ -134,8 +135,10 @@ describe("search", () => {
   })
 
   test("the JSON that the database writes has the schema's fields and no others, and a title stays text in it", async () => {
-    const title = "\"}],\\ </b> Łódź 🏃"
     const [friend, follower] = [await server.signUp("Femi"), await server.signUp()]
+    const { id: photoId } = await uploadPhoto(friend)
+    await ok(friend.patch("/users/me", { photoId }))
+    const title = `"}],\\ Łódź 🏃 "photoUrl":"${photoId}/${friend.id}"`
     await ok(follower.put(`/users/${friend.id}/follow`))
     const race = await publishedRace(director, { title, distances: [run(5000, 0, { cap: 5 }), run(10_000)] })
     await ok(friend.patch(`/registrations/${(await enter(friend, race.distances[0].id)).id}`, { showToFollowers: true }))
@@ -144,6 +147,7 @@ describe("search", () => {
       const page = await ok(asker.get("/events", { ...HERE, sort: "near", limit: 1 }))
       expect(page).toStrictEqual(searchResults.parse(page))
       expect(page).toMatchObject({ total: 2, items: [{ title, friendCount }] })
+      for (const { photoUrl } of page.items[0].friends) await supertest(server.origin).get(photoUrl).expect(200).expect("Content-Type", "image/jpeg")
     }
   })
 

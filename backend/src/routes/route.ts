@@ -29,7 +29,7 @@ export interface Call<E extends Endpoint> {
   file: E extends { upload: object } ? UploadedFile : undefined
 }
 
-type Outcome<Reply> = Reply extends z.ZodType<{ ok: true }> ? (z.input<Reply> | void) : Reply extends z.ZodType ? z.input<Reply> | JsonText<z.output<Reply>> : FileReply
+type Outcome<Reply> = Reply extends z.ZodType<{ ok: true }> ? (z.input<Reply> | void) : Reply extends z.ZodType ? z.input<Reply> | JsonText : FileReply
 
 export interface Route {
   endpoint: Endpoint

@@ -1,32 +1,23 @@
-import type { RaceSummary, SearchSort } from "@racefinder/shared/schemas/search"
+import type { SearchSort } from "@racefinder/shared/schemas/search"
 import { type SQL, sql } from "drizzle-orm"
 import { entriesSharedWith } from "../../core/permissions/people"
 import type { Statement } from "../../db/database"
 import { slot } from "../../db/statement"
-import { placesLeft } from "../registrations/availability"
-import { currentFee, fitsSearch, given, matchingEvents, type SearchShape, versine } from "./matches"
+import { currentFee, fitsSearch, given, matchingEvents, versine } from "./matches"
+import { raceSummary } from "./raceJson"
 import type { SearchValues } from "./searchValues"
 import { type Shape, statementByShape } from "./statementByShape"
 
 /** What the sort compares first, then the first start in seconds, then the id. */
 export type SortKey = [rank: number, start: number, id: string]
 
-export type StoredSummary = Omit<RaceSummary, "distanceKm" | "friends" | "friendCount">
-
-export interface RaceRow {
+export interface PageRow {
   total: number
-  rank: number
-  start: number
-  id: string
-  lat: number
-  lon: number
-  /** A `StoredSummary` as JSON. */
-  summary: string
-  friends: { count: number, first: { id: string, displayName: string, photoId: string | null }[] } | null
+  /** The page's races as a JSON array. */
+  races: string
+  /** Of the page's last race, if more follow. */
+  lastKey: SortKey | null
 }
-
-/** An empty page still has a row for the total. */
-export type PageRow = RaceRow | { total: number, id: null }
 
 interface PageValues extends SearchValues {
   limit: number
@@ -36,30 +27,6 @@ interface PageValues extends SearchValues {
   afterStart?: number
   afterId?: string
 }
-
-const FRIENDS_SHOWN = sql.raw("3")
-const VIEWER = given("viewerId")
-
-// The colons are quoted, or pgbench would read ":MI" as a variable.
-const isoText = (column: SQL): SQL => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')`
-
-const distancesColumn = (has: SearchShape): SQL => sql`(
-  select json_agg(listed) from (
-    select distances.id, distances.name, distances.meters, ${isoText(sql`distances.start_time`)} as "startTime", distances.fee_cents as "feeCents",
-      ${currentFee} as "currentFeeCents", distances.cap, distances.registered_count as "registeredCount",
-      ${placesLeft(given("now"))} as "placesLeft", ${fitsSearch(has)} as "fitsSearch"
-    from distances where distances.event_id = events.id order by distances.meters, distances.position
-  ) listed) as distances`
-
-const VISITOR_COLUMNS = sql`false as saved, false as entered`
-const MEMBER_COLUMNS = sql`
-  exists (select 1 from saves where saves.user_id = ${VIEWER} and saves.event_id = events.id) as saved,
-  exists (select 1 from registrations own where own.user_id = ${VIEWER} and own.event_id = events.id and own.status = 'paid') as entered`
-
-const FRIENDS = sql`(
-  select json_build_object('count', count(*), 'first',
-    (array_agg(json_build_object('id', users.id, 'displayName', users.display_name, 'photoId', users.photo_id) order by users.search_name))[1:${FRIENDS_SHOWN}])
-  from shared join users on users.id = shared.user_id where shared.event_id = page.id having count(*) > 0)`
 
 /** A subquery that gives the sort key of every match. */
 const rankedMatches = (has: Shape<PageValues>): SQL => {
@@ -71,19 +38,17 @@ const rankedMatches = (has: Shape<PageValues>): SQL => {
 }
 
 const fillPage = statementByShape<PageValues>("search page", (has) => {
-  const after = sql`where (rank, start, id) > (${slot("afterRank")}, ${slot("afterStart")}, ${slot("afterId")})`
+  const isAhead = has.afterId ? sql`(rank, start, id) > (${slot("afterRank")}, ${slot("afterStart")}, ${slot("afterId")})` : sql`true`
+  const limit = sql`(select ${slot("limit")}::int)`
   return sql`
     with matches as materialized ${rankedMatches(has)},
-    page as materialized (select * from matches ${has.afterId && after} order by rank, start, id limit (select ${slot("limit")}::int))
-    ${has.viewerId && sql`, shared as materialized ${entriesSharedWith(VIEWER)}`}
-    select counted.total, listed.* from (select count(*)::int as total from matches) counted left join (
-      select page.*, race.lat, race.lon, row_to_json(race)::text as summary, ${has.viewerId ? FRIENDS : sql`null`} as friends from page, lateral (
-        select events.id, events.title, events.type, events.status,
-          events.start_date as "startDate", events.timezone, events.lat, events.lon, events.place_label as "placeLabel", events.currency,
-          ${isoText(sql`events.registration_closes_at`)} as "registrationClosesAt", ${distancesColumn(has)}, ${has.viewerId ? MEMBER_COLUMNS : VISITOR_COLUMNS}
-        from events where events.id = page.id offset 0
-      ) race) listed on true
-    order by rank, start, id`
+    page as materialized (select * from matches where ${isAhead} order by rank, start, id limit ${limit})
+    ${has.viewerId && sql`, shared as materialized ${entriesSharedWith(given("viewerId"))}`}
+    select count(*)::int as total,
+      (select coalesce(json_agg(race order by page.rank, page.start, page.id), '[]')::text from page, lateral ${raceSummary(has, sql`page.id`)} race) as races,
+      case when count(*) filter (where ${isAhead}) > ${limit}
+        then (select json_build_array(rank, start, id) from page order by rank desc, start desc, id desc limit 1) end as "lastKey"
+    from matches`
 })
 
 /** One round trip: the index alone gives the total and the page's ids, and only those rows are read in full. */
