@@ -39,7 +39,8 @@ const securityHeaders = ({ settings, publicUrl }: Deps): RequestHandler => {
 }
 
 // The quickest settings: on JSON the slower ones save little. The web build is compressed ahead of time.
-const compressReplies = compression({ threshold: 2048, level: 1, brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } })
+const QUICK_BROTLI = { [zlib.BROTLI_PARAM_QUALITY]: 1, [zlib.BROTLI_PARAM_LGWIN]: 16 }
+const compressReplies = compression({ threshold: 2048, level: 1, brotli: { params: QUICK_BROTLI } })
 
 const allowCrossOrigin = cors({ origin: true })
 
