@@ -42,7 +42,8 @@ for (const role of new Set(PAGES.map((entry) => entry.role))) {
 
       for (const size of [DESKTOP, SMALL_PHONE]) {
         await page.setViewportSize(size)
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] }).analyze()
+        // The region rule is slow, and never rated serious.
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] }).disableRules("region").analyze()
         note(violations.filter(({ impact }) => ["serious", "critical"].includes(impact)).map(({ id, nodes }) => `${id} at ${size.width} px: ${nodes[0].html.slice(0, 300)}`))
         note([...await page.evaluate(textOffScreen), ...await page.evaluate(outOfKeyboardReach)])
       }

@@ -1,7 +1,8 @@
 module.exports = (api) => {
-  api.cache(true)
+  // The tests replace the animation libraries, so their worklets need no compiling.
+  const worklets = !api.env("test")
   return {
-    presets: ["babel-preset-expo"],
+    presets: [["babel-preset-expo", { worklets, reanimated: worklets }]],
     env: {
       // Bundles only the Paper components that are used.
       production: { plugins: ["react-native-paper/babel"] },

@@ -34,7 +34,11 @@ const variables = z.object({
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
 })
 
-export type Settings = z.output<typeof variables> & { production: boolean }
+export type Settings = z.output<typeof variables> & {
+  production: boolean
+  /** bcrypt's cost. No variable sets it, so that it cannot be lowered by mistake. */
+  passwordCost: number
+}
 
 /** A problem that the operator has to fix, shown without a stack trace. */
 export class StartupError extends Error {}
@@ -61,7 +65,7 @@ export const readSettings = (environment: NodeJS.ProcessEnv): Settings => {
 
   const { NODE_ENV, PUBLIC_URL } = parsed.data
   const production = NODE_ENV === "production" || (PUBLIC_URL !== undefined && !isPrivateHost(new URL(PUBLIC_URL).hostname))
-  const settings = { ...parsed.data, production }
+  const settings = { ...parsed.data, production, passwordCost: 10 }
   const conflicts = conflictsIn(settings)
   if (conflicts.length > 0) throw unusable(conflicts)
   return settings

@@ -6,7 +6,7 @@ import { promisify } from "node:util"
 import * as tar from "tar"
 import { clientFor, ok } from "./support/client"
 import { freshDatabaseUrl } from "./support/freshDatabase"
-import { BUILT_SERVER, spawnServer } from "./support/serverProcess"
+import { BUILT_SERVER, QUICK_START, spawnServer } from "./support/serverProcess"
 import { eventually } from "./support/socket"
 import { onPostgres } from "./support/testServer"
 
@@ -19,7 +19,7 @@ afterAll(() => rmSync(scratch, { recursive: true }))
 let places = 0
 const emptyPlace = async () => ({ DATA_DIR: path.join(scratch, `data-${places++}`), ...onPostgres && { DATABASE_URL: await freshDatabaseUrl() } })
 
-const command = (env, ...args) => promisify(execFile)(process.execPath, [BUILT_SERVER, ...args], { env })
+const command = (env, ...args) => promisify(execFile)(process.execPath, [...QUICK_START, BUILT_SERVER, ...args], { env })
 
 const contentsOf = async (file) => {
   const folder = mkdtempSync(path.join(scratch, "open-"))

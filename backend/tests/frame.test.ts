@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm"
 import supertest from "supertest"
+import { hashPassword } from "../src/controllers/accounts/passwordHash"
 import { sendMail } from "../src/core/mail"
 import { readSettings } from "../src/settings"
 import { ok } from "./support/client"
@@ -10,6 +11,10 @@ import { testServer } from "./support/testServer"
 const app = testServer()
 
 describe("settings", () => {
+  test("passwords are hashed at a cost of 10, whatever the environment says", async () => {
+    expect(await hashPassword({ settings: readSettings({ passwordCost: "4" }) }, "a password")).toMatch(/^\$2b\$10\$/)
+  })
+
   test("a public address means production, which names what it lacks", () => {
     expect(() => readSettings({ PUBLIC_URL: "https://races.example.org", RATE_LIMITS: "off" }))
       .toThrow(/DATABASE_URL is required[^]*SMTP_URL is required[^]*RATE_LIMITS=off is refused/)

@@ -49,7 +49,8 @@ export const testServer = ({ env = {}, settings = {} }: Options = {}) => {
       DATABASE_URL: onPostgres ? await freshDatabaseUrl() : undefined,
       ...typeof env === "function" ? await env() : env,
     })
-    server = await startServer({ ...checked, ...settings }, {
+    // At their real cost, the hashes of the tests' thousands of accounts would take minutes.
+    server = await startServer({ ...checked, passwordCost: 4, ...settings }, {
       clock: { now: () => new Date(now) },
       log: createLog("warn", { write: (entry) => logged.push(JSON.parse(entry)) }),
       database: onPostgres ? undefined : await inMemoryDatabase(),

@@ -33,7 +33,7 @@ export const requestReset = async (deps: Deps, ip: string, email: string): Promi
 export const resetPassword = async (deps: Deps, { token, password }: z.output<typeof passwordReset>): Promise<SignedInView> => {
   const claims = deps.signer.verify<StampedClaims>(PURPOSE, token)
   if (!claims) throw linkExpired()
-  const passwordHash = await hashPassword(password)
+  const passwordHash = await hashPassword(deps, password)
   return deps.db.transaction(async (tx) => {
     const user = await lockStampedUser(tx, claims)
     // The link proves who owns the address. Whoever made the account without that proof keeps no way in.
@@ -51,7 +51,7 @@ interface Caller {
 
 export const changePassword = async (deps: Deps, { user, sessionId, ip }: Caller, { currentPassword = "", password }: z.output<typeof passwordChange>): Promise<void> => {
   if (user.passwordHash) await requirePassword(deps, user, ip, currentPassword, "currentPassword")
-  const passwordHash = await hashPassword(password)
+  const passwordHash = await hashPassword(deps, password)
   await deps.db.transaction(async (tx) => {
     await changeUser(deps, tx, user.id, { passwordHash })
     await endAllSessions(deps, tx, user.id, sessionId)

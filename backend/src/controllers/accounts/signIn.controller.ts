@@ -16,7 +16,7 @@ export const signUp = async (deps: Deps, ip: string, { email, password, displayN
   const holder = await userByEmail(deps.db, email)
   if (holder) throw emailTaken(holder)
   if (deps.settings.production) await throttleMailTo(deps, email)
-  const passwordHash = await hashPassword(password)
+  const passwordHash = await hashPassword(deps, password)
   return deps.db.transaction(async (tx) => {
     const user = await insertUser(deps, tx, { email, passwordHash, displayName })
     if (!user) throw emailTaken(undefined)
