@@ -3,40 +3,15 @@ import { constants as zlib } from "node:zlib"
 import compression from "compression"
 import cors from "cors"
 import type { Express, RequestHandler } from "express"
-import helmet from "helmet"
 import type { Deps } from "./core/deps"
 import { requireAllowedHost } from "./core/permissions/host"
 import { allRoutes } from "./routes"
 import { createApiRouter } from "./routes/apiRouter"
 import { replyWithError } from "./routes/errorReplies"
 import { buildOpenApiDocument } from "./routes/openApi"
+import { protectEveryReply, protectPages } from "./routes/securityHeaders"
 import { createWebAppRouter } from "./routes/webApp"
 import { isPrivateHost } from "./services/network"
-
-const GOOGLE_MAPS_HOSTS = ["https://*.googleapis.com", "https://*.gstatic.com", "https://*.google.com", "https://*.googleusercontent.com"]
-
-const securityHeaders = ({ settings, publicUrl }: Deps): RequestHandler => {
-  const maps = settings.GOOGLE_MAPS_WEB_KEY ? GOOGLE_MAPS_HOSTS : []
-  return helmet({
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...maps],
-        connectSrc: ["'self'", "blob:", "data:", ...maps],
-        imgSrc: ["'self'", "blob:", "data:", ...maps],
-        styleSrc: ["'self'", "'unsafe-inline'", ...maps],
-        fontSrc: ["'self'", ...maps],
-        workerSrc: ["'self'", "blob:"],
-        upgradeInsecureRequests: null,
-      },
-    },
-    strictTransportSecurity: publicUrl.startsWith("https:") && { includeSubDomains: false },
-    // Google checks a browser key against the referring origin.
-    referrerPolicy: { policy: "strict-origin" },
-    // Social sign-in reports back from a pop-up, and Expo's development server shows our photos from its own origin.
-    crossOriginOpenerPolicy: false,
-    crossOriginResourcePolicy: { policy: "cross-origin" },
-  })
-}
 
 // The quickest settings: on JSON the slower ones save little. The web build is compressed ahead of time.
 const QUICK_BROTLI = { [zlib.BROTLI_PARAM_QUALITY]: 1, [zlib.BROTLI_PARAM_LGWIN]: 16 }
@@ -70,12 +45,12 @@ export const setUpApp = (app: Express, deps: Deps): Express => {
   app.set("trust proxy", deps.settings.TRUSTED_PROXIES).set("etag", false).disable("x-powered-by")
   let openApiDocument: object | undefined
 
-  app.use(securityHeaders(deps), compressReplies)
+  app.use(protectEveryReply(deps), compressReplies)
   if (!deps.settings.production) app.use(guardLocalMode(deps))
   app.get("/api/openapi.json", (_request, response) => {
     response.json(openApiDocument ??= buildOpenApiDocument(allRoutes.map(({ endpoint }) => endpoint)))
   })
   app.use(createApiRouter(deps, allRoutes))
-  app.use(createWebAppRouter(deps))
+  app.use(protectPages(deps), createWebAppRouter(deps))
   return app.use(replyWithError(deps.log))
 }

@@ -46,7 +46,10 @@ const checkedParams = (request: Request): Record<string, unknown> =>
     return [name, checked]
   }))
 
-const filledQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ""))
+const filledQuery = ({ query }: Request): object => {
+  for (const name in query) if (query[name] === "") delete query[name]
+  return query
+}
 
 const compiledSchemas = new Map<z.ZodType, z.ZodType>()
 
