@@ -20,6 +20,7 @@ export const buildDeps = async (base: Pick<Deps, "settings" | "publicUrl" | "clo
   return {
     ...base,
     db: database.db,
+    browse: database.browse,
     queue: await openQueue(database, allJobs.filter(isSubscriber), log),
     live: createLive(database.db, log),
     mailer: createMailer(settings, publicUrl),

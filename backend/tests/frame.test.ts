@@ -4,9 +4,10 @@ import { hashPassword } from "../src/controllers/accounts/passwordHash"
 import { sendMail } from "../src/core/mail"
 import { readSettings } from "../src/settings"
 import { ok } from "./support/client"
+import { hold } from "./support/entries"
 import { draftRace, publishedRace, raceInput } from "./support/fixtures"
 import { openSocket } from "./support/socket"
-import { testServer } from "./support/testServer"
+import { onPostgres, testServer } from "./support/testServer"
 
 const app = testServer()
 
@@ -137,6 +138,25 @@ describe("the socket", () => {
     await outside.next({ subject: "results" })
     expect(outside.frames.filter((frame) => frame.subject === "crew")).toEqual([])
   })
+})
+
+test("a reply of the API can run no script and be framed by no page, and the web app runs only its own", async () => {
+  const [api, page] = [await supertest(app.origin).get("/api/events"), await supertest(app.origin).get("/robots.txt")]
+  expect(api.headers).toMatchObject({ "content-security-policy": expect.stringMatching(/^default-src 'none'.*frame-ancestors 'none'/), "x-content-type-options": "nosniff" })
+  expect(page.headers["content-security-policy"]).toContain("script-src 'self' 'wasm-unsafe-eval';")
+})
+
+;(onPostgres ? test : test.skip)("a flood of stuck searches leaves connections for an entry, and each gets its own answer in the end", async () => {
+  const [director, runner] = [await app.signUp(), await app.signUp()]
+  const race = await publishedRace(director, { title: "Floodplain Dash" })
+  const searches = await app.deps.db.transaction(async (tx) => {
+    await tx.execute(sql`lock table saves`)
+    const stuck = Array.from({ length: 60 }, (_, turn) => ok(runner.get("/events", { q: turn % 3 ? "floodplain" : "nowhere", ...turn % 2 && { lat: race.lat, lon: race.lon } })))
+    while ((await app.rows`select 1 from pg_stat_activity where datname = current_database() and wait_event = 'relation'`).length < 6);
+    await hold(runner, race.distances[0].id)
+    return stuck
+  })
+  expect((await Promise.all(searches)).map(({ total }) => total)).toEqual(searches.map((_, turn) => turn % 3 ? 1 : 0))
 })
 
 test("local mode lets a development server call it, and no public site", async () => {

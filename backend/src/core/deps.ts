@@ -1,4 +1,4 @@
-import type { Db } from "../db/database"
+import type { Database, Db } from "../db/database"
 import type { Clock } from "../services/clock"
 import type { IdentityProvider } from "../services/identityProvider"
 import type { Live } from "../services/live"
@@ -19,6 +19,7 @@ export interface Deps {
   /** The origin that users open, for links. */
   publicUrl: string
   db: Db
+  browse: Database["browse"]
   clock: Clock
   log: Log
   queue: Queue

@@ -5,6 +5,7 @@ import { describeError, type Log } from "../services/log"
 import { StartupError } from "../settings"
 import { withCommitCallbacks } from "./afterCommit"
 import { type Database, type Db, DRIZZLE_OPTIONS, type Statement } from "./database"
+import { readThroughLanes } from "./lanes"
 
 // count(*) is then a number here, as it is on the embedded database.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number)
@@ -69,11 +70,15 @@ export const openPostgres = async (url: string, poolSize: number, log: Log): Pro
   })
   const db = drizzle(pool, DRIZZLE_OPTIONS)
 
+  const lanes = Math.max(1, Math.floor(poolSize / 5))
+  const [readQuick, readSlow] = [readThroughLanes(pool, lanes), readThroughLanes(pool, lanes)]
   const listeners: (() => Promise<void>)[] = []
   return {
     db: withCommitCallbacks(db, transaction),
     embedded: false,
     query: <Row>(statement: Statement) => pool.query<Row & pg.QueryResultRow>(statement),
+    // The slow ones keep no plan, and have lanes of their own so that a quick one never waits behind them.
+    browse: (statement) => statement.name ? readQuick(statement) : readSlow(statement),
     async listen(channel, onNotice, onGap) {
       listeners.push(await keepListening(config, channel, onNotice, onGap))
     },

@@ -5,7 +5,6 @@ import type { EventType } from "@racefinder/shared/schemas/event"
 import type { Cluster, ClusterQuery } from "@racefinder/shared/schemas/search"
 import { type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { runStatement } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { slot } from "../../db/statement"
 import { matchingEvents } from "./matches"
@@ -59,10 +58,10 @@ const cellStatement = statementByShape<SearchValues & ViewValues>("search cells"
   group by floor(matches.x / ${constant(SPACING)}), floor(matches.y / ${constant(SPACING)})
   order by count desc, lat, lon`)
 
-export const findClusters = async ({ db, clock }: Deps, user: UserRow | null, query: ClusterQuery): Promise<Page<Cluster>> => {
+export const findClusters = async ({ browse, clock }: Deps, user: UserRow | null, query: ClusterQuery): Promise<Page<Cluster>> => {
   const world = worldWidth(query.zoom)
   const { x, y } = project({ lat: query.viewLat, lon: query.viewLon })
-  const cells = await runStatement<Cell>(db, cellStatement({
+  const cells = await browse<Cell>(cellStatement({
     ...searchValues(query, user?.id, clock.now()),
     world, centreX: x * world, centreY: y * world, reachX: query.width / 2 + OVERSCAN, reachY: query.height / 2 + OVERSCAN,
   }))

@@ -21,9 +21,20 @@ const gridOver = ({ lat, lon, radiusKm }: Circle, precision: number) => {
   const firstRow = Math.max(0, Math.floor((lat - reach + 90) / height))
   const columns = Math.min(360 / width, Math.floor((lon + sideways + 180) / width) - firstColumn + 1)
   const rows = Math.min(180 / height - 1, Math.floor((lat + reach + 90) / height)) - firstRow + 1
-  const cellAt = (_: unknown, index: number): number =>
-    ngeohash.encode_int((firstRow + Math.floor(index / columns) + 0.5) * height - 90, wrapLongitude((firstColumn + index % columns + 0.5) * width - 180), bits)
-  return { count: columns * rows, cellAt }
+  return { bits, width, height, firstColumn, firstRow, columns, rows }
+}
+
+/** A cell's number interleaves the bits of its row and its column, so each of those is encoded only once. */
+const cellsOf = ({ bits, width, height, firstColumn, firstRow, columns, rows }: ReturnType<typeof gridOver>): Int32Array => {
+  const cells = new Int32Array(columns * rows)
+  for (let column = 0; column < columns; column++) {
+    cells.fill(ngeohash.encode_int(-90, wrapLongitude((firstColumn + column + 0.5) * width - 180), bits), column * rows, (column + 1) * rows)
+  }
+  for (let row = 0; row < rows; row++) {
+    const rowBits = ngeohash.encode_int((firstRow + row + 0.5) * height - 90, -180, bits)
+    for (let index = row; index < cells.length; index += rows) cells[index] = (cells[index] ?? 0) | rowBits
+  }
+  return cells.sort()
 }
 
 /** Cells are numbered in the order of their geohashes. After the last comes a text that sorts above them all. */
@@ -37,11 +48,11 @@ const geohashOf = (cell: number, precision: number): string => {
 /** Every point of the circle has a geohash from one of the `starts` up to, but not including, its `ends`. */
 export const geohashRanges = (circle: Circle): { starts: string[], ends: string[] } => {
   let precision = FINEST_PRECISION
-  while (gridOver(circle, precision).count > MAX_CELLS) precision--
-  const { count, cellAt } = gridOver(circle, precision)
+  let grid = gridOver(circle, precision)
+  while (grid.columns * grid.rows > MAX_CELLS) grid = gridOver(circle, --precision)
   const starts: number[] = []
   const ends: number[] = []
-  for (const cell of new Int32Array(count).map(cellAt).sort()) {
+  for (const cell of cellsOf(grid)) {
     if (ends.at(-1) === cell) ends.pop()
     else starts.push(cell)
     ends.push(cell + 1)

@@ -54,7 +54,5 @@ const fillPage = statementByShape<PageValues>("search page", (has) => {
 /** One round trip: the index alone gives the total and the page's ids, and only those rows are read in full. */
 export const pageStatement = (values: SearchValues, sort: SearchSort, limit: number, after?: SortKey): Statement => {
   const [afterRank, afterStart, afterId] = after ?? []
-  const { name, ...statement } = fillPage({ limit, byNearness: sort === "near", byPrice: sort === "price", afterRank, afterStart, afterId, ...values })
-  // A search of the whole world is planned each time: a kept plan would look up every race's distances one by one.
-  return { name: values.starts && name, ...statement }
+  return fillPage({ limit, byNearness: sort === "near", byPrice: sort === "price", afterRank, afterStart, afterId, ...values })
 }

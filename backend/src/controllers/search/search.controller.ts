@@ -4,7 +4,7 @@ import * as z from "zod"
 import type { Deps } from "../../core/deps"
 import { JsonText } from "../../core/jsonText"
 import { readCursor, toCursor } from "../../core/paging"
-import { onlyRow, runStatement } from "../../db/queries"
+import { onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { type PageRow, pageStatement } from "./pageStatement"
 import { signPhotos } from "./raceJson"
@@ -14,6 +14,6 @@ const sortKey = z.tuple([z.number(), z.number(), id])
 
 export const searchRaces = async (deps: Deps, user: UserRow | null, query: SearchQuery): Promise<JsonText> => {
   const statement = pageStatement(searchValues(query, user?.id, deps.clock.now()), query.sort, query.limit, readCursor(sortKey, query.cursor))
-  const { total, races, lastKey } = onlyRow(await runStatement<PageRow>(deps.db, statement))
-  return new JsonText(`{"items":${signPhotos(deps, races)},"nextCursor":${JSON.stringify(lastKey && toCursor(lastKey))},"total":${total}}`)
+  const { total, races, lastKey } = onlyRow(await deps.browse<PageRow>(statement))
+  return new JsonText(`{"items":${user ? signPhotos(deps, races) : races},"nextCursor":${JSON.stringify(lastKey && toCursor(lastKey))},"total":${total}}`)
 }

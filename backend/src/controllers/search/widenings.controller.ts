@@ -3,7 +3,7 @@ import type { Page } from "@racefinder/shared/schemas/common"
 import type { SearchFilters, Widening } from "@racefinder/shared/schemas/search"
 import { sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
-import { onlyRow, runStatement } from "../../db/queries"
+import { onlyRow } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { matchingEvents } from "./matches"
 import { type SearchValues, searchValues } from "./searchValues"
@@ -24,7 +24,7 @@ const countStatement = statementByShape<SearchValues>("search count", (has) => s
 export const findWidenings = async (deps: Deps, user: UserRow | null, filters: SearchFilters): Promise<Page<Widening>> => {
   const countWith = async (changes: Partial<SearchFilters>): Promise<number> => {
     const statement = countStatement(searchValues({ ...filters, ...changes }, user?.id, deps.clock.now()))
-    return onlyRow(await runStatement<{ total: number }>(deps.db, statement)).total
+    return onlyRow(await deps.browse<{ total: number }>(statement)).total
   }
 
   const fartherAfield = async (): Promise<Widening> => {
