@@ -4,13 +4,14 @@ import type { Scan, scanOutcome } from "@racefinder/shared/schemas/raceDay"
 import { and, eq, ne, sql } from "drizzle-orm"
 import type * as z from "zod"
 import type { Deps } from "../../core/deps"
-import { conflict, found } from "../../core/errors"
+import { conflict } from "../../core/errors"
 import { requireCheckInPower, requireCheckInRole } from "../../core/permissions/checkIn"
 import { requireDirector } from "../../core/permissions/events"
 import { isAnyOf } from "../../db/queries"
 import type { UserRow } from "../../db/schema/accounts"
 import { registrations } from "../../db/schema/registrations"
 import { sha256 } from "../../services/secrets"
+import { readEntry } from "../registrations/views"
 import { codeHash, statusAtDesk } from "./startList.controller"
 
 /** Each scan is judged at its own time, so one made during a shift holds however late it is sent. */
@@ -49,22 +50,22 @@ export const checkIn = ({ db, clock, live }: Deps, user: UserRow, eventId: strin
 })
 
 /** For directors alone, because it lets the runner cancel or switch again. */
-export const undoCheckIn = async ({ db, live }: Deps, user: UserRow, registrationId: string): Promise<void> => {
-  const thisEntry = eq(registrations.id, registrationId)
-  const { eventId, userId } = found(await db.select({ eventId: registrations.eventId, userId: registrations.userId }).from(registrations).where(thisEntry), "entry")
+export const undoCheckIn = async (deps: Deps, user: UserRow, registrationId: string): Promise<void> => {
+  const { db, live } = deps
+  const { eventId, userId } = await readEntry(deps, registrationId)
   await requireDirector(db, user, eventId)
-  await db.update(registrations).set({ checkedInAt: null }).where(thisEntry)
+  await db.update(registrations).set({ checkedInAt: null }).where(eq(registrations.id, registrationId))
   live.touchEvent(db, eventId, "entrants")
   if (userId) live.touchUsers(db, [userId], "registrations")
 }
 
-export const markMerchCollected = async ({ db, clock, live }: Deps, user: UserRow, registrationId: string, collected: boolean): Promise<void> => {
-  const thisEntry = eq(registrations.id, registrationId)
-  const { eventId } = found(await db.select({ eventId: registrations.eventId }).from(registrations).where(thisEntry), "entry")
+export const markMerchCollected = async (deps: Deps, user: UserRow, registrationId: string, collected: boolean): Promise<void> => {
+  const { db, clock, live } = deps
+  const { eventId } = await readEntry(deps, registrationId)
   await requireCheckInPower(db, user, eventId, clock.now())
   const marked = await db.update(registrations)
     .set({ merchCollectedAt: collected ? sql`coalesce(${registrations.merchCollectedAt}, ${clock.now().toISOString()})` : null })
-    .where(and(thisEntry, eq(statusAtDesk, "paid"))).returning({ id: registrations.id })
+    .where(and(eq(registrations.id, registrationId), eq(statusAtDesk, "paid"))).returning({ id: registrations.id })
   if (marked.length === 0) throw conflict("not_paid", "Merchandise goes only to a paid entry.")
   live.touchEvent(db, eventId, "entrants")
 }
