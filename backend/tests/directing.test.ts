@@ -310,6 +310,18 @@ describe("in production", () => {
     expect((await refusal(owner.post(`/events/${free.id}/publish`))).code).toBe("email_unconfirmed")
   })
 
+  test("a co-director with an unconfirmed address works on drafts, but cannot mail a published race's entrants by editing or cancelling it", async () => {
+    await approve(START)
+    const [draft, race] = [await draftRace(owner, { coDirectorIds: [partner.id] }), await publishedRace(owner, { coDirectorIds: [partner.id] })]
+    await ok(partner.patch(`/events/${draft.id}`, { placeLabel: "Potsdam" }))
+    const attempts = [
+      () => partner.patch(`/events/${race.id}`, { placeLabel: "Potsdam" }),
+      () => partner.patch(`/distances/${race.distances[0].id}`, { startTime: "2031-05-04T07:30:00Z" }),
+      () => partner.post(`/events/${race.id}/cancel`, { reason: "Read this" }),
+    ]
+    for (const attempt of attempts) expect((await refusal(attempt())).code).toBe("email_unconfirmed")
+  })
+
   test("a withdrawn approval stops publishing and hand-overs, but not a change of start", async () => {
     await approve(START)
     const [draft, race] = [await draftRace(owner), await publishedRace(owner, { coDirectorIds: [partner.id] })]

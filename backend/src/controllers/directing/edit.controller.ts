@@ -2,6 +2,7 @@ import type { DistanceChanges, EventChanges } from "@racefinder/shared/schemas/e
 import { eq } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, found, invalid, Refusal } from "../../core/errors"
+import { requireConfirmedIfPublished } from "../../core/permissions/accounts"
 import { requireFeesAllowed } from "../../core/permissions/directing"
 import { requireDirector } from "../../core/permissions/events"
 import { requireOwnPhotos } from "../../core/permissions/photos"
@@ -30,6 +31,7 @@ export const applyEventChanges = async (
 ): Promise<EventRow> => {
   const access = await requireDirector(tx, user, eventId, { lock: true })
   const before = access.event
+  requireConfirmedIfPublished(deps, user, before)
   if (before.status === "cancelled") throw conflict("event_cancelled", "This race is cancelled, so it cannot be changed.")
   if (changes.version !== undefined && changes.version !== before.version) throw conflict("edit_conflict", "Someone else saved this race while you were editing it.")
 

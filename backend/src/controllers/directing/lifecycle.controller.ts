@@ -1,7 +1,7 @@
 import { and, eq, lte, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict } from "../../core/errors"
-import { requireConfirmedEmail } from "../../core/permissions/accounts"
+import { requireConfirmedEmail, requireConfirmedIfPublished } from "../../core/permissions/accounts"
 import { requireFeesAllowed } from "../../core/permissions/directing"
 import { requireDirector, requireOwner } from "../../core/permissions/events"
 import { eventCancelled, eventsPublished } from "../../core/topics"
@@ -30,6 +30,7 @@ export const publishEvent = (deps: Deps, user: UserRow, eventId: string): Promis
 
 export const cancelEvent = (deps: Deps, user: UserRow, eventId: string, reason: string): Promise<void> => deps.db.transaction(async (tx) => {
   const { event } = await requireDirector(tx, user, eventId, { lock: true })
+  requireConfirmedIfPublished(deps, user, event)
   if (event.status === "cancelled") return
   if (event.status === "completed") throw conflict("already_run", "This race is over, so it cannot be cancelled.")
   // A payment that is being recorded finishes first, so that the refunds see it.

@@ -1,4 +1,5 @@
 import type { UserRow } from "../../db/schema/accounts"
+import type { EventRow } from "../../db/schema/events"
 import type { Deps } from "../deps"
 import { forbidden } from "../errors"
 
@@ -8,6 +9,11 @@ export const hasConfirmedEmail = ({ settings }: Deps, user: UserRow): boolean =>
 /** Asked before publishing, and before anything that sends mail to others. */
 export const requireConfirmedEmail = (deps: Deps, user: UserRow): void => {
   if (!hasConfirmedEmail(deps, user)) throw forbidden(`Confirm your email address first. We sent a link to ${user.email}.`, "email_unconfirmed")
+}
+
+/** A change to a published race mails its entrants or its crew, in the director's own words. Nobody hears of a draft. */
+export const requireConfirmedIfPublished = (deps: Deps, user: UserRow, { publishedAt }: Pick<EventRow, "publishedAt">): void => {
+  if (publishedAt) requireConfirmedEmail(deps, user)
 }
 
 export const isOperator = (deps: Deps, user: UserRow): boolean => hasConfirmedEmail(deps, user) && deps.settings.OPERATOR_EMAILS.includes(user.email)
