@@ -14,7 +14,8 @@ const variables = z.object({
   DATA_DIR: z.string().default(".data/app").transform((folder) => path.resolve(folder)),
   WEB_DIR: z.string().default(path.join(BUILD_DIR, "web")).transform((folder) => path.resolve(folder)),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must be a postgres:// address" }).optional(),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(16),
+  // Searches may hold two connections for as long as they keep coming.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(3).max(200).default(16),
   PUBLIC_URL: webAddress.transform((address) => new URL(address).origin).optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),
   OPERATOR_EMAILS: commaList.pipe(z.array(z.email("must be email addresses with commas between them"))).default([]),

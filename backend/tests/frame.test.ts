@@ -27,6 +27,7 @@ describe("settings", () => {
 
   test("a bad value is named", () => {
     expect(() => readSettings({ PORT: "eighty" })).toThrow(/PORT: Enter a number/)
+    expect(() => readSettings({ DATABASE_POOL_SIZE: "2" })).toThrow(/DATABASE_POOL_SIZE: .*3/)
   })
 })
 
