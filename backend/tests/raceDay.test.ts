@@ -179,6 +179,15 @@ describe("results", () => {
     }
   })
 
+  test("full-width digits and letters are read, and a first sheet without a table is refused with its cause", async () => {
+    const { director, race } = await raceWith(2)
+    expect(await ok(upload(director, race, "place,bib,time\n１,１,２５：１０\nＤＮＦ,２,", "preview")))
+      .toMatchObject({ sample: [{ bib: 1, finishSeconds: 1510 }, { bib: 2, status: "dnf" }], errors: [] })
+    for (const content of ["\n", await writeXlsx([["The results are on the next sheet"]]).toBuffer()]) {
+      expect((await upload(director, race, content, "preview").expect(400)).body.error.fields.file).toContain("only the first sheet")
+    }
+  })
+
   test("doubtful rows are reported and left out", async () => {
     const { director, race } = await raceWith(5)
     const reply = await ok(upload(director, race, "bib,time,status\nM5,20:00\n9,20:00\n1,21:00\n1,22:00\n2,4:10\n3,25:61\n4,23:00,OTL\n5,24:00,finished"))

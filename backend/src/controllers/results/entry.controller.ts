@@ -84,7 +84,6 @@ const openSheet = async (deps: Deps, user: UserRow, eventId: string, { file }: U
   const { event } = await requireDirector(deps.db, user, eventId)
   await throttle(deps, SHEETS, user.id)
   const sheet = await readUploadedSheet(file)
-  if (sheet.length === 0) throw invalid({ file: "The file has no rows" })
   if (sheet.length > MAX_RESULT_ROWS + 1) throw invalid({ file: `Import at most ${formatCount(MAX_RESULT_ROWS)} rows at a time` })
   return { event, sheet }
 }

@@ -1,8 +1,9 @@
 import { formatDuration } from "@racefinder/shared/rules/duration"
 import { isPossibleTime, readFinish, readVerdict } from "@racefinder/shared/rules/finish"
 import type { Finish, ResultColumns } from "@racefinder/shared/schemas/results"
+import { invalid } from "../../core/errors"
 import { findHeader } from "../../services/spreadsheet/findHeader"
-import type { SheetRow } from "../../services/spreadsheet/sheet"
+import { FIRST_SHEET_ONLY, halfWidth, type SheetRow } from "../../services/spreadsheet/sheet"
 
 export interface Starter {
   registrationId: string
@@ -88,17 +89,19 @@ export interface ReadResults {
 /** Reads a sheet with the columns that its header suggests, or those chosen. Without a bib and a time column it reads nothing. */
 export const readResults = (sheet: SheetRow[], chosen: ResultColumns, starters: Map<number, Starter>): ReadResults => {
   const firstWide = sheet.findIndex(({ cells }) => cells.filter(Boolean).length > 1)
+  if (firstWide < 0) throw invalid({ file: `It needs a column of bibs and one of times. ${FIRST_SHEET_ONLY}` })
   const table = findHeader(sheet, HEADINGS) ?? { header: sheet[firstWide], columns: {}, rows: sheet.slice(firstWide + 1) }
   const columns = { ...table.columns, ...chosen }
   const { bibColumn, timeColumn, statusColumn = -1 } = columns
   const read: ReadResults = { headers: table.header?.cells ?? [], columns, ready: [], errors: [] }
   if (bibColumn === undefined || timeColumn === undefined) return read
 
+  const cellAt = (cells: string[], column: number): string => halfWidth(cells[column] ?? "")
   // A file with no header at all starts with a runner.
-  const rows = table.header && bibNumber(table.header.cells[bibColumn] ?? "") !== null ? [table.header, ...table.rows] : table.rows
+  const rows = table.header && bibNumber(cellAt(table.header.cells, bibColumn)) !== null ? [table.header, ...table.rows] : table.rows
   const rowsByBib = new Map<number | null, number[]>()
   for (const { row, cells } of rows) {
-    const bib = bibNumber(cells[bibColumn] ?? "")
+    const bib = bibNumber(cellAt(cells, bibColumn))
     rowsByBib.set(bib, [...rowsByBib.get(bib)?.slice(0, 4) ?? [], row])
   }
 
@@ -106,13 +109,13 @@ export const readResults = (sheet: SheetRow[], chosen: ResultColumns, starters: 
     const sharing = rowsByBib.get(starter.bib) ?? []
     if (sharing.length > 1) return `Bib ${starter.bib} is in more than one row: ${sharing.join(", ")}`
     if (finish.finishSeconds === null) return undefined
-    const strayVerdict = chosen.statusColumn === undefined && cells.find(readVerdict)
+    const strayVerdict = chosen.statusColumn === undefined && cells.map(halfWidth).find(readVerdict)
     if (strayVerdict) return `Bib ${starter.bib} has a time, but also ${quoted(strayVerdict)}. Choose the column that holds DNF, DNS or DSQ`
     return whyTooSlow(finish.finishSeconds, starter)
   }
 
   for (const { row, cells } of rows) {
-    const outcome = toResult(starters, { bib: cells[bibColumn] ?? "", time: cells[timeColumn] ?? "", status: cells[statusColumn] })
+    const outcome = toResult(starters, { bib: cellAt(cells, bibColumn), time: cellAt(cells, timeColumn), status: cellAt(cells, statusColumn) })
     const message = "message" in outcome ? outcome.message : doubtAbout(outcome, cells)
     if (message) read.errors.push({ row, message })
     else if ("starter" in outcome) read.ready.push(outcome)

@@ -3,7 +3,7 @@ import { addDaysToDate, dateIn } from "@racefinder/shared/rules/time"
 import { MAX_IMPORT_ROWS } from "@racefinder/shared/schemas/eventImport"
 import { invalid } from "../../../core/errors"
 import { findHeader, type Table } from "../../../services/spreadsheet/findHeader"
-import type { SheetRow } from "../../../services/spreadsheet/sheet"
+import { FIRST_SHEET_ONLY, type SheetRow } from "../../../services/spreadsheet/sheet"
 import { toCsv } from "../../../services/spreadsheet/toCsv"
 
 const REQUIRED_COLUMNS = {
@@ -20,8 +20,6 @@ const REQUIRED_COLUMNS = {
 
 export const COLUMNS = { ...REQUIRED_COLUMNS, cap: ["Cap", "Capacity"], description: ["Description"] } as const
 export type Column = keyof typeof COLUMNS
-
-const FIRST_SHEET_ONLY = "Of a workbook, only the first sheet is read"
 
 export const findRaceTable = (sheet: SheetRow[]): Table<Column> => {
   if (sheet.length === 0) throw invalid({ file: `It is empty. ${FIRST_SHEET_ONLY}` })

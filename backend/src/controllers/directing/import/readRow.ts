@@ -5,7 +5,7 @@ import type { DateOrder } from "@racefinder/shared/schemas/eventImport"
 import { distanceInput, type DistanceInput, eventInput } from "@racefinder/shared/schemas/eventInput"
 import type * as z from "zod"
 import type { Table } from "../../../services/spreadsheet/findHeader"
-import type { SheetRow } from "../../../services/spreadsheet/sheet"
+import { halfWidth, type SheetRow } from "../../../services/spreadsheet/sheet"
 import { BadCell, badCell } from "./badCell"
 import { type Column, COLUMNS } from "./columns"
 import { readDate, readTime } from "./dateCells"
@@ -42,12 +42,10 @@ export interface RowContext {
 const CELL_SHOWN = 40
 const LONGEST_PARSED_CELL = 100
 const FREE_TEXT: Column[] = ["title", "place", "description"]
-// As Japanese and Chinese keyboards type letters and digits.
-const FULL_WIDTH = /[\uff01-\uff5e]+/g
 
 export const cellOf = ({ columns }: Table<Column>, { cells }: SheetRow, column: Column): string => {
   const cell = cells[columns[column] ?? -1] ?? ""
-  const plain = FREE_TEXT.includes(column) ? cell : cell.replace(FULL_WIDTH, (characters) => characters.normalize("NFKC"))
+  const plain = FREE_TEXT.includes(column) ? cell : halfWidth(cell)
   return column === "description" ? plain : plain.replace(/\s+/g, " ")
 }
 
