@@ -360,6 +360,20 @@ describe("running the crew", () => {
     expect(await join(ben, gap)).toBe("confirmed")
   })
 
+  test("nobody is free for a gap who leads it, was asked for it, leads another shift then, or races then", async () => {
+    const gap = await addShift({ leadId: lead.id, ...hours("08:00", "10:00") })
+    const evening = await addShift({ slots: 3, ...hours("18:00", "19:00") })
+    for (const who of [ana, ben, cy]) await join(who, evening)
+    const free = async () => (await ok(director.get(`/shifts/${gap.id}/free-crew`))).first.map(({ displayName }) => displayName)
+    expect(await free()).toEqual(["Ana", "Ben", "Cy"])
+    await enter(ana, race.distances[0].id)
+    expect(await free()).toEqual(["Ben", "Cy"])
+    await addShift({ leadId: ben.id })
+    expect(await free()).toEqual(["Cy"])
+    await ok(director.post(`/shifts/${gap.id}/invitations`, { userIds: [cy.id] }))
+    expect(await free()).toEqual([])
+  })
+
   test("arrivals and no-shows feed the totals, and a no-show's slot is handed on", async () => {
     const shift = await addShift({ slots: 2, leadId: lead.id })
     await addShift({ role: "Medals", slots: 3, ...hours("10:00", "11:00") })
@@ -381,6 +395,14 @@ describe("running the crew", () => {
     expect(await roster({ q: "%" })).toEqual([])
     const { data } = Papa.parse((await director.get(`/events/${race.id}/roster.csv`)).text, { header: true, skipEmptyLines: true })
     expect(data).toMatchObject([{ Name: "Ana", Email: ana.email, Role: "'@Gate", Starts: `${day} 07:00`, Hours: "2" }, { Name: "'=SUM(1,2) Zoë" }])
+  })
+
+  test("the roster's CSV totals the hours that each person serves", async () => {
+    const [early, full] = [await addShift(), await addShift({ slots: 1, ...hours("10:00", "11:30") })]
+    for (const shift of [early, full]) for (const who of [ana, ben]) await join(who, shift)
+    const { data } = Papa.parse((await director.get(`/events/${race.id}/roster.csv`)).text, { header: true, skipEmptyLines: true })
+    expect(data.map((row) => [row.Name, row.Ends.slice(-5), row.Hours, row["Person's total hours"]]))
+      .toEqual([["Ana", "09:00", "2", "3.5"], ["Ana", "11:30", "1.5", "3.5"], ["Ben", "09:00", "2", "2"], ["Ben", "11:30", "0", "2"]])
   })
 
   test("someone taken off the crew comes back only with approval", async () => {

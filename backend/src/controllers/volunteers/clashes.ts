@@ -1,27 +1,29 @@
 import { describeShift } from "@racefinder/shared/rules/shifts"
 import { formatDayAndTime } from "@racefinder/shared/rules/time"
 import type { CrewClash } from "@racefinder/shared/schemas/shift"
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { type SQL, sql } from "drizzle-orm"
 import { conflict } from "../../core/errors"
 import { isServing } from "../../core/permissions/events"
-import type { IdOperand } from "../../core/permissions/people"
 import type { Db } from "../../db/database"
 import { isAnyOf, selectRows } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import { assignments, shifts } from "../../db/schema/volunteers"
 import { entryEnd } from "../calendar/calendarRows"
 
-/** Rows of what keeps a user busy: shifts that they serve or lead, and races that they have entered. */
-const commitmentsOf = (userId: IdOperand): SQL => sql`(
-  select s.id as shift_id, s.event_id, s.role as name, s.starts_at, s.ends_at from assignments a join shifts s on s.id = a.shift_id
-    where a.user_id = ${userId} and a.status in ('confirmed', 'arrived')
-  union select s.id, s.event_id, s.role, s.starts_at, s.ends_at from shifts s where s.lead_id = ${userId}
-  union all select null, r.event_id, d.name, d.start_time, ${entryEnd}
-    from registrations r join distances d on d.id = r.distance_id where r.user_id = ${userId} and r.status = 'paid')`
+/** Rows of what keeps people busy: shifts that they serve or lead, and races that they have entered. */
+const commitmentsOf = (people: SQL): SQL => sql`(
+  select a.user_id, s.id as shift_id, s.event_id, s.role as name, s.starts_at, s.ends_at from assignments a join shifts s on s.id = a.shift_id
+    where a.user_id in (${people}) and a.status in ('confirmed', 'arrived')
+  union select s.lead_id, s.id, s.event_id, s.role, s.starts_at, s.ends_at from shifts s where s.lead_id in (${people})
+  union all select r.user_id, null, r.event_id, d.name, d.start_time, ${entryEnd}
+    from registrations r join distances d on d.id = r.distance_id where r.user_id in (${people}) and r.status = 'paid')`
 
-/** The FROM and WHERE of a user's clashes with the shift called `target`. Back-to-back spans do not clash, and a draft keeps nobody busy. */
-export const clashesFrom = (userId: IdOperand, target: SQLWrapper): SQL => sql`
-  ${commitmentsOf(userId)} busy join events host on host.id = busy.event_id and host.status not in ('draft', 'cancelled')
+/**
+ * The FROM and WHERE of clashes with the shift called `target`, for one user's id or a query of many.
+ * Back-to-back spans do not clash, and a draft keeps nobody busy.
+ */
+export const clashesFrom = (people: SQL, target: SQL): SQL => sql`
+  ${commitmentsOf(people)} busy join events host on host.id = busy.event_id and host.status not in ('draft', 'cancelled')
   where busy.starts_at < ${target}.ends_at and busy.ends_at > ${target}.starts_at and busy.shift_id is distinct from ${target}.id`
 
 export interface Clash {

@@ -19,12 +19,13 @@ const MINUTES_BETWEEN_CALLS = 10
 const NAMES_SHOWN = 8
 
 /** Volunteers and leads who have nothing else at that time, and have not been asked for this shift already. */
-const freeCrewFor = (db: Db, { id, eventId }: ShiftRow) => db.select(personColumns).from(users).innerJoin(shifts, eq(shifts.id, id)).where(and(
-  sql`${users.id} in (${crewOf(eventId)} except ${directorsOf(eventId)})`,
-  sql`${users.id} is distinct from ${shifts.leadId}`,
+const freeCrewFor = (db: Db, { id, eventId, leadId }: ShiftRow) => db.select(personColumns).from(users).where(and(
+  sql`${users.id} in (
+    ${crewOf(eventId)} except ${directorsOf(eventId)}
+    except select ${leadId}::uuid
+    except select asked.user_id from assignments asked where asked.shift_id = ${id}
+    except select busy.user_id from shifts target, ${clashesFrom(crewOf(eventId), sql`target`)} and target.id = ${id})`,
   isNull(users.deletionRequestedAt),
-  sql`not exists (select 1 from assignments asked where asked.shift_id = ${id} and asked.user_id = ${users.id})`,
-  sql`not exists (select 1 from ${clashesFrom(users.id, shifts)})`,
 )).orderBy(users.searchName)
 
 export const describeFreeCrew = async (deps: Deps, user: UserRow, shiftId: string): Promise<{ count: number, first: Person[] }> => {

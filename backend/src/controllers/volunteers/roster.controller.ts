@@ -18,23 +18,27 @@ import { filledSlots, waitlistPlace } from "./slots"
 const GAPS_SHOWN = 4
 const briefColumns = { id: shifts.id, role: shifts.role, startsAt: shifts.startsAt, endsAt: shifts.endsAt }
 const minutesWhere = (condition: SQL): SQL<number> => sql`coalesce(sum(extract(epoch from ${shifts.endsAt} - ${shifts.startsAt})) filter (where ${condition}) / 60, 0)::int`
-const visibleUser = and(eq(users.id, assignments.userId), isNull(users.deletionRequestedAt))
+
+export const visibleUser = and(eq(users.id, assignments.userId), isNull(users.deletionRequestedAt))
+export const rosterOrder = [users.searchName, users.id, shifts.startsAt, shifts.id]
+export const contactColumns = {
+  email: sql<string | null>`case when ${sharesContact} then ${users.email} end`,
+  phone: sql<string | null>`case when ${sharesContact} then ${users.phone} end`,
+}
 
 /** The people on the managed shifts who match, by name. Inside the subquery the table names stand for its own rows. */
-export const selectRoster = (db: Db, managed: SQL, matches?: SQL) => db.select({
+const selectRoster = (db: Db, managed: SQL, matches?: SQL) => db.select({
   shift: briefColumns,
-  meetingPoint: shifts.meetingPoint,
   person: personColumns,
   searchName: users.searchName,
   status: assignments.status,
   statusSince: assignments.statusSince,
   waitlistPlace,
-  email: sql<string | null>`case when ${sharesContact} then ${users.email} end`,
-  phone: sql<string | null>`case when ${sharesContact} then ${users.phone} end`,
+  ...contactColumns,
   totalMinutes: subquery<number>(sql`
     select ${minutesWhere(isServing)} from assignments join shifts on ${shifts.id} = ${assignments.shiftId} where ${assignments.userId} = ${users.id} and ${managed}`),
 }).from(assignments).innerJoin(shifts, eq(shifts.id, assignments.shiftId)).innerJoin(users, visibleUser)
-  .where(and(managed, matches)).orderBy(users.searchName, users.id, shifts.startsAt, shifts.id)
+  .where(and(managed, matches)).orderBy(...rosterOrder)
 
 const matching = ({ q, status, role, shiftId }: RosterQuery): SQL | undefined => and(
   status && eq(assignments.status, status),
