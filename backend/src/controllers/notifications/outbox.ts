@@ -82,13 +82,6 @@ export const takeTurn = async (deps: Deps, channel: Channel, send: (claims: Clai
   await postpone(deps.db, channel, waiting)
 }
 
-/** Has what quiet hours hold for this person judged again. A push that a sender has claimed is left to it, or it would leave twice. */
-export const releaseHeld = async (tx: Db, userId: string, now: Date): Promise<void> => {
-  await tx.execute(sql`
-    update deliveries set due_at = ${now.toISOString()}
-    where held and notification_id = any(array(select id from notifications where user_id = ${userId} and read_at is null and not replaced))`)
-}
-
 /** Picks up retries, the end of quiet hours, and what a killed server left claimed. */
 export const wakeDueDeliveries = async ({ db, clock, queue }: Deps): Promise<void> => {
   for (const channel of ["push", "email"] as const) {

@@ -9,6 +9,7 @@ import { isAnyOf, selectRows } from "../../db/queries"
 import { pushDevices } from "../../db/schema/notifications"
 import type { Push, PushOutcome, PushTarget } from "../../services/push/types"
 import { notificationsWithIds } from "./byId"
+import { quietSetting, releaseMisjudged } from "./held"
 import { unreadCountOf } from "./inbox.controller"
 import { type Claim, takeTurn, type Verdict } from "./outbox"
 import { isAudible, isStillTrue } from "./wanted"
@@ -24,7 +25,8 @@ type Device = PushTarget & { id: string }
 interface Pending extends PushMessage {
   pressing: boolean
   secondsLeft: number | null
-  quiet: (QuietHours & { zone: string }) | null
+  /** The user's `quietSetting`, unless the message passes quiet hours. */
+  quiet: string | null
   recipients: [notificationId: number, device: Device | null][]
 }
 
@@ -32,10 +34,10 @@ interface Pending extends PushMessage {
 const loadPending = ({ db, clock, pushRelay }: Deps, ids: number[]): Promise<Pending[]> => selectRows<Pending>(db, sql`
   select key, coalesce(series, key) as tag, category, link, priority is not null as pressing, left(title, ${PUSHED_TITLE_LENGTH}) as title,
     case when length(body) > ${PUSHED_BODY_LENGTH} then left(body, ${PUSHED_BODY_LENGTH}) || '…' else body end as body,
-    extract(epoch from expires_at - ${clock.now().toISOString()}::timestamptz)::int as "secondsLeft", quiet::json, unread, recipients
+    extract(epoch from expires_at - ${clock.now().toISOString()}::timestamptz)::int as "secondsLeft", quiet, unread, recipients
   from (
     select key, series, category, link, priority, title, body, expires_at,
-      case when quiet_from is not null and priority is null then json_build_object('from', quiet_from, 'until', quiet_until, 'zone', timezone)::text end as quiet,
+      case when priority is null then ${quietSetting} end as quiet,
       case when device.platform <> 'android' then ${unreadCountOf(sql`users.id`)} else 0 end as unread,
       min(notifications.id) as first_id, json_agg(json_build_array(notifications.id, device)) as recipients
     from ${notificationsWithIds(ids)} cross join lateral (select * from users where users.id = notifications.user_id offset 0) users
@@ -49,12 +51,14 @@ const loadPending = ({ db, clock, pushRelay }: Deps, ids: number[]): Promise<Pen
   ) alike order by first_id`)
 
 // Reading a zone's clock is slow, and most people share their hours with many others.
-const quietEnds = (now: Date): ((quiet: NonNullable<Pending["quiet"]>) => Date | null) => {
+const quietEnds = (now: Date): ((setting: string) => Date | null) => {
   const known = new Map<string, Date | null>()
-  return (quiet) => {
-    const name = quiet.from + quiet.until + quiet.zone
-    if (!known.has(name)) known.set(name, quietUntil(now, quiet, quiet.zone))
-    return known.get(name) ?? null
+  return (setting) => {
+    if (!known.has(setting)) {
+      const quiet = JSON.parse(setting) as QuietHours & { zone: string }
+      known.set(setting, quietUntil(now, quiet, quiet.zone))
+    }
+    return known.get(setting) ?? null
   }
 }
 
@@ -67,7 +71,8 @@ const judge = (claim: Claim, pushes: DevicePush[], outcomes: Map<Push, PushOutco
   return reached ? "handedOver" : "failed"
 }
 
-const sendClaimed = async (deps: Deps, claims: Claim[]): Promise<Map<number, Verdict>> => {
+/** Notes in `heldBy` the setting that held each push back. */
+const sendClaimed = async (deps: Deps, claims: Claim[], heldBy: Map<number, string>): Promise<Map<number, Verdict>> => {
   const claimsById = new Map(claims.map((claim) => [claim.id, claim]))
   const endOfQuiet = quietEnds(deps.clock.now())
   const verdicts = new Map<number, Verdict>()
@@ -75,11 +80,17 @@ const sendClaimed = async (deps: Deps, claims: Claim[]): Promise<Map<number, Ver
 
   for (const { recipients, quiet, pressing, secondsLeft, ...message } of await loadPending(deps, [...claimsById.keys()])) {
     const holdUntil = quiet && endOfQuiet(quiet)
+    if (holdUntil) {
+      for (const [id] of recipients) {
+        verdicts.set(id, { holdUntil })
+        heldBy.set(id, quiet)
+      }
+      continue
+    }
     const ttlSeconds = Math.min(secondsLeft ?? Infinity, KEPT_BY_PUSH_SERVICE_SECONDS)
     for (const [id, target] of recipients) {
       const claim = claimsById.get(id)
-      if (holdUntil) verdicts.set(id, { holdUntil })
-      else if (claim && target && (claim.deviceIds?.includes(target.id) ?? true)) sending.set(claim, [...sending.get(claim) ?? [], { target, message, pressing, ttlSeconds }])
+      if (claim && target && (claim.deviceIds?.includes(target.id) ?? true)) sending.set(claim, [...sending.get(claim) ?? [], { target, message, pressing, ttlSeconds }])
     }
   }
 
@@ -96,4 +107,8 @@ const sendClaimed = async (deps: Deps, claims: Claim[]): Promise<Map<number, Ver
   return verdicts
 }
 
-export const sendDuePushes = (deps: Deps): Promise<void> => takeTurn(deps, "push", (claims) => sendClaimed(deps, claims))
+export const sendDuePushes = async (deps: Deps): Promise<void> => {
+  const heldBy = new Map<number, string>()
+  await takeTurn(deps, "push", (claims) => sendClaimed(deps, claims, heldBy))
+  await releaseMisjudged(deps, heldBy)
+}

@@ -12,7 +12,7 @@ import { events } from "../../db/schema/events"
 import { emailOptOuts, mutedEvents, pushDevices } from "../../db/schema/notifications"
 import type { RateLimit } from "../../services/rateLimiter"
 import { randomToken } from "../../services/secrets"
-import { releaseHeld } from "./outbox"
+import { releaseHeld } from "./held"
 
 const TESTS: RateLimit = { name: "test notifications", points: 20, seconds: 3600 }
 const MAX_LISTED = 500
@@ -38,11 +38,12 @@ export const readSettings = async ({ db, webPush, pushRelay }: Deps, user: UserR
   }
 }
 
-export const setQuietHours = ({ db, clock, live }: Deps, user: UserRow, { quietHours, timezone }: z.output<typeof quietHoursInput>): Promise<void> => db.transaction(async (tx) => {
-  await tx.update(users).set({ quietFrom: quietHours?.from ?? null, quietUntil: quietHours?.until ?? null, timezone }).where(eq(users.id, user.id))
-  await releaseHeld(tx, user.id, clock.now())
-  live.touchUsers(tx, [user.id], "me")
-})
+export const setQuietHours = async (deps: Deps, user: UserRow, { quietHours, timezone }: z.output<typeof quietHoursInput>): Promise<void> => {
+  const { db, live } = deps
+  await db.update(users).set({ quietFrom: quietHours?.from ?? null, quietUntil: quietHours?.until ?? null, timezone }).where(eq(users.id, user.id))
+  await releaseHeld(deps, user.id)
+  live.touchUsers(db, [user.id], "me")
+}
 
 export const muteEvent = async ({ db, live }: Deps, user: UserRow, eventId: string): Promise<void> => {
   await requireVisibleEvent(db, user, eventId)
