@@ -58,6 +58,9 @@ export const formatDay = (date: string): string => formatDate(date).slice(0, -5)
 /** "Thu 25 Mar, 07:00" at the venue. */
 export const formatDayAndTime = (moment: Moment, zone: string): string => `${formatDay(dateIn(moment, zone))}, ${timeIn(moment, zone)}`
 
+/** "Thu 25 Mar 2027, 07:00" at the venue, for what is read without the race's date beside it. */
+export const formatDateAndTime = (moment: Moment, zone: string): string => `${formatDate(dateIn(moment, zone))}, ${timeIn(moment, zone)}`
+
 /** "Seoul time". */
 export const zoneName = (zone: string): string => `${(zone.split("/").at(-1) ?? zone).replace(/_/g, " ")} time`
 

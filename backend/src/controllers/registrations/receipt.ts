@@ -2,7 +2,7 @@ import { links } from "@racefinder/shared/rules/links"
 import { formatFee } from "@racefinder/shared/rules/money"
 import { orderLines } from "@racefinder/shared/rules/order"
 import { ticketText } from "@racefinder/shared/rules/ticket"
-import { formatDayAndTime, zoneName } from "@racefinder/shared/rules/time"
+import { formatDateAndTime, zoneName } from "@racefinder/shared/rules/time"
 import QRCode from "qrcode"
 import sharp from "sharp"
 import type { Deps } from "../../core/deps"
@@ -43,7 +43,7 @@ export const sendReceipt = async (deps: Deps, { registrationId }: { registration
     subject: `You're in: ${event.title}`,
     paragraphs: [
       `${entry.athleteName} is entered in the ${distance.name}.`,
-      `${formatDayAndTime(distance.startTime, event.timezone)} (${zoneName(event.timezone)})\n${event.placeLabel}`,
+      `${formatDateAndTime(distance.startTime, event.timezone)} (${zoneName(event.timezone)})\n${event.placeLabel}`,
       bill.map(({ label, cents }) => `${label}: ${formatFee(cents, event.currency)}`).join("\n"),
       howPaid(entry),
       "Show this code at check-in.",
