@@ -3,6 +3,7 @@ import { tmpdir } from "node:os"
 import path from "node:path"
 import { DAY } from "@racefinder/shared/rules/time"
 import bcrypt from "bcrypt"
+import supertest from "supertest"
 import { users } from "../src/db/schema/accounts"
 import { loadPurchaseVerifier } from "../src/services/purchaseVerifier"
 import { ok, PASSWORD } from "./support/client"
@@ -173,6 +174,12 @@ describe("rate limits", () => {
   test("stop guesses spread over many networks", async () => {
     const [email] = await addRunners("spread", 1)
     expect(tally(await times(110, (index) => signInFrom(`198.51.100.${index}`, email, `guess ${index}`)))).toEqual({ 401: 100, 429: 10 })
+  })
+
+  test("stop one network's flood of sitemaps, and not another's", async () => {
+    const sitemapFor = (ip, path) => supertest(app.origin).get(path).set("X-Forwarded-For", ip)
+    expect(tally(await times(62, (index) => sitemapFor("192.0.2.7", index % 2 ? "/sitemap.xml" : "/sitemap-a.xml")))).toEqual({ 200: 60, 429: 2 })
+    await sitemapFor("192.0.2.8", "/sitemap.xml").expect(200)
   })
 
   test("let 300 runners behind one address sign in, each after a typo", async () => {
