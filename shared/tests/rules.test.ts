@@ -1,5 +1,6 @@
 import { countdownTo } from "../src/rules/countdown"
 import { formatMoney, parseAmount } from "../src/rules/money"
+import { refundPolicy } from "../src/rules/refundPolicy"
 import { foldForSearch } from "../src/rules/text"
 import { formatDayAndTime, instantAt } from "../src/rules/time"
 
@@ -36,6 +37,15 @@ test.each([
 test("an amount with too many decimals is not rounded", () => {
   expect(parseAmount("10.5", "JPY")).toBeNull()
   expect(parseAmount("1,000", "USD")).toBeNull()
+})
+
+test.each([
+  [null, "the start"],
+  ["2027-05-01T10:00:00Z", "Sat 1 May, 12:00"],
+  ["2027-05-05T10:00:00Z", "Wed 5 May, 12:00, or your start if that is sooner"],
+])("a refund policy with the deadline %s promises nothing after the start", (refundUntil, words) => {
+  const race = { refundPercent: 50, refundUntil, timezone: "Europe/Berlin", distances: [{ startTime: "2027-05-04T07:00:00Z" }] }
+  expect(refundPolicy(race)).toBe(`Cancel for 50% back until ${words}.`)
 })
 
 test("search is blind to case, accents and punctuation", () => {
