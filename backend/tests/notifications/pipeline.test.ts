@@ -198,7 +198,7 @@ describe("when a push leaves", () => {
     "moving to another zone": (runner) => ok(runner.patch("/users/me", { timezone: "Asia/Tokyo" })),
   }
 
-  test.each(Object.entries(waysToWake).slice(0, 1))("%s releases what was held", async (_way, wake) => {
+  test.each(Object.entries(waysToWake))("%s releases what was held", async (_way, wake) => {
     const runner = await phoneOwner()
     await sleepUntilSix(runner)
     await tell(only(runner))

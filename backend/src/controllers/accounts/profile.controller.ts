@@ -11,8 +11,10 @@ import { toPerson } from "../../core/person"
 import type { Db } from "../../db/database"
 import { onlyRow } from "../../db/queries"
 import { type UserRow, users } from "../../db/schema/accounts"
+import { releaseHeld } from "../notifications/held"
 
 export type AccountView = z.input<typeof account>
+type AccountChanges = z.output<typeof accountChanges>
 
 const feeApprovalOf = (user: UserRow): Account["feeApproval"] => user.feesApprovedAt ? "approved" : user.feesRequestedAt ? "requested" : "unasked"
 
@@ -34,7 +36,7 @@ export const changeUser = async ({ live }: Deps, tx: Db, userId: string, changes
   return changed
 }
 
-export const updateAccount = (deps: Deps, user: UserRow, input: z.output<typeof accountChanges>): Promise<AccountView> => deps.db.transaction(async (tx) => {
+const storeChanges = (deps: Deps, user: UserRow, input: AccountChanges): Promise<AccountView> => deps.db.transaction(async (tx) => {
   const { profileCompleted, notifPrefs, ...changes } = input
   const { homeLat, homeLon } = { ...user, ...changes }
   if ((homeLat === null) !== (homeLon === null)) throw invalid({ homeLat: "Give both homeLat and homeLon, or neither" })
@@ -49,3 +51,10 @@ export const updateAccount = (deps: Deps, user: UserRow, input: z.output<typeof 
     profileCompletedAt: sql`coalesce(${users.profileCompletedAt}, ${profileCompleted ? deps.clock.now().toISOString() : null})`,
   }))
 })
+
+export const updateAccount = async (deps: Deps, user: UserRow, input: AccountChanges): Promise<AccountView> => {
+  const updated = await storeChanges(deps, user, input)
+  // Quiet hours are read in the user's zone.
+  if (input.timezone && input.timezone !== user.timezone) await releaseHeld(deps, user.id)
+  return updated
+}
