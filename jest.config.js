@@ -7,6 +7,20 @@ const onNode = {
 
 const NATIVE_SOURCE_PACKAGES = "(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@gorhom|standard-navigation|@reduxjs|immer|react-redux|d3-.*|internmap"
 
+const compileForPhone = (platform, parser) => ["@swc/jest", {
+  jsc: {
+    target: "es2022",
+    parser,
+    transform: {
+      react: { runtime: "automatic" },
+      // React Native declares the types of fields that it must not redefine.
+      useDefineForClassFields: false,
+      optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+    },
+  },
+  module: { type: "commonjs" },
+}]
+
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -19,6 +33,11 @@ const onPhone = (platform) => ({
     "^@/(.*)$": "<rootDir>/src/$1",
     // Its Node build makes real HTTP requests.
     "^axios$": path.join(__dirname, "node_modules/axios/dist/node/axios.cjs"),
+  },
+  // Babel takes a minute longer for each platform. The phones' bundles still check the app against it.
+  transform: {
+    "\\.tsx?$": compileForPhone(platform, { syntax: "typescript", tsx: true }),
+    "\\.jsx?$": compileForPhone(platform, { syntax: "flow", jsx: true, all: true, enums: true, components: true }),
   },
   transformIgnorePatterns: [`node_modules/(?!(${NATIVE_SOURCE_PACKAGES})/)`],
 })

@@ -23,6 +23,12 @@ import { refreshStartList, storedStartList } from "@/store/startList"
 import { ATHLETE, raceInput } from "../../../../../backend/tests/support/fixtures"
 import { openApp } from "../../../../tests/support/openApp"
 
+// The real request, unless a test lets something happen while the reply is on its way.
+jest.mock("@/services/raceDayService", () => {
+  const service = jest.requireActual("@/services/raceDayService")
+  return { ...service, fetchStartList: jest.fn((eventId) => service.fetchStartList(eventId)) }
+})
+
 const [[, runBackgroundTask]] = defineTask.mock.calls
 
 const signUp = async (displayName: string) => {
@@ -158,9 +164,8 @@ test("signing out warns of an unsent queue, which then waits for the same accoun
 
 test("a start list that arrives after signing out is not stored", async () => {
   const { eventId } = await atTheDesk()
-  const service = jest.requireActual("@/services/raceDayService")
   const list = await fetchStartList(eventId)
-  jest.spyOn(service, "fetchStartList").mockImplementation(() => closeSession({ expired: false }).then(() => list))
+  jest.mocked(fetchStartList).mockImplementationOnce(() => closeSession({ expired: false }).then(() => list))
   await refreshStartList(eventId)
   expect(await storedLists()).toEqual([])
 })
@@ -186,8 +191,7 @@ test("a check-in outlasts a reply read before it, and goes when a director takes
   await openSession(director)
   await refreshStartList(eventId)
   const earlier = await fetchStartList(eventId)
-  jest.spyOn(jest.requireActual("@/services/raceDayService"), "fetchStartList")
-    .mockImplementationOnce(() => checkInLocally(ticket).then(sendQueuedScans).then(() => earlier))
+  jest.mocked(fetchStartList).mockImplementationOnce(() => checkInLocally(ticket).then(sendQueuedScans).then(() => earlier))
   await refreshStartList(eventId)
   expect(heldList(eventId)).toMatchObject({ entries: [{ checkedInAt: expect.any(String) }] })
 
