@@ -313,6 +313,23 @@ describe("check-in shifts", () => {
   })
 })
 
+describe("in production", () => {
+  afterEach(() => Object.assign(app.deps.settings, { production: false }))
+
+  test("a director with an unconfirmed address plans a draft's shifts, but cannot mail people through a published race's", async () => {
+    const [draft, shift] = [await draftRace(director), await addShift({ leadId: lead.id })]
+    Object.assign(app.deps.settings, { production: true })
+    await ok(director.post(`/events/${draft.id}/shifts`, shiftInput()))
+    await ok(lead.patch(`/shifts/${shift.id}`, { meetingPoint: "The van" }))
+    const attempts = [
+      () => director.post(`/events/${race.id}/shifts`, shiftInput({ ...hours("07:00", "09:00"), leadId: ana.id })),
+      () => director.patch(`/shifts/${shift.id}`, { leadId: ana.id }),
+      () => director.delete(`/shifts/${shift.id}`),
+    ]
+    for (const attempt of attempts) expect((await refusal(attempt())).code).toBe("email_unconfirmed")
+  })
+})
+
 describe("running the crew", () => {
   test("a lead sees and manages only their own shifts", async () => {
     const [own, other] = [await addShift({ leadId: lead.id }), await addShift()]

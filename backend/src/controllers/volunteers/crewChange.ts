@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { conflict, found } from "../../core/errors"
+import { requireConfirmedIfPublished } from "../../core/permissions/accounts"
 import { directorsOf, type EventAccess, requireDirector } from "../../core/permissions/events"
 import { requireShift, type ShiftAccess } from "../../core/permissions/shifts"
 import type { Db } from "../../db/database"
@@ -30,7 +31,9 @@ export const lockCrew = (tx: Db, eventId: string): Promise<void> => lockName(tx,
 export const changePlan = <Outcome>(deps: Deps, actor: UserRow, eventId: string, work: (change: PlanChange) => Promise<Outcome>): Promise<Outcome> =>
   deps.db.transaction(async (tx) => {
     await lockCrew(tx, eventId)
-    return work({ deps, tx, actor, now: deps.clock.now(), ...await requireDirector(tx, actor, eventId) })
+    const access = await requireDirector(tx, actor, eventId)
+    requireConfirmedIfPublished(deps, actor, access.event)
+    return work({ deps, tx, actor, now: deps.clock.now(), ...access })
   })
 
 const eventOfShift = statement<{ shiftId: string }, { eventId: string }>("event_of_shift", sql`select event_id as "eventId" from shifts where id = ${slot("shiftId")}`)

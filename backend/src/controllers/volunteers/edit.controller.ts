@@ -6,6 +6,7 @@ import { LEAD_FIELDS, type ShiftChanges } from "@racefinder/shared/schemas/shift
 import { and, eq, inArray, type SQL, sql } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { invalid } from "../../core/errors"
+import { requireConfirmedIfPublished } from "../../core/permissions/accounts"
 import { requireDirects, requireManages } from "../../core/permissions/shifts"
 import { throttle } from "../../core/rateLimits"
 import { onlyRow } from "../../db/queries"
@@ -63,7 +64,10 @@ export const updateShift = async (deps: Deps, user: UserRow, shiftId: string, ch
     const { tx, shift: before } = change
     requireManages(change)
     const fields = differingFields(before, changes)
-    if (fields.some((field) => !LEAD_FIELDS.some((allowed) => allowed === field))) requireDirects(change, "change a shift's role, times, lead or access")
+    if (fields.some((field) => !LEAD_FIELDS.some((allowed) => allowed === field))) {
+      requireDirects(change, "change a shift's role, times, lead or access")
+      requireConfirmedIfPublished(deps, user, change.event)
+    }
     requireNotCancelled(change.event)
     if (fields.length === 0) return []
 
@@ -95,6 +99,7 @@ export const updateShift = async (deps: Deps, user: UserRow, shiftId: string, ch
 export const cancelShift = (deps: Deps, user: UserRow, shiftId: string): Promise<void> => changeShift(deps, user, shiftId, async (change) => {
   const { shift, event } = change
   requireDirects(change, "cancel a shift")
+  requireConfirmedIfPublished(deps, user, event)
   const userIds = (await peopleOn(change, [shift])).map(({ userId }) => userId)
   if (shift.endsAt > change.now && event.status !== "cancelled") {
     await tell(change, { userIds, shift, title: "Your shift is cancelled", detail: "Other shifts may still need you.", link: links.volunteer(event.id), email: true })
