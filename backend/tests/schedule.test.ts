@@ -218,6 +218,12 @@ describe("schedule notices", () => {
     expect(await bodiesOf(runner)).toEqual(["10K now starts Mon 29 Mar, 09:30, was Sun 28 Mar, 09:00."])
   })
 
+  test("a race that moves to another year is announced with both years", async () => {
+    const { runner, moveTo } = await stage()
+    await moveTo("2028-03-26T07:00:00.000Z")
+    expect(await bodiesOf(runner)).toEqual(["10K now starts Sun 26 Mar 2028, 09:00, was Sun 28 Mar 2027, 09:00."])
+  })
+
   test("the later of two edits says what people last knew, even when its job runs first", async () => {
     const { director, runner, race, moveTo } = await stage()
     const [first, second] = ["2027-03-28T07:30:00.000Z", "2027-03-28T08:00:00.000Z"]

@@ -1,4 +1,4 @@
-import { dateIn, formatDayAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
+import { dateIn, dateParts, formatDateAndTime, formatDayAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
 import type { Audience } from "../../core/audience"
 import type { EventPlace, ScheduleChange } from "../../core/topics"
 import type { DistanceRow, EventRow } from "../../db/schema/events"
@@ -48,7 +48,9 @@ const venueInWords = (fact: ScheduleFact, firstStartAt: Date): string => {
 
 const startInWords = (name: string, { from, to }: ScheduleFact, zone: string): string => {
   if (from === to) return `${name} starts ${formatDayAndTime(to, zone)} after all.`
-  const format = dateIn(from, zone) === dateIn(to, zone) ? timeIn : formatDayAndTime
+  const [oldDate, newDate] = [dateIn(from, zone), dateIn(to, zone)]
+  const formatWithDay = dateParts(oldDate).year === dateParts(newDate).year ? formatDayAndTime : formatDateAndTime
+  const format = oldDate === newDate ? timeIn : formatWithDay
   return `${name} now starts ${format(to, zone)}, was ${format(from, zone)}.`
 }
 
