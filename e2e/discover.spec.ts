@@ -141,7 +141,7 @@ test("filters live in the address and are remembered, and Back keeps the scroll 
   await expect(page.getByRole("dialog")).toBeHidden()
 })
 
-test("a marker low on a phone's map is lifted clear of its preview", async ({ open }) => {
+test("a marker low on a phone's map is lifted clear of its preview, and a chip keeps the link's filters", async ({ open }) => {
   const page = await open(site, null, `/?view=map&lat=${lakeside.lat + 0.3}&lon=${lakeside.lon}&radiusKm=40&q=Lakeside`)
   const marker = button(page, "1 race here")
   const before = await marker.boundingBox()
@@ -150,6 +150,9 @@ test("a marker low on a phone's map is lifted clear of its preview", async ({ op
   const [after, preview] = [await marker.boundingBox(), await page.getByRole("region", { name: "Races at this marker" }).boundingBox()]
   expect(after.y).toBeLessThan(before.y)
   expect(after.y + after.height).toBeLessThanOrEqual(preview.y)
+  await chip(page, "10K").click()
+  await expect(page).toHaveURL(/minMeters=9600/)
+  expect(Object.fromEntries(new URL(page.url()).searchParams)).toMatchObject({ view: "map", radiusKm: "40", q: "Lakeside" })
 })
 
 test("beside the list, the map shows every match, previews a race and searches where it is dragged", async ({ open }) => {

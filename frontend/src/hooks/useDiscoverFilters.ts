@@ -9,8 +9,12 @@ import { queryClient } from "@/store/queryClient"
 const STORED_AS = `${ACCOUNT_PREFIX}discoverFilters`
 const REMEMBERED = ["discoverFilters"]
 
-// A browser that forbids storage remembers only until the page is closed.
-const recall = async (): Promise<DiscoverFilters> => readFilters(JSON.parse(await offlineStore.getItem(STORED_AS).catch(() => null) ?? "{}") as Record<string, unknown>)
+const recall = async (): Promise<DiscoverFilters> => {
+  // A browser that forbids storage remembers only until the page is closed.
+  const stored = await offlineStore.getItem(STORED_AS).catch(() => null)
+  // Filters that were set meanwhile, as by the link that opened the page, are newer.
+  return queryClient.getQueryData(REMEMBERED) ?? readFilters(JSON.parse(stored ?? "{}") as Record<string, unknown>)
+}
 
 const remember = (filters: DiscoverFilters): void => {
   queryClient.setQueryData(REMEMBERED, filters)
