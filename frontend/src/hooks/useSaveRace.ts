@@ -4,13 +4,18 @@ import type { InfiniteData } from "@tanstack/react-query"
 import { useEffect, useEffectEvent } from "react"
 import { setEventSaved } from "@/services/eventService"
 import { queryClient } from "@/store/queryClient"
+import { refetchSoon } from "@/websocket/staleSocket"
 import { type Action, useAction } from "./useAction"
 import { useOfferPush } from "./usePush"
 import { useUserId } from "./useSession"
 
 // Changed in place, because refetching a long list would move it under the thumb.
 const showAsSaved = (eventId: string, saved: boolean): void => {
-  queryClient.setQueryData<EventDetail>(["event", eventId], (event) => event && { ...event, viewer: { ...event.viewer, saved } })
+  const queryKey = ["event", eventId]
+  const { dataUpdatedAt, fetchStatus } = queryClient.getQueryState(queryKey) ?? {}
+  queryClient.setQueryData<EventDetail>(queryKey, (event) => event && { ...event, viewer: { ...event.viewer, saved } }, { updatedAt: dataUpdatedAt })
+  // A load that is under way, as after signing in, may have been read before the save.
+  if (fetchStatus === "fetching") void refetchSoon(queryKey)
   queryClient.setQueriesData<InfiniteData<SearchResults>>({ queryKey: ["search", "races"] }, (list) => list && {
     ...list,
     pages: list.pages.map((page) => ({ ...page, items: page.items.map((race) => race.id === eventId ? { ...race, saved } : race) })),
@@ -34,7 +39,7 @@ const takeWish = (eventId: string): boolean => {
 export const useSaveRace = (eventId: string): Action<boolean, unknown> => {
   const offerPush = useOfferPush()
   const save = useAction((saved: boolean) => setEventSaved(eventId, saved), {
-    refreshes: [["calendar"], ["event", eventId]],
+    refreshes: [["calendar"]],
     success: (_, saved) => saved ? "Saved to your calendar" : "No longer saved",
     onSuccess(_, saved) {
       showAsSaved(eventId, saved)
