@@ -59,9 +59,10 @@ test("a direct message appears for the other person without a refresh", async ({
 
   await bubble(computer, "See you there").click()
   await button(computer, "Edit").click()
-  await computer.getByRole("dialog").getByRole("textbox").fill("See you at seven")
+  await expect(computer.getByRole("dialog").getByRole("textbox")).toBeFocused()
+  await computer.keyboard.type(" at seven")
   await button(computer, "Save").click()
-  await expect(bubble(phone, "See you at seven")).toBeVisible()
+  await expect(bubble(phone, "See you there at seven")).toBeVisible()
   await expectAccessible(computer)
 })
 
