@@ -44,7 +44,7 @@ test("a post survives a failed upload, and reaches a follower, who comments and 
 test("a reported comment is hidden by the director, and leaves an open page", async ({ open }) => {
   const [director, troll, reader] = [await site.member("Director"), await site.member("Troll"), await site.member("Reader")]
   const race = await publishedRace(director)
-  await ok(troll.post(`/events/${race.id}/comments`, { text: "Worst race ever" }))
+  const comment = await ok(troll.post(`/events/${race.id}/comments`, { text: "Worst race ever" }))
   const page = await open(site, reader, `/events/${race.id}`)
   await page.getByRole("button", { name: "Actions for Troll's comment" }).click()
   await page.getByRole("button", { name: "Report" }).click()
@@ -52,7 +52,9 @@ test("a reported comment is hidden by the director, and leaves an open page", as
   await page.getByRole("button", { name: "Send report" }).click()
   await expect(page.getByText("Reported. Thank you.")).toBeVisible()
 
+  await ok(director.post("/reports", { contentType: "comment", contentId: comment.id, reason: "Rude" }))
   const moderator = await open(site, director, `/manage/${race.id}/reports`)
+  await expect(moderator.getByText("Reported 2 times")).toBeVisible()
   await moderator.getByRole("button", { name: "Hide it" }).click()
   await expect(moderator.getByText("Nothing is reported")).toBeVisible()
   await expect(page.getByText("Worst race ever")).toBeHidden()

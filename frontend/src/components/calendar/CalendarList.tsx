@@ -26,7 +26,8 @@ const CalendarList = ({ period }: { period: CalendarPeriod }) => {
 
   return (
     <PagedList
-      query={{ ...query, data: query.data && { ...query.data, items } } as typeof query}
+      query={query}
+      items={items}
       keyOf={(item) => item.id}
       header={hero && <NextRaceHero item={hero} />}
       renderItem={(item, index) => {

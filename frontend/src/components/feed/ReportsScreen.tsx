@@ -1,3 +1,4 @@
+import { groupBy } from "@racefinder/shared/rules/groupBy"
 import { links } from "@racefinder/shared/rules/links"
 import Screen from "@/components/layout/Screen"
 import EmptyState from "@/components/ui/EmptyState"
@@ -6,15 +7,21 @@ import { useReports } from "@/hooks/useFeed"
 import ReportCard from "./ReportCard"
 
 /** A race's open reports, or without an event all of them, for an operator. */
-const ReportsScreen = ({ eventId }: { eventId?: string }) => (
-  <Screen title="Reported content" back={eventId ? links.manage(eventId) : links.more} scroll={false}>
-    <PagedList
-      query={useReports(eventId)}
-      keyOf={(report) => report.id}
-      renderItem={(report) => <ReportCard report={report} />}
-      empty={<EmptyState icon="shield" title="Nothing is reported" message="Posts and comments that someone reports wait here for you to hide or keep." />}
-    />
-  </Screen>
-)
+const ReportsScreen = ({ eventId }: { eventId?: string }) => {
+  const query = useReports(eventId)
+  const byContent = new Map(groupBy(query.data?.items ?? [], ({ contentId }) => contentId))
+  const newest = [...byContent.values()].flatMap((reports) => reports.slice(0, 1))
+  return (
+    <Screen title="Reported content" back={eventId ? links.manage(eventId) : links.more} scroll={false}>
+      <PagedList
+        query={query}
+        items={newest}
+        keyOf={(report) => report.contentId}
+        renderItem={(report) => <ReportCard report={report} all={byContent.get(report.contentId) ?? []} />}
+        empty={<EmptyState icon="shield" title="Nothing is reported" message="Posts and comments that someone reports wait here for you to hide or keep." />}
+      />
+    </Screen>
+  )
+}
 
 export default ReportsScreen

@@ -11,6 +11,8 @@ import ShowMore from "./ShowMore"
 
 interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"> {
   query: PagedQuery<Page<Item>>
+  /** Shown in place of the query's own, when some are left out. */
+  items?: Item[]
   keyOf: (item: Item) => string
   renderItem: (item: Item, index: number) => ReactElement
   empty: ReactNode
@@ -21,7 +23,7 @@ interface Props<Item> extends Pick<FlatListProps<Item>, "onScroll" | "extraData"
 }
 
 /** A virtual list that loads pages as it scrolls. Use it in a Screen with `scroll={false}`. */
-const PagedList = <Item,>({ query, keyOf, renderItem, empty, offline, header, ...props }: Props<Item>) => {
+const PagedList = <Item,>({ query, items = query.data?.items, keyOf, renderItem, empty, offline, header, ...props }: Props<Item>) => {
   const [pulled, setPulled] = useState(false)
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
@@ -32,7 +34,7 @@ const PagedList = <Item,>({ query, keyOf, renderItem, empty, offline, header, ..
   }
   return (
     <FlatList
-      data={isWithdrawn(query.error) ? [] : query.data?.items}
+      data={isWithdrawn(query.error) ? [] : items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={{ paddingBottom: space.sm }}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null}

@@ -1,3 +1,4 @@
+import { groupBy } from "@racefinder/shared/rules/groupBy"
 import { foldForSearch } from "@racefinder/shared/rules/text"
 import { formatDate } from "@racefinder/shared/rules/time"
 import type { Shift } from "@racefinder/shared/schemas/shift"
@@ -5,7 +6,7 @@ import EmptyState from "@/components/ui/EmptyState"
 import Section from "@/components/ui/Section"
 import { useIsWide } from "@/hooks/useIsWide"
 import CoverageRow from "./CoverageRow"
-import { dayOf, groupShifts, isOpen, missingFrom } from "./shiftFacts"
+import { dayOf, isOpen, missingFrom } from "./shiftFacts"
 import Timeline from "./Timeline"
 
 interface Props {
@@ -27,7 +28,7 @@ const CoveragePlan = ({ shifts, search, gapsOnly, zone, now }: Props) => {
       ? <EmptyState icon="search" title="No shift matches" message="Search by role, meeting point or lead. Volunteers are under People." />
       : <EmptyState icon="checkCircle" title="No gaps" message="No shift that is still to come is short of people." />
   }
-  return groupShifts(shown, dayOf).map(([day, ofDay]) => (
+  return groupBy(shown, dayOf).map(([day, ofDay]) => (
     <Section key={day} title={formatDate(day)}>
       {isWide ? <Timeline shifts={ofDay} zone={zone} now={now} /> : ofDay.map((shift) => <CoverageRow key={shift.id} shift={shift} now={now} />)}
     </Section>

@@ -2,6 +2,7 @@ import { links } from "@racefinder/shared/rules/links"
 import { formatMinutes, formatSpan, minutesOf } from "@racefinder/shared/rules/shifts"
 import type { RosterEntry } from "@racefinder/shared/schemas/shift"
 import Avatar from "@/components/ui/Avatar"
+import Card from "@/components/ui/Card"
 import Column from "@/components/ui/Column"
 import ListRow from "@/components/ui/ListRow"
 import Row from "@/components/ui/Row"
@@ -28,10 +29,18 @@ const RosterRow = ({ entry, namesShift, ...context }: Props) => {
   const actions = <RosterActions entry={entry} {...context} />
 
   if (!isWide) {
+    const standing = <Row wrap style={!namesShift && { paddingTop: space.xs }}>{status}{hours}</Row>
+    // The times get the card's whole width, since a button beside them would break them in two.
     return (
-      <ListRow title={person.displayName} detail={namesShift ? `${shift.role}\n${formatSpan(shift, context.zone)}` : undefined} trailing={actions}>
-        <Row wrap style={{ paddingTop: space.xs }}>{status}{hours}</Row>
-      </ListRow>
+      <Card style={{ gap: 0, paddingVertical: space.xs }}>
+        <ListRow title={person.displayName} detail={namesShift ? shift.role : undefined} trailing={actions}>{!namesShift && standing}</ListRow>
+        {namesShift && (
+          <Row wrap justify="space-between" style={{ paddingBottom: space.sm }}>
+            <Text variant="small" tone="muted">{formatSpan(shift, context.zone)}</Text>
+            {standing}
+          </Row>
+        )}
+      </Card>
     )
   }
   return (

@@ -1,3 +1,4 @@
+import { groupBy } from "@racefinder/shared/rules/groupBy"
 import { timeIn } from "@racefinder/shared/rules/time"
 import type { Shift } from "@racefinder/shared/schemas/shift"
 import { ScrollView, StyleSheet, View } from "react-native"
@@ -6,7 +7,7 @@ import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
 import { layout } from "@/styles/layout"
 import { colors, space, surfaces } from "@/theme"
-import { groupShifts, totalOf } from "./shiftFacts"
+import { totalOf } from "./shiftFacts"
 import TimelineBar, { BAR_HEIGHT } from "./TimelineBar"
 import { axisFor, lanesOf } from "./timelineLayout"
 
@@ -17,7 +18,7 @@ const MIN_HOUR_WIDTH = 72
 /** One day's roles by time. The role names stay in place while a long day scrolls. */
 const Timeline = ({ shifts, zone, now }: { shifts: Shift[], zone: string, now: Date }) => {
   const axis = axisFor(shifts, zone)
-  const rows = groupShifts(shifts, ({ role }) => role).map(([role, ofRole]) => ({ role, ofRole, lanes: lanesOf(ofRole) }))
+  const rows = groupBy(shifts, ({ role }) => role).map(([role, ofRole]) => ({ role, ofRole, lanes: lanesOf(ofRole) }))
   return (
     <Card>
       <Row gap="none" align="flex-start">

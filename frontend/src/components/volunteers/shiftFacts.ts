@@ -12,10 +12,6 @@ export const manages = ({ viewer }: Shift): boolean => viewer.isDirector || view
 /** The user leads the shift, serves on it, or may yet. */
 export const isMine = ({ viewer }: Shift): boolean => viewer.isLead || (viewer.status !== null && viewer.status !== "declined")
 
-/** Groups in the order of their first shift. */
-export const groupShifts = (shifts: Shift[], nameOf: (shift: Shift) => string): [name: string, shifts: Shift[]][] =>
-  [...new Set(shifts.map(nameOf))].map((name) => [name, shifts.filter((shift) => nameOf(shift) === name)])
-
 export const dayOf = (shift: Shift): string => dateIn(shift.startsAt, shift.event.timezone)
 
 export const rolesOf = (shifts: Shift[]): string[] => [...new Set(shifts.map(({ role }) => role))]
