@@ -18,7 +18,14 @@ const EmailConfirmation = ({ token }: { token: string }) => {
   })
   if (confirmation.error instanceof ApiError && confirmation.error.status === 400) {
     const reason = confirmation.error.fields.token ? "Open the whole link from the email." : confirmation.error.message
-    return <><EmptyState icon="mail" title="This link does not work" message={reason} /><ConfirmEmailNotice /></>
+    return (
+      <>
+        <EmptyState icon="mail" title="This link does not work" message={reason}>
+          <Button label="Check my address" variant="secondary" href={links.account} />
+        </EmptyState>
+        <ConfirmEmailNotice />
+      </>
+    )
   }
   return (
     <>

@@ -17,12 +17,13 @@ const FeeApplicantCard = ({ applicant, approved }: { applicant: FeeApplicant, ap
   const refusal = approved ? "Withdraw approval" : "Decline"
   const refuse = async (): Promise<void> => {
     const message = `Races that ${displayName} owns will not be able to charge. They are told by email.`
-    if (await askToConfirm({ title: `${refusal}?`, message, confirmLabel: refusal, destructive: true })) decide.run(false)
+    if (await askToConfirm({ title: approved ? "Withdraw this approval?" : "Decline this request?", message, confirmLabel: refusal, destructive: true })) decide.run(false)
   }
   return (
     <Card>
       <ListRow leading={<Avatar person={applicant} size={48} />} title={displayName} detail={email}>
-        <Text variant="small" tone="muted">{approved ? "Approved" : "Asked"} {formatDate(dateIn(since, deviceZone()))} · {countOf(publishedRaces, "race")} published</Text>
+        <Text variant="small" tone="muted">{approved ? "Approved" : "Asked"} {formatDate(dateIn(since, deviceZone()))}</Text>
+        <Text variant="small" tone="muted">{countOf(publishedRaces, "race")} published</Text>
       </ListRow>
       <Row wrap justify="flex-end">
         <Button label={refusal} aria-label={`${refusal}: ${displayName}`} variant="danger" writes disabled={decide.isPending} onPress={refuse} />

@@ -22,7 +22,7 @@ const DirectedEventRow = ({ event }: { event: DirectedEvent }) => {
         <DateBlock date={event.startDate} />
         <Column gap="xs" fill>
           <Text variant="heading" numberOfLines={2}>{event.title}</Text>
-          <Fact icon={event.type} small>{event.placeLabel} · {event.startDate.slice(0, 4)}</Fact>
+          <Fact icon={event.type} small>{event.placeLabel}</Fact>
           {!isWide && badges}
         </Column>
         {isWide && <><View style={{ width: 220 }}>{entries}</View><View style={{ width: 110 }}>{badges}</View></>}

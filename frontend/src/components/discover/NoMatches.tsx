@@ -15,7 +15,6 @@ const PHRASES = {
   dates: "on other dates",
   length: "at other distances",
   type: "of other types",
-  entry: "at any price, open or not",
   friends: "without friends going",
   text: "without these words",
 }
@@ -28,6 +27,7 @@ const NoMatches = ({ discover, search }: { discover: Discover, search: SearchInp
 
   const offerOf = ({ kind, radiusKm = 0 }: Widening): [phrase: string, changes: DiscoverFilters] => {
     if (kind === "radius") return [`within ${formatReach(radiusKm, units)}`, { radiusKm }]
+    if (kind === "entry") return [[search.free && "at any price", search.open && "open for entry or not"].filter(Boolean).join(", "), CLEARED.entry]
     return [PHRASES[kind], kind === "anywhere" ? { anywhere: true } : CLEARED[kind]]
   }
 

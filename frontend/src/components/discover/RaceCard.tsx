@@ -24,14 +24,10 @@ const RaceCard = ({ race, centre }: { race: RaceSummary, centre: Point | null })
   const units = useUnits()
   const lengths = [...new Set(race.distances.map((distance) => formatLength(distance.meters, units)))]
   const availability = availabilityOf(race)
-  const year = race.startDate.slice(0, 4)
   return (
     <View>
       <Card href={links.event(race.id)} style={styles.card}>
-        <Column gap="none" align="center">
-          <DateBlock date={race.startDate} />
-          {Number(year) !== new Date().getFullYear() && <Text variant="caption" tone="muted">{year}</Text>}
-        </Column>
+        <DateBlock date={race.startDate} />
         <Column gap="xs" fill>
           <Text variant="heading" numberOfLines={2} style={styles.title}>{race.title}</Text>
           <Text variant="small" tone="muted" numberOfLines={1}>{whereOf(race, centre, units)}</Text>

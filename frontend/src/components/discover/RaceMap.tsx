@@ -58,7 +58,9 @@ const RaceMap = ({ discover, search, total }: { discover: Discover, search: Sear
 
   const searchHere = useAction(async (area: Circle) => discover.change({ ...aroundCentre(await fetchPlaceAt(area)), radiusKm: area.radiusKm }))
   const area = view && circleInView(view)
-  const hasStrayed = area && (ring ? differ(area, ring) : area.radiusKm < MAX_RADIUS_KM)
+  // Lifting a marker clear of its preview is not a move of the user's.
+  const isLifted = chosen !== undefined && view?.camera === zoomed?.into
+  const hasStrayed = area && !isLifted && (ring ? differ(area, ring) : area.radiusKm < MAX_RADIUS_KM)
 
   const open = (cluster: Cluster): void => {
     const staysTogether = cluster.radiusKm < ONE_VENUE_KM || view?.camera.zoom === MAX_ZOOM

@@ -1,4 +1,5 @@
 import { TEST_CARDS } from "@racefinder/shared/rules/testCards"
+import FieldFrame from "@/components/forms/FieldFrame"
 import TextField from "@/components/forms/TextField"
 import Chip from "@/components/ui/Chip"
 import Fact from "@/components/ui/Fact"
@@ -13,13 +14,15 @@ const CardFields = ({ payment: { form, method } }: { payment: Payment }) => {
   if (method === "gatewayPage") return <Fact icon="lock">You enter your card on the payment provider&apos;s own page, which opens next. We never see it.</Fact>
   return (
     <>
-      <Notice tone="warning" icon="card" title="Test payments" message="No money moves on this site. Pick a test card, and never type a real one." />
+      <Notice tone="warning" icon="card" title="Test payments" message="No money moves on this site. Never type a real card." />
+      <FieldFrame label="Fill in a test card">
+        <Row wrap style={{ rowGap: 0 }}>
+          {TEST_CARDS.map(({ number, label }) => (
+            <Chip key={number} label={label} aria-label={`Test card: ${label}`} onPress={() => form.setValue("cardNumber", number, { shouldValidate: true })} />
+          ))}
+        </Row>
+      </FieldFrame>
       <TextField control={form.control} name="cardNumber" label="Card number" inputMode="numeric" autoComplete="off" maxLength={23} />
-      <Row wrap style={{ rowGap: 0 }}>
-        {TEST_CARDS.map(({ number, label }) => (
-          <Chip key={number} label={label} aria-label={`Test card: ${label}`} onPress={() => form.setValue("cardNumber", number, { shouldValidate: true })} />
-        ))}
-      </Row>
     </>
   )
 }

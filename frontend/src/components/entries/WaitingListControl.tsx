@@ -37,7 +37,7 @@ const WaitingListControl = ({ distance, zone, waiting }: Props) => {
       icon="clock"
       message={offerExpiresAt ? `A place is held for you until ${formatDayAndTime(offerExpiresAt, zone)}.` : `You are number ${position} on the waiting list.`}
     >
-      <Button label={offerExpiresAt ? "Pass it on" : "Leave the list"} variant="plain" writes busy={leave.isPending} onPress={confirmLeaving} />
+      <Button label={offerExpiresAt ? "Pass it on" : "Leave the list"} variant="secondary" writes busy={leave.isPending} onPress={confirmLeaving} />
     </Notice>
   )
 }

@@ -12,8 +12,11 @@ import Text from "@/components/ui/Text"
 import type { PickedFile } from "@/device/files.types"
 import { useAction } from "@/hooks/useAction"
 import { useResultsPreview } from "@/hooks/useResults"
+import { ApiError } from "@/services/api"
 import { importResults } from "@/services/resultService"
 import ColumnChoice from "./ColumnChoice"
+
+const TITLE = "Import results"
 
 const ImportResultsSheet = ({ eventId, file, onClose }: { eventId: string, file: PickedFile, onClose: () => void }) => {
   const [chosen, setChosen] = useState<ResultColumns>({})
@@ -23,26 +26,33 @@ const ImportResultsSheet = ({ eventId, file, onClose }: { eventId: string, file:
     success: ({ imported }) => `${countOf(imported, "result")} imported`,
     onSuccess: onClose,
   })
-  const readyCount = preview.data?.readyCount ?? 0
+  const { readyCount = 0, errorCount = 0 } = preview.data ?? {}
+  const fileFault = preview.error instanceof ApiError && preview.error.fields.file
+  if (fileFault) return <Sheet title={TITLE} onClose={onClose}><Notice tone="danger" title={`${file.name} cannot be imported`} message={fileFault} /></Sheet>
+
   const footer = (
-    <Button
-      writes
-      label={`Import ${countOf(readyCount, "result")}`}
-      disabled={readyCount === 0 || preview.isFetching}
-      busy={importing.isPending}
-      onPress={() => importing.run()}
-    />
+    <>
+      {errorCount > 0 && <Text variant="label" tone="danger" center>{countOf(errorCount, "row")} will be left out</Text>}
+      <Button
+        writes
+        label={readyCount > 0 ? `Import ${countOf(readyCount, "result")}` : "Import"}
+        disabled={readyCount === 0 || preview.isFetching}
+        busy={importing.isPending}
+        onPress={() => importing.run()}
+      />
+    </>
   )
 
   return (
-    <Sheet title={file.name} onClose={onClose} footer={footer}>
+    <Sheet title={TITLE} onClose={onClose} footer={footer}>
+      <Text variant="small" tone="muted">{file.name}{/\.xlsx$/i.test(file.name) && ". Only its first sheet is read."}</Text>
       <Loaded query={preview}>
-        {({ headers, columns, sample, errors, errorCount }) => (
+        {({ headers, columns, sample, errors }) => (
           <>
             <ColumnChoice label="Bib column" headers={headers} value={columns.bibColumn} onChange={(bibColumn) => setChosen({ ...chosen, bibColumn })} />
             <ColumnChoice label="Time column" headers={headers} value={columns.timeColumn} onChange={(timeColumn) => setChosen({ ...chosen, timeColumn })} />
             <ColumnChoice
-              label="DNF, DNS or DSQ also stands in"
+              label="Status column (DNF, DNS or DSQ)"
               optional
               headers={headers}
               value={columns.statusColumn}
@@ -53,13 +63,7 @@ const ImportResultsSheet = ({ eventId, file, onClose }: { eventId: string, file:
                 {sample.map((row) => <Row key={row.bib} justify="space-between"><Text>{row.bib} · {row.name}</Text><Text variant="strong">{formatFinish(row)}</Text></Row>)}
               </Section>
             )}
-            {errorCount > 0 && (
-              <Notice
-                tone="warning"
-                title={`${countOf(errorCount, "row")} will be left out`}
-                message={errors.map(({ row, message }) => `Row ${row}: ${message}`).join("\n")}
-              />
-            )}
+            {errors.length > 0 && <Notice tone="warning" title="Rows left out" message={errors.map(({ row, message }) => `Row ${row}: ${message}`).join("\n")} />}
           </>
         )}
       </Loaded>

@@ -5,7 +5,7 @@ import { useIsWide } from "@/hooks/useIsWide"
 import { colors, space } from "@/theme"
 import Row from "./Row"
 
-const FADE_WIDTH = 40
+const FADE_WIDTH = 24
 
 /** Chips that wrap on a wide screen. On a phone they scroll sideways, fading at the edge to show that there are more. */
 const ChipStrip = ({ children }: { children: ReactNode }) => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { layout } from "@/styles/layout"
+import { space } from "@/theme"
 import IconButton from "./IconButton"
 import Row from "./Row"
 import Text from "./Text"
@@ -15,7 +16,7 @@ export interface SheetProps {
 
 const SheetHeader = ({ title, onClose }: Pick<SheetProps, "title" | "onClose">) => (
   <Row>
-    <Text variant="heading" role="heading" aria-level={2} style={layout.fill}>{title}</Text>
+    <Text variant="heading" role="heading" aria-level={2} style={[layout.fill, { paddingVertical: space.sm }]}>{title}</Text>
     <IconButton icon="close" label="Close" onPress={onClose} />
   </Row>
 )

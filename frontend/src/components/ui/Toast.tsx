@@ -1,6 +1,7 @@
 import { useEffect } from "react"
 import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useIsWide } from "@/hooks/useIsWide"
 import { toastDismissed } from "@/reducers/toastSlice"
 import { useAppDispatch, useAppSelector } from "@/store/store"
 import { colors, contentWidths, HEADER_HEIGHT, radius, space } from "@/theme"
@@ -13,7 +14,7 @@ const SHOWN_MS = { success: 3000, accent: 6000, danger: 8000 }
 const Toast = () => {
   const toast = useAppSelector((state) => state.toast)
   const dispatch = useAppDispatch()
-  const { top } = useSafeAreaInsets()
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT + (useIsWide() ? space.md : 0)
 
   useEffect(() => {
     if (!toast) return
@@ -24,7 +25,7 @@ const Toast = () => {
 
   return (
     <TopLayer>
-      <View role="status" style={[styles.lane, { top: top + HEADER_HEIGHT }]}>
+      <View role="status" style={[styles.lane, { top }]}>
         {toast && (
           <Touchable href={toast.link} onPress={() => dispatch(toastDismissed())} style={styles.toast}>
             <Notice tone={toast.tone} title={toast.title} message={toast.message} />

@@ -42,7 +42,7 @@ import { faLock } from "@fortawesome/free-solid-svg-icons/faLock"
 import { faMagnifyingGlass } from "@fortawesome/free-solid-svg-icons/faMagnifyingGlass"
 import { faMap } from "@fortawesome/free-solid-svg-icons/faMap"
 import { faMinus } from "@fortawesome/free-solid-svg-icons/faMinus"
-import { faMountain } from "@fortawesome/free-solid-svg-icons/faMountain"
+import { faMountainSun } from "@fortawesome/free-solid-svg-icons/faMountainSun"
 import { faNewspaper } from "@fortawesome/free-solid-svg-icons/faNewspaper"
 import { faPaperPlane } from "@fortawesome/free-solid-svg-icons/faPaperPlane"
 import { faPause } from "@fortawesome/free-solid-svg-icons/faPause"
@@ -147,7 +147,7 @@ export const ICONS = {
   stopwatch: faStopwatch,
   swap: faRightLeft,
   ticket: faTicket,
-  trail: faMountain,
+  trail: faMountainSun,
   triathlon: faPersonSwimming,
   trophy: faTrophy,
   upload: faUpload,
