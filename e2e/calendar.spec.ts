@@ -41,6 +41,8 @@ test("a director holds and resumes a race while a runner watches the calendar", 
   await addShift(shifted(start, 4 * HOUR).toISOString(), shifted(start, 5 * HOUR).toISOString())
   const [calendar, desk] = await Promise.all([open(site, runner, "/calendar"), open(site, director, `/manage/${race.id}/alert`)])
 
+  // As on a home network's plain HTTP address.
+  await desk.evaluate(() => delete Crypto.prototype.randomUUID)
   await desk.getByRole("button", { name: "Put on hold" }).click()
   await desk.getByRole("textbox", { name: /Message/ }).fill("Lightning nearby.")
   await desk.getByRole("button", { name: "Hold the race" }).click()

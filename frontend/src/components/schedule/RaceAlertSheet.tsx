@@ -2,12 +2,12 @@ import { HOLD_WORDS } from "@racefinder/shared/rules/raceAlerts"
 import { countOf } from "@racefinder/shared/rules/text"
 import type { EventDetail, RaceAlert } from "@racefinder/shared/schemas/event"
 import { raceAlertInput } from "@racefinder/shared/schemas/raceAlert"
-import { randomUUID } from "expo-crypto"
 import { useState } from "react"
 import FormSheet from "@/components/forms/FormSheet"
 import TextField from "@/components/forms/TextField"
 import Fact from "@/components/ui/Fact"
 import Text from "@/components/ui/Text"
+import { randomId } from "@/device/randomId"
 import { useSendRaceAlert } from "@/hooks/useRaceAlerts"
 import { useZodForm } from "@/hooks/useZodForm"
 import DelayField from "./DelayField"
@@ -33,7 +33,7 @@ interface Props {
 }
 
 const RaceAlertSheet = ({ event, kind, recipientCount, onSent, onClose }: Props) => {
-  const [id] = useState(randomUUID)
+  const [id] = useState(randomId)
   const form = useZodForm(raceAlertInput, { kind, message: "", minutes: 0 })
   const send = useSendRaceAlert(event.id)
   const words = WORDS[kind]
