@@ -1,4 +1,4 @@
-import { formatDayAndTime } from "@racefinder/shared/rules/time"
+import { formatDateAndTime } from "@racefinder/shared/rules/time"
 import type { Distance, EventDetail } from "@racefinder/shared/schemas/event"
 import { View } from "react-native"
 import { ENTERED, type PlacesNote, scarcityNote } from "@/components/events/placesNote"
@@ -41,7 +41,7 @@ const DistanceOption = ({ event, distance, standing, price, selected, ...props }
         <View style={{ width: 20, height: 20, borderRadius: radius.pill, borderWidth: selected ? 6 : 2, borderColor: selected ? surface.button : colors.outline }} />
         <Column gap="none" fill>
           <Text variant="strong">{distance.name}</Text>
-          <Text variant="small" tone="muted">{formatDayAndTime(distance.startTime, event.timezone)}</Text>
+          <Text variant="small" tone="muted">{formatDateAndTime(distance.startTime, event.timezone)}</Text>
           {note && <Row><Badge {...note} /></Row>}
         </Column>
         <Text variant="heading">{price}</Text>

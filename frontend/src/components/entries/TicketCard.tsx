@@ -1,5 +1,5 @@
 import { ticketText } from "@racefinder/shared/rules/ticket"
-import { formatDayAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
+import { formatDateAndTime, timeIn, zoneName } from "@racefinder/shared/rules/time"
 import type { EventDetail } from "@racefinder/shared/schemas/event"
 import type { Registration } from "@racefinder/shared/schemas/registration"
 import { StyleSheet, View } from "react-native"
@@ -53,7 +53,7 @@ const TicketCard = ({ entry, race }: { entry: Registration, race?: EventDetail }
           )}
         </Column>
         <Column gap="sm" style={[styles.part, styles.stub]}>
-          <Fact icon="clock">{formatDayAndTime(distance.startTime, event.timezone)} ({zoneName(event.timezone)})</Fact>
+          <Fact icon="clock">{formatDateAndTime(distance.startTime, event.timezone)} ({zoneName(event.timezone)})</Fact>
           <Fact icon="place">{event.placeLabel}</Fact>
           {isValid && race && <DirectionsButton to={race} />}
         </Column>

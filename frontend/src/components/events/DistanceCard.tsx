@@ -16,6 +16,7 @@ import { ENTERED, placesNote } from "./placesNote"
 
 const DistanceCard = ({ event, distance, selling }: { event: EventDetail, distance: Distance, selling: boolean }) => {
   const { nextPrice, currentFeeCents, placesLeft } = distance
+  const length = formatLength(distance.meters, useUnits())
   const isEntered = event.viewer.entries.some(({ distanceId }) => distanceId === distance.id)
   // The button says when it is sold out.
   const places = isEntered ? ENTERED : selling && placesLeft !== 0 && placesNote(placesLeft)
@@ -27,7 +28,7 @@ const DistanceCard = ({ event, distance, selling }: { event: EventDetail, distan
           <Text variant="heading">{formatFee(currentFeeCents, event.currency)}</Text>
         </Row>
         <Row wrap gap="xs" justify="space-between">
-          <Text variant="small" tone="muted">{formatLength(distance.meters, useUnits())} · {formatDayAndTime(distance.startTime, event.timezone)}</Text>
+          <Text variant="small" tone="muted">{length !== distance.name && `${length} · `}{formatDayAndTime(distance.startTime, event.timezone)}</Text>
           {places && <Badge {...places} />}
         </Row>
       </Column>
