@@ -1,7 +1,9 @@
 import { sql } from "drizzle-orm"
+import pg from "pg"
 import supertest from "supertest"
 import { hashPassword } from "../src/controllers/accounts/passwordHash"
 import { sendMail } from "../src/core/mail"
+import { readThroughLanes } from "../src/db/lanes"
 import { readSettings } from "../src/settings"
 import { ok } from "./support/client"
 import { hold } from "./support/entries"
@@ -158,6 +160,14 @@ test("a reply of the API can run no script and be framed by no page, and the web
     return stuck
   })
   expect((await Promise.all(searches)).map(({ total }) => total)).toEqual(searches.map((_, turn) => turn % 3 ? 1 : 0))
+})
+
+;(onPostgres ? test : test.skip)("a search that gets no answer is given up, and the next has a fresh connection", async () => {
+  const pool = new pg.Pool({ connectionString: app.deps.settings.DATABASE_URL, pipeline: true }).on("connect", (client) => client.on("error", () => undefined))
+  const read = readThroughLanes(pool, 1, 2000)
+  await expect(read({ text: "select pg_sleep(60)" })).rejects.toThrow("timeout")
+  expect(await read({ text: "select 1 as one" })).toEqual([{ one: 1 }])
+  await pool.end()
 })
 
 test("local mode lets a development server call it, and no public site", async () => {
