@@ -2,6 +2,7 @@ import type { RefusalBody } from "@racefinder/shared/schemas/common"
 import type { ErrorRequestHandler } from "express"
 import { RateRefusal } from "../core/errors"
 import { explainError } from "../core/explainError"
+import { letterAsPage } from "../services/letter"
 import type { Log } from "../services/log"
 
 export const replyWithError = (log: Log): ErrorRequestHandler => (error: unknown, request, response, next) => {
@@ -10,5 +11,9 @@ export const replyWithError = (log: Log): ErrorRequestHandler => (error: unknown
   const pattern = (request.route as { path?: string } | undefined)?.path ?? ""
   const refusal = explainError(error, log, `${request.method} ${pattern}`)
   if (refusal instanceof RateRefusal) response.set("Retry-After", String(refusal.retryAfterSeconds))
-  response.status(refusal.status).json({ error: { code: refusal.code, message: refusal.message, fields: refusal.fields } } satisfies RefusalBody)
+  response.status(refusal.status)
+  // Someone has followed a link, such as an email's.
+  if (request.get("sec-fetch-dest") === "document") {
+    response.type("html").send(letterAsPage({ subject: "This page could not be opened", paragraphs: [refusal.message], action: { label: "Open the app", url: "/" } }))
+  } else response.json({ error: { code: refusal.code, message: refusal.message, fields: refusal.fields } } satisfies RefusalBody)
 }

@@ -27,3 +27,8 @@ export const letterAsHtml = ({ subject, paragraphs, action, unsubscribeUrl, atta
   unsubscribeUrl && `<p style="font-size:13px"><a href="${escapeHtml(unsubscribeUrl)}">Unsubscribe</a></p>`,
   "</div>",
 ].filter(Boolean).join("\n")
+
+/** For a link that opens outside the app. `markup` follows the letter, and is not escaped. */
+export const letterAsPage = (letter: Omit<Letter, "to">, markup = ""): string => `<!DOCTYPE html><html lang="en"><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1"><title>${escapeHtml(letter.subject)} · Running Race Finder</title>
+<main style="padding:16px">${letterAsHtml({ to: "", ...letter })}${markup}</main></html>`

@@ -5,7 +5,7 @@ import type { Deps } from "../../core/deps"
 import { found, notFound } from "../../core/errors"
 import { users } from "../../db/schema/accounts"
 import { emailOptOuts } from "../../db/schema/notifications"
-import { letterAsHtml } from "../../services/letter"
+import { letterAsPage } from "../../services/letter"
 
 const LINK_LIFETIME_SECONDS = 5 * 365 * DAY / SECOND
 
@@ -19,9 +19,6 @@ const readLink = async ({ db, signer }: Deps, token: string): Promise<{ userId: 
   return { userId: claims.userId, ownerId: claims.ownerId, organiser: owner.name }
 }
 
-const page = (content: string): string => `<!DOCTYPE html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Unsubscribe · Running Race Finder</title><main style="padding:16px">${content}</main></html>`
-
 const STILL_SENT = "You still get what you need for a race that you have entered, such as a change of start time."
 const CONFIRM_FORM = `<form method="post" style="max-width:560px;margin:auto">
 <button style="padding:14px 20px;border:0;border-radius:12px;background:#0062CC;color:#FFF;font:bold 16px sans-serif;cursor:pointer">Unsubscribe</button></form>`
@@ -29,19 +26,18 @@ const CONFIRM_FORM = `<form method="post" style="max-width:560px;margin:auto">
 /** Only asks, because mail scanners open every link. */
 export const askToUnsubscribe = async (deps: Deps, token: string): Promise<string> => {
   const { organiser } = await readLink(deps, token)
-  return page(letterAsHtml({ to: "", subject: `Stop news from ${organiser}?`, paragraphs: [STILL_SENT] }) + CONFIRM_FORM)
+  return letterAsPage({ subject: `Stop news from ${organiser}?`, paragraphs: [STILL_SENT] }, CONFIRM_FORM)
 }
 
 export const unsubscribe = async (deps: Deps, token: string): Promise<string> => {
   const { organiser, ...optOut } = await readLink(deps, token)
   await deps.db.insert(emailOptOuts).values(optOut).onConflictDoNothing()
   deps.live.touchUsers(deps.db, [optOut.userId], "me")
-  return page(letterAsHtml({
-    to: "",
+  return letterAsPage({
     subject: "You are unsubscribed",
     paragraphs: [`${organiser} can no longer email you news.`, STILL_SENT],
     action: { label: "Notification settings", url: links.notificationSettings },
-  }))
+  })
 }
 
 export const resubscribe = async ({ db, live }: Deps, userId: string, ownerId: string): Promise<void> => {
