@@ -5,6 +5,7 @@ import { selectRows } from "../src/db/queries"
 import { users } from "../src/db/schema/accounts"
 import { seedDemo } from "../src/demo"
 import { clientFor, ok } from "./support/client"
+import { draftRace } from "./support/fixtures"
 import { fitting, inputsFor } from "./support/hostileValues"
 import { FOR_ANY_MEMBER, FOR_VISITORS } from "./support/openRoutes"
 import { onPostgres, testServer } from "./support/testServer"
@@ -97,6 +98,17 @@ test("a stranger can use only what is meant for everyone", async () => {
     }
   }
   expect([...allowed].filter((name) => !FOR_ANY_MEMBER.includes(name))).toEqual([])
+})
+
+test("to a stranger, a draft answers on every route as an unknown race does", async () => {
+  const [draft, stranger] = [await draftRace(await app.signUp()), await app.signUp()]
+  const answer = async (operation, id, input) => (await send(stranger, operation, operation.path.replace("{id}", id).replace(/\{\w+\}/g, UNKNOWN_ID), input)).text
+  for (const operation of operations.filter(({ path }) => /^\/(events|distances)\/\{id\}/.test(path))) {
+    const id = operation.path.startsWith("/events") ? draft.id : draft.distances[0].id
+    for (const input of samples(operation, 2, fitting)) {
+      expect([operation.name, await answer(operation, id, input)]).toEqual([operation.name, await answer(operation, UNKNOWN_ID, input)])
+    }
+  }
 })
 
 test("no input makes a route fail", async () => {
