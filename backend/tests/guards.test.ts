@@ -173,6 +173,16 @@ describe("a socket", () => {
     expect(statuses).toEqual([...Array(10).fill(401), 429, 429])
   })
 
+  test("count payment attempts together", async () => {
+    const { token } = await server.signUp()
+    const attempt = async ({ origin }: ServerProcess) => (await clientFor(origin, token).post(`/registrations/${race.id}/pay`, { paymentToken: "test-approve" })).status
+    for (let count = 0; count < 59; count++) expect(await attempt(server)).toBe(404)
+    let allowed = 0
+    while (await attempt(other) === 404) allowed++
+    expect(allowed).toBeLessThan(30)
+    expect(await attempt(other)).toBe(429)
+  })
+
   test("pass on changes to a race, messages, and photos that open from either", async () => {
     const runner = await other.signUp()
     const listener = await openSocket(other.origin, runner.token)

@@ -13,9 +13,9 @@ import type { RateLimit } from "../services/rateLimiter"
 import type { FileReply, Route, UploadedFile } from "./route"
 
 const MEGABYTE = 1024 * 1024
-const REQUESTS_BY_USER: RateLimit = { name: "requests", points: 3000, seconds: 60, perInstance: true }
+const REQUESTS_BY_USER: RateLimit = { name: "requests", points: 3000, seconds: 60, batched: true }
 // Sized for a whole start area behind one address.
-const REQUESTS_BY_ADDRESS: RateLimit = { name: "requests from your network", points: 30_000, seconds: 60, perInstance: true }
+const REQUESTS_BY_ADDRESS: RateLimit = { name: "requests from your network", points: 30_000, seconds: 60, batched: true }
 
 const parseJson = promisify(express.json({ limit: MEGABYTE }))
 

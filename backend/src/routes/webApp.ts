@@ -13,8 +13,8 @@ import type { RateLimit } from "../services/rateLimiter"
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}\./
 const RACE_PAGE = /^\/events\/([^/]+)\/?$/
 // Both read the database for anyone who asks, and a sitemap reads thousands of races.
-const PAGES: RateLimit = { name: "pages opened from your network", points: 6000, seconds: 60, perInstance: true }
-const SITEMAPS: RateLimit = { name: "sitemaps", points: 60, seconds: 60, perInstance: true }
+const PAGES: RateLimit = { name: "pages opened from your network", points: 6000, seconds: 60, batched: true }
+const SITEMAPS: RateLimit = { name: "sitemaps", points: 60, seconds: 60, batched: true }
 
 const limitedTo = (deps: Deps, limit: RateLimit) => async (request: Pick<Request, "ip">, _response: unknown, next: NextFunction): Promise<void> => {
   await throttle(deps, limit, request.ip ?? "unknown")

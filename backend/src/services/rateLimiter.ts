@@ -1,12 +1,12 @@
-import { type RateLimiterAbstract, RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
 import type { Database } from "../db/database"
 
 export interface RateLimit {
   name: string
   points: number
   seconds: number
-  /** Counted by each instance in memory, for a limit that guards every request. */
-  perInstance?: true
+  /** For a limit that guards a hot path: each instance counts in memory, and adds to the shared count a tenth of the limit at a time. */
+  batched?: true
 }
 
 export interface RateLimiter {
@@ -17,23 +17,46 @@ export interface RateLimiter {
 
 export const noRateLimits: RateLimiter = { spend: async () => 0, refund: async () => undefined }
 
+const BATCHES = 10
+
+const secondsToWait = ({ msBeforeNext }: RateLimiterRes): number => Math.max(1, Math.ceil(msBeforeNext / 1000))
+
+interface Counters {
+  local: RateLimiterMemory
+  shared: RateLimiterPostgres
+}
+
 export const createRateLimiter = (database: Database): RateLimiter => {
-  const counters = new Map<string, RateLimiterAbstract>()
-  const counterFor = ({ name, points, seconds, perInstance }: RateLimit): RateLimiterAbstract => {
+  const known = new Map<string, Counters>()
+  const countersFor = ({ name, points, seconds }: RateLimit): Counters => {
     const rule = { keyPrefix: name, points, duration: seconds }
-    const counter = counters.get(name) ?? (perInstance
-      ? new RateLimiterMemory(rule)
-      : new RateLimiterPostgres({ ...rule, storeClient: database, storeType: "pool", tableName: "rate_limits", tableCreated: true, clearExpiredByTimeout: false }))
-    counters.set(name, counter)
-    return counter
+    const counters = known.get(name) ?? {
+      local: new RateLimiterMemory(rule),
+      shared: new RateLimiterPostgres({ ...rule, storeClient: database, storeType: "pool", tableName: "rate_limits", tableCreated: true, clearExpiredByTimeout: false }),
+    }
+    known.set(name, counters)
+    return counters
   }
+
+  const consume = async (limit: RateLimit, key: string, points: number): Promise<unknown> => {
+    const { local, shared } = countersFor(limit)
+    if (!limit.batched) return shared.consume(key, points)
+    const { consumedPoints } = await local.consume(key, points)
+    const batch = Math.ceil(limit.points / BATCHES)
+    if (database.embedded || consumedPoints % batch >= points) return
+    // Nothing waits for the report, and one that fails leaves this instance's own count in force.
+    shared.consume(key, batch).catch(async (outcome: unknown) => {
+      if (outcome instanceof RateLimiterRes) await local.block(key, secondsToWait(outcome))
+    })
+  }
+
   return {
-    spend: (limit, key, points) => counterFor(limit).consume(key, points).then(() => 0, (outcome: unknown) => {
-      if (outcome instanceof RateLimiterRes) return Math.max(1, Math.ceil(outcome.msBeforeNext / 1000))
+    spend: (limit, key, points) => consume(limit, key, points).then(() => 0, (outcome: unknown) => {
+      if (outcome instanceof RateLimiterRes) return secondsToWait(outcome)
       throw outcome
     }),
     async refund(limit, key) {
-      await counterFor(limit).reward(key)
+      await countersFor(limit).shared.reward(key)
     },
   }
 }

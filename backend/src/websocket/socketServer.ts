@@ -17,7 +17,7 @@ import { type Connection, Hub } from "./hub"
 const MAX_FRAME_BYTES = 32 * 1024
 const MAX_SOCKETS_PER_USER = 30
 const HEARTBEAT_MS = 30_000
-const FRAMES_BY_USER: RateLimit = { name: "socket frames", points: 1200, seconds: 60, perInstance: true }
+const FRAMES_BY_USER: RateLimit = { name: "socket frames", points: 1200, seconds: 60, batched: true }
 const SERVICE_RESTART = 1012
 
 const readFrame = (data: RawData): { type?: unknown, clientId?: unknown } => {

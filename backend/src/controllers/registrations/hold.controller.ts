@@ -20,7 +20,7 @@ import { findDiscount, type PricedLine, priceMerch, requireEligible, requireUnex
 import { endEntry } from "./places"
 import { holdExpiry, readTerms, requireGateway, requireOpen, type Terms } from "./terms"
 
-const HOLDS: RateLimit = { name: "checkouts", points: 120, seconds: 600, perInstance: true }
+const HOLDS: RateLimit = { name: "checkouts", points: 120, seconds: 600, batched: true }
 const CODE_TRIES: RateLimit = { name: "discount codes", points: 40, seconds: 600 }
 
 const HOLD_FIELDS = [

@@ -18,7 +18,7 @@ import { readDiscount, requireUnexpired, stillMeetsTerms } from "./order"
 import { recordSale } from "./places"
 import { holdExpiry, requireOpen, type Terms, termsColumns, userIsInLine } from "./terms"
 
-export const PAYMENTS: RateLimit = { name: "payment attempts", points: 60, seconds: 600, perInstance: true }
+export const PAYMENTS: RateLimit = { name: "payment attempts", points: 60, seconds: 600, batched: true }
 
 // With more than this left, no other buyer can take the hold for lapsed, so the distance need not be locked.
 const SAFE_MARGIN = 30 * SECOND

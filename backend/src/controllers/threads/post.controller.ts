@@ -14,7 +14,7 @@ import { selectMessages, toMessage } from "./messageView"
 import { notifyMentioned } from "./notices"
 import { mentionsIn } from "./readers"
 
-export const MESSAGES_BY_USER: RateLimit = { name: "messages", points: 240, seconds: 60, perInstance: true }
+export const MESSAGES_BY_USER: RateLimit = { name: "messages", points: 240, seconds: 60, batched: true }
 
 const lastInLine = new Map<string, Promise<unknown>>()
 
