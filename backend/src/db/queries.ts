@@ -1,3 +1,4 @@
+import type { Duplex } from "node:stream"
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { Db, Statement } from "./database"
 
@@ -5,11 +6,17 @@ interface Driver {
   query<Row>(statement: Statement | string, values?: unknown[]): Promise<{ rows: Row[] }>
   /** Only the embedded driver has it. */
   exec?: unknown
+  /** Only a transaction on a server has it. */
+  connection?: { stream: Duplex }
 }
 
 /** Runs SQL text on the connection behind `db`, for hot paths and for libraries that bring their own SQL. */
 export const runStatement = async <Row>(db: Db, statement: Statement): Promise<Row[]> => {
   const { client } = db._.session as unknown as { client: Driver }
+  // Statements that are sent ahead then leave in one packet with those behind them.
+  const socket = client.connection?.stream
+  socket?.cork()
+  process.nextTick(() => socket?.uncork())
   const { rows } = await (client.exec ? client.query<Row>(statement.text, statement.values) : client.query<Row>(statement))
   return rows
 }
