@@ -1,13 +1,17 @@
-import { sql } from "drizzle-orm"
+import { getTableColumns, sql } from "drizzle-orm"
 import pg from "pg"
 import supertest from "supertest"
 import { hashPassword } from "../src/controllers/accounts/passwordHash"
 import { sendMail } from "../src/core/mail"
 import { readThroughLanes } from "../src/db/lanes"
+import { packed } from "../src/db/packed"
+import { users } from "../src/db/schema/accounts"
+import { distances, events } from "../src/db/schema/events"
+import { registrations } from "../src/db/schema/registrations"
 import { readSettings } from "../src/settings"
 import { ok } from "./support/client"
 import { hold } from "./support/entries"
-import { draftRace, publishedRace, raceInput } from "./support/fixtures"
+import { draftRace, enter, publishedRace, raceInput } from "./support/fixtures"
 import { openSocket } from "./support/socket"
 import { onPostgres, testServer } from "./support/testServer"
 
@@ -141,6 +145,16 @@ describe("the socket", () => {
     await outside.next({ subject: "results" })
     expect(outside.frames.filter((frame) => frame.subject === "crew")).toEqual([])
   })
+})
+
+test("a packed row reads as its columns do", async () => {
+  const race = await publishedRace(await app.signUp("Zoë \"Z\" O'Neil"), { distance: { priceSteps: [{ from: "2030-01-01T00:00:00.123Z", feeCents: 3000 }] } })
+  await enter(await app.signUp(), race.distances[0].id)
+  for (const table of [users, events, distances, registrations]) {
+    const rows = await app.deps.db.select({ plain: table, packed: packed(getTableColumns(table)) }).from(table)
+    expect(rows).not.toEqual([])
+    expect(rows.map((row) => row.packed)).toEqual(rows.map((row) => row.plain))
+  }
 })
 
 test("a reply of the API can run no script and be framed by no page, and the web app runs only its own", async () => {

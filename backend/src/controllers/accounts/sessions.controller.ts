@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto"
 import { sessionToken } from "@racefinder/shared/rules/sessionToken"
 import { DAY, shifted } from "@racefinder/shared/rules/time"
-import { and, eq, gt, ne } from "drizzle-orm"
+import { and, eq, getTableColumns, gt, ne } from "drizzle-orm"
 import type { Deps } from "../../core/deps"
 import { signInRequired } from "../../core/errors"
 import type { Db } from "../../db/database"
+import { packed } from "../../db/packed"
 import { preparedOnce } from "../../db/queries"
 import { sessions, type UserRow, users } from "../../db/schema/accounts"
 import { slot } from "../../db/statement"
@@ -37,7 +38,7 @@ export const startSession = async (deps: Deps, tx: Db, user: UserRow): Promise<S
 }
 
 const sessionByToken = preparedOnce((db) => db
-  .select({ id: sessions.id, user: users })
+  .select({ id: sessions.id, user: packed(getTableColumns(users)) })
   .from(sessions)
   .innerJoin(users, eq(users.id, sessions.userId))
   .where(and(eq(sessions.tokenHash, slot("tokenHash")), gt(sessions.expiresAt, slot("now"))))

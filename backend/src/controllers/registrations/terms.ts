@@ -4,6 +4,7 @@ import type { Deps } from "../../core/deps"
 import { conflict, found } from "../../core/errors"
 import { whyNoFees } from "../../core/permissions/accounts"
 import type { Db } from "../../db/database"
+import { packed } from "../../db/packed"
 import { preparedOnce } from "../../db/queries"
 import { users } from "../../db/schema/accounts"
 import { type DistanceRow, distances, type EventRow, events } from "../../db/schema/events"
@@ -24,15 +25,15 @@ export interface Terms {
 }
 
 export const termsColumns = {
-  event: {
+  event: packed({
     id: events.id, ownerId: events.ownerId, title: events.title, status: events.status, startDate: events.startDate, currency: events.currency,
     registrationClosesAt: events.registrationClosesAt, minAge: events.minAge, waiverVersion: events.waiverVersion,
     hasWaiver: sql<boolean>`coalesce(${events.waiverText}, '') <> ''`,
-  },
-  distance: {
+  }),
+  distance: packed({
     id: distances.id, name: distances.name, feeCents: distances.feeCents, priceSteps: distances.priceSteps,
     cap: distances.cap, registeredCount: distances.registeredCount, startTime: distances.startTime,
-  },
+  }),
   feesApprovedAt: users.feesApprovedAt,
   waiter: { userId: waitingList.userId, offerExpiresAt: waitingList.offerExpiresAt },
 }

@@ -6,6 +6,7 @@ import type { Deps } from "../../core/deps"
 import { found } from "../../core/errors"
 import { readCursor, toPage } from "../../core/paging"
 import type { Db } from "../../db/database"
+import { packed } from "../../db/packed"
 import { preparedOnce, subquery } from "../../db/queries"
 import { distances, events } from "../../db/schema/events"
 import { registrations } from "../../db/schema/registrations"
@@ -50,11 +51,14 @@ export const toEntryView = (entry: EntryRecord, now: Date): EntryView => ({
   canSwitch: !whyNoSwitch(entry, now),
 })
 
-const entryById = preparedOnce((db) => selectEntries(db).where(eq(registrations.id, slot("id"))).prepare("read_entry"))
+const entryById = preparedOnce((db) => db.select({ entry: packed(entryColumns) }).from(registrations)
+  .innerJoin(distances, eq(distances.id, registrations.distanceId))
+  .innerJoin(events, eq(events.id, registrations.eventId))
+  .where(eq(registrations.id, slot("id"))).prepare("read_entry"))
 
 /** The whole entry, with no question of who is asking. */
 export const readEntry = async ({ db, clock }: Deps, id: string, tx?: Db): Promise<EntryView> =>
-  toEntryView(found(await (tx ? selectEntries(tx).where(eq(registrations.id, id)) : entryById(db).execute({ id })), "entry"), clock.now())
+  toEntryView(found(await entryById(tx ?? db).execute({ id }), "entry").entry, clock.now())
 
 /** Entries that were paid for at some time, latest race first. */
 export const listOwnRegistrations = async ({ db, clock }: Deps, userId: string, { limit, cursor }: PageQuery): Promise<Page<EntryView>> => {
