@@ -1,9 +1,7 @@
 import { getTableColumns, sql } from "drizzle-orm"
-import pg from "pg"
 import supertest from "supertest"
 import { hashPassword } from "../src/controllers/accounts/passwordHash"
 import { sendMail } from "../src/core/mail"
-import { readThroughLanes } from "../src/db/lanes"
 import { packed } from "../src/db/packed"
 import { users } from "../src/db/schema/accounts"
 import { distances, events } from "../src/db/schema/events"
@@ -12,7 +10,7 @@ import { readSettings } from "../src/settings"
 import { ok } from "./support/client"
 import { hold } from "./support/entries"
 import { draftRace, enter, publishedRace, raceInput } from "./support/fixtures"
-import { openSocket } from "./support/socket"
+import { eventually, openSocket } from "./support/socket"
 import { onPostgres, testServer } from "./support/testServer"
 
 const app = testServer()
@@ -163,25 +161,26 @@ test("a reply of the API can run no script and be framed by no page, and the web
   expect(page.headers["content-security-policy"]).toContain("script-src 'self' 'wasm-unsafe-eval';")
 })
 
+const statementsWaitingFor = async (event) => (await app.rows`select 1 from pg_stat_activity where datname = current_database() and wait_event = ${event}`).length
+
 ;(onPostgres ? test : test.skip)("a flood of stuck searches leaves connections for an entry, and each gets its own answer in the end", async () => {
   const [director, runner] = [await app.signUp(), await app.signUp()]
   const race = await publishedRace(director, { title: "Floodplain Dash" })
   const searches = await app.deps.db.transaction(async (tx) => {
     await tx.execute(sql`lock table saves`)
     const stuck = Array.from({ length: 60 }, (_, turn) => ok(runner.get("/events", { q: turn % 3 ? "floodplain" : "nowhere", ...turn % 2 && { lat: race.lat, lon: race.lon } })))
-    while ((await app.rows`select 1 from pg_stat_activity where datname = current_database() and wait_event = 'relation'`).length < 6);
+    await eventually(async () => await statementsWaitingFor("relation") >= 6)
     await hold(runner, race.distances[0].id)
     return stuck
   })
   expect((await Promise.all(searches)).map(({ total }) => total)).toEqual(searches.map((_, turn) => turn % 3 ? 1 : 0))
 })
 
-;(onPostgres ? test : test.skip)("a search that gets no answer is given up, and the next has a fresh connection", async () => {
-  const pool = new pg.Pool({ connectionString: app.deps.settings.DATABASE_URL, pipeline: true }).on("connect", (client) => client.on("error", () => undefined))
-  const read = readThroughLanes(pool, 1, 2000)
-  await expect(read({ text: "select pg_sleep(60)" })).rejects.toThrow("timeout")
-  expect(await read({ text: "select 1 as one" })).toEqual([{ one: 1 }])
-  await pool.end()
+;(onPostgres ? test : test.skip)("a search that gets no answer is given up on both sides, and the next one works", async () => {
+  await expect(app.deps.browse({ text: "select pg_sleep(600)" })).rejects.toThrow("timeout")
+  await eventually(async () => await statementsWaitingFor("PgSleep") === 0)
+  await ok(app.visitor.get("/events"))
+  expect(app.logged.splice(0).filter(({ msg }) => msg !== "lost a database connection")).toEqual([])
 })
 
 test("local mode lets a development server call it, and no public site", async () => {

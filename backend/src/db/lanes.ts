@@ -14,7 +14,7 @@ interface Lane {
  * Runs reads on at most `limit` of the pool's connections. When those are busy, a read is sent behind the others on the
  * least busy one, so the database goes from one to the next without waiting for this process.
  */
-export const readThroughLanes = (pool: pg.Pool, limit: number, patienceMs = PATIENCE_MS): Database["browse"] => {
+export const readThroughLanes = (pool: pg.Pool, limit: number): Database["browse"] => {
   const lanes: Lane[] = []
   return async <Row>(statement: Statement) => {
     if (lanes.length < limit) lanes.push({ client: pool.connect(), unanswered: 0 })
@@ -23,7 +23,7 @@ export const readThroughLanes = (pool: pg.Pool, limit: number, patienceMs = PATI
     let client: pg.PoolClient | undefined
     try {
       client = await lane.client
-      return (await client.query<Row & pg.QueryResultRow>({ ...statement, query_timeout: patienceMs } as pg.QueryConfig)).rows
+      return (await client.query<Row & pg.QueryResultRow>({ ...statement, query_timeout: PATIENCE_MS } as pg.QueryConfig)).rows
     } catch (error) {
       lane.failed = true
       throw error

@@ -41,7 +41,11 @@ export const openPostgres = async (url: string, poolSize: number, log: Log): Pro
   // With `pipeline`, a statement is sent without waiting for the answer to the one before, which sendAhead is for.
   const pool = new pg.Pool({ ...config, max: poolSize, pipeline: true })
   const reportLoss = (err: Error): void => log.warn({ err }, "lost a database connection")
-  pool.on("error", () => undefined).on("connect", (client) => client.on("error", reportLoss))
+  pool.on("error", () => undefined).on("connect", (client) => {
+    client.on("error", reportLoss)
+    // Ends a statement whose connection we have dropped. A server on Windows refuses the setting.
+    client.query("set client_connection_check_interval = '2s'").catch(() => undefined)
+  })
 
   const withClient = async <Outcome>(work: (client: pg.PoolClient) => Promise<Outcome>): Promise<Outcome> => {
     const client = await pool.connect()
