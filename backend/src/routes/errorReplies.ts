@@ -12,8 +12,8 @@ export const replyWithError = (log: Log): ErrorRequestHandler => (error: unknown
   const refusal = explainError(error, log, `${request.method} ${pattern}`)
   if (refusal instanceof RateRefusal) response.set("Retry-After", String(refusal.retryAfterSeconds))
   response.status(refusal.status)
-  // Someone has followed a link, such as an email's.
-  if (request.get("sec-fetch-dest") === "document") {
+  // Someone has followed a link, such as an email's: only a browser that opens a page prefers XHTML.
+  if (request.accepts("json", "xhtml") === "xhtml") {
     response.type("html").send(letterAsPage({ subject: "This page could not be opened", paragraphs: [refusal.message], action: { label: "Open the app", url: "/" } }))
   } else response.json({ error: { code: refusal.code, message: refusal.message, fields: refusal.fields } } satisfies RefusalBody)
 }

@@ -492,7 +492,7 @@ describe("athlete messaging", () => {
     await supertest(app.origin).get(path).expect(200, /<form method="post"/)
     expect(await preview()).toMatchObject({ emailCount: 1 })
     await supertest(app.origin).post(`${path}x`).expect(404).expect("Content-Type", /json/)
-    await supertest(app.origin).get(`${path}x`).set("Sec-Fetch-Dest", "document").expect(404, /<title>This page could not be opened/)
+    await supertest(app.origin).get(`${path}x`).accept("text/html,application/xhtml+xml,*/*;q=0.8").expect(404, /<title>This page could not be opened/)
     await supertest(app.origin).post(path).type("form").send("List-Unsubscribe=One-Click").expect(200)
     expect(await preview()).toMatchObject({ emailCount: 0 })
     await send({ subject: "More shirts" })
