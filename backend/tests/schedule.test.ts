@@ -6,6 +6,7 @@ import { randomUUID } from "node:crypto"
 import { sendRaceAlert } from "../src/controllers/schedule/raceAlerts.controller"
 import { announceCancellation, announceScheduleChange } from "../src/controllers/schedule/scheduleNotices.controller"
 import { announceNewRaces } from "../src/controllers/searchAlerts/newRaces.controller"
+import { runStatement } from "../src/db/queries"
 import { createRateLimiter } from "../src/services/rateLimiter"
 import { ok } from "./support/client"
 import { BERLIN, draftRace, enter, publishedRace } from "./support/fixtures"
@@ -381,8 +382,7 @@ describe("race alerts", () => {
 
   test("are limited to twelve an hour, which never stops a race from resuming", async () => {
     const { director, race } = await stage({ start: "2027-03-02T07:00:00.000Z" })
-    const inMemory = createRateLimiter(null)
-    const deps = { ...app.deps, rateLimiter: { spend: (limit, key, points) => inMemory.spend({ ...limit, perInstance: true }, key, points) } }
+    const deps = { ...app.deps, rateLimiter: createRateLimiter({ query: async (statement) => ({ rows: await runStatement(app.deps.db, statement) }) }) }
     const send = (kind) => sendRaceAlert(deps, director, race.id, { kind, message: "Storm.", minutes: 0 })
     for (const kind of ["hold", ...Array(11).fill("safety")]) await send(kind)
     await expect(send("safety")).rejects.toMatchObject({ status: 429 })
