@@ -13,10 +13,12 @@ interface Driver {
 /** Runs SQL text on the connection behind `db`, for hot paths and for libraries that bring their own SQL. */
 export const runStatement = async <Row>(db: Db, statement: Statement): Promise<Row[]> => {
   const { client } = db._.session as unknown as { client: Driver }
-  // Statements that are sent ahead then leave in one packet with those behind them.
   const socket = client.connection?.stream
-  socket?.cork()
-  process.nextTick(() => socket?.uncork())
+  if (socket) {
+    // Statements that are sent ahead then leave in one packet with those behind them.
+    socket.cork()
+    process.nextTick(() => socket.uncork())
+  }
   const { rows } = await (client.exec ? client.query<Row>(statement.text, statement.values) : client.query<Row>(statement))
   return rows
 }
