@@ -5,8 +5,7 @@ import Text from "./Text"
 
 /** "2027-03-25" as a small tear-off calendar, with the year unless it is this one. */
 const DateBlock = ({ date }: { date: string }) => {
-  const { weekday, day, month } = dateParts(date)
-  const year = date.slice(0, 4)
+  const { weekday, day, month, year } = dateParts(date)
   return (
     <View role="img" aria-label={formatDate(date)} style={styles.block}>
       <Text variant="caption" color={colors.paleBlue}>{weekday.toUpperCase()}</Text>
