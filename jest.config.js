@@ -53,7 +53,9 @@ module.exports = {
       ...onNode,
       displayName: "backend",
       rootDir: path.join(__dirname, "backend"),
-      resolver: "<rootDir>/tests/support/resolver.js",
+      runtime: "<rootDir>/tests/support/runtime.js",
+      // Packages live outside the sandbox, and their instanceof needs the same built-in classes as our code has.
+      testEnvironment: "node-single-context",
       transformIgnorePatterns: ["node_modules", "/dist/"],
     },
     onPhone("ios"),

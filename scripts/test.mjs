@@ -1,12 +1,12 @@
 import { ensureEmptyDatabaseBuilt } from "./lib/buildEmptyDatabase.mjs"
 import { prepareServer } from "./lib/prepare.mjs"
-import { runNodeTests, runToolSideBySide } from "./lib/run.mjs"
+import { runTool, runToolSideBySide } from "./lib/run.mjs"
 
 await prepareServer()
 await ensureEmptyDatabaseBuilt()
 // A filter may match tests in only one of the runs.
 const filter = process.argv.length > 2 ? [...process.argv.slice(2), "--passWithNoTests"] : []
-runNodeTests([...filter, "--selectProjects", "shared", "backend"])
+runTool("jest/bin/jest", [...filter, "--selectProjects", "shared", "backend"])
 
 // The screen tests share the demo's accounts, so each platform has its own server and runs one file at a time.
 // They are ended by force because the app keeps its cache timers and its socket for as long as it lives.

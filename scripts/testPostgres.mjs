@@ -1,7 +1,7 @@
 import { startPostgres } from "./lib/postgres.mjs"
 import { prepareServer } from "./lib/prepare.mjs"
-import { runNodeTests } from "./lib/run.mjs"
+import { runTool } from "./lib/run.mjs"
 
 await prepareServer()
 const url = process.env.TEST_DATABASE_URL ?? (await startPostgres({ fsync: "off" })).url
-runNodeTests([...process.argv.slice(2), "--selectProjects", "backend"], { TEST_DATABASE_URL: url })
+runTool("jest/bin/jest", [...process.argv.slice(2), "--selectProjects", "backend"], { env: { TEST_DATABASE_URL: url } })

@@ -22,10 +22,4 @@ export const runToolSideBySide = async (script, argLists) => {
 }
 
 /** Runs a script from an installed package. */
-export const runTool = (script, args, { nodeArgs = [], ...options } = {}) =>
-  run(process.execPath, [...nodeArgs, toolPath(script), ...args], options)
-
-// The embedded database loads parts of itself with import(). The phone presets fail under the flag that allows it.
-// Optimising its WebAssembly, again for each file, takes longer than the tests' queries do.
-export const runNodeTests = (args, env) =>
-  runTool("jest/bin/jest", args, { nodeArgs: ["--experimental-vm-modules", "--disable-warning=ExperimentalWarning", "--liftoff-only"], env })
+export const runTool = (script, args, options) => run(process.execPath, [toolPath(script), ...args], options)
