@@ -16,4 +16,6 @@ config.resolver.resolveRequest = (context, name, platform) =>
 // The QR decoder, which we serve ourselves.
 config.resolver.assetExts.push("wasm")
 
+config.transformer.minifierPath = require.resolve("./minifier")
+
 module.exports = config

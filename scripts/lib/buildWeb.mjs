@@ -21,7 +21,10 @@ const precompress = () => {
   }
 }
 
-const INPUTS = ["frontend/src", "frontend/index.ts", "frontend/entry.web.tsx", "frontend/public", "frontend/serviceWorker", "frontend/app.config.ts", "frontend/babel.config.js", "frontend/metro.config.js", "shared/src", "package-lock.json"]
+const INPUTS = [
+  ...["src", "index.ts", "entry.web.tsx", "public", "serviceWorker", "app.config.ts", "babel.config.js", "metro.config.js", "minifier.js"].map((name) => `frontend/${name}`),
+  "shared/src", "package-lock.json",
+]
 
 export const ensureWebBuilt = () =>
   whenChanged({ label: "Building the web app (a minute or two the first time)", inputs: INPUTS, stamp: "dist/.web" }, async () => {
