@@ -4,7 +4,7 @@ import type PgBoss from "pg-boss"
 import type { Deps } from "../core/deps"
 import { sweepTurns } from "../db/schema/system"
 import { describeError } from "../services/log"
-import { type JobData, type Lane, LANES } from "../services/queue"
+import { type JobData, type Lane, LANE_NAMES, LANES } from "../services/queue"
 import { isSubscriber, isSweep, type Job, type Sweep } from "./job"
 
 export interface Workers {
@@ -19,11 +19,10 @@ export interface Workers {
 
 const POLL_MS = 1000
 const STOP_WAIT_MS = 10_000
-const LANE_NAMES = Object.keys(LANES) as Lane[]
 
 // pg-boss's own workers sleep at least half a second between jobs, so jobs are fetched here, as soon as there is room.
 export const createWorkers = (deps: Deps, jobs: Job[]): Workers => {
-  const { boss, arrivals } = deps.queue
+  const { boss, arrivals, dueLanes } = deps.queue
   const subscribers = new Map(jobs.filter(isSubscriber).map((subscriber) => [subscriber.name, subscriber]))
   const sweeps = jobs.filter(isSweep)
   const underWay = new Set<Promise<unknown>>()
@@ -78,6 +77,11 @@ export const createWorkers = (deps: Deps, jobs: Job[]): Workers => {
     return fill
   }
 
+  // Finds the jobs that were delayed, or left by another instance.
+  const poll = async (): Promise<void> => {
+    for (const lane of await dueLanes()) arrivals.emit("job", lane)
+  }
+
   const takeTurn = async ({ name, everySeconds, run }: Sweep): Promise<void> => {
     // A little short of the interval, so that a timer that fires early does not lose its turn.
     const nextAt = sql`now() + make_interval(secs => ${everySeconds * 0.9})`
@@ -97,12 +101,12 @@ export const createWorkers = (deps: Deps, jobs: Job[]): Workers => {
       for (const lane of LANE_NAMES) {
         const fill = laneFiller(lane)
         arrivals.on("job", (arrivedIn) => arrivedIn === lane && fill())
-        repeat(POLL_MS, fill)
       }
+      repeat(POLL_MS, () => void track("poll", poll()))
       for (const sweep of sweeps) repeat(sweep.everySeconds * 1000, () => void track(sweep.name, takeTurn(sweep)))
     },
     async drain() {
-      for (const lane of LANE_NAMES) {
+      for (const lane of await dueLanes()) {
         const fetched = await fetchJobs(lane, 50)
         for (const job of fetched) await perform(job)
         if (fetched.length > 0) return this.drain()

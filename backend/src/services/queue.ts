@@ -8,6 +8,7 @@ import type { Log } from "./log"
 /** How many jobs each lane runs at once. Lanes keep a hanging gateway or a large broadcast from delaying the rest. */
 export const LANES = { urgent: 4, normal: 4, bulk: 4, push: 4, mail: 4, mailshot: 2, payments: 4 } as const
 export type Lane = keyof typeof LANES
+export const LANE_NAMES = Object.keys(LANES) as Lane[]
 
 /** Something that happened. Every subscriber gets a job of its own. The payload must be JSON. */
 export interface Topic<Payload> {
@@ -42,6 +43,8 @@ export interface Queue {
   /** The jobs commit or roll back with `tx`. */
   enqueue<Payload>(tx: Db, topic: Topic<Payload>, payload: Payload, options?: EnqueueOptions): Promise<void>
   enqueueMany<Payload>(tx: Db, topic: Topic<Payload>, payloads: Payload[], options?: EnqueueOptions): Promise<void>
+  /** The lanes in which a job can be fetched now, in the order of LANES. */
+  dueLanes(): Promise<Lane[]>
   boss: PgBoss
   /** Tells this instance's workers of new jobs, so that they need not wait for their next poll. */
   arrivals: EventEmitter<{ job: [Lane] }>
@@ -49,6 +52,10 @@ export interface Queue {
 
 // pg-boss takes a job only strictly after its start, and the embedded database's clock ticks in milliseconds.
 const AT_ONCE = -0.01
+
+// With the limit, each lane is one look into pg-boss's index, however long its backlog.
+const DUE_LANES = `select lane from unnest($1::text[]) lane
+  where (select true from pgboss.job where name = lane and state < 'active' and start_after < now() limit 1)`
 
 export const openQueue = async (database: Database, subscriptions: Subscription[], log: Log): Promise<Queue> => {
   const boss = new PgBoss({
@@ -61,7 +68,7 @@ export const openQueue = async (database: Database, subscriptions: Subscription[
   boss.on("error", (err) => log.error({ err }, "the job queue failed"))
   await database.exclusively(async () => {
     await boss.start()
-    for (const lane of Object.keys(LANES)) await boss.createQueue(lane)
+    for (const lane of LANE_NAMES) await boss.createQueue(lane)
   })
 
   const arrivals: Queue["arrivals"] = new EventEmitter()
@@ -82,5 +89,8 @@ export const openQueue = async (database: Database, subscriptions: Subscription[
     if (delaySeconds <= 0) afterCommit(tx, () => subscribers.forEach((subscriber) => arrivals.emit("job", lane ?? subscriber.lane)))
   }
 
-  return { boss, arrivals, enqueueMany, enqueue: (tx, subject, payload, options) => enqueueMany(tx, subject, [payload], options) }
+  const dueLanes: Queue["dueLanes"] = async () =>
+    (await runStatement<{ lane: Lane }>(database.db, { name: "dueLanes", text: DUE_LANES, values: [LANE_NAMES] })).map(({ lane }) => lane)
+
+  return { boss, arrivals, dueLanes, enqueueMany, enqueue: (tx, subject, payload, options) => enqueueMany(tx, subject, [payload], options) }
 }
