@@ -1,7 +1,9 @@
 import { ok } from "../backend/tests/support/client"
 import { enter, publishedRace } from "../backend/tests/support/fixtures"
-import { DESKTOP } from "./playwright.config"
+import { DESKTOP, launchOptions } from "./playwright.config"
 import { expect, test, testSite } from "./support/site"
+
+test.use({ launchOptions })
 
 const site = testSite()
 
