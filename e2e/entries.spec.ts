@@ -70,6 +70,8 @@ test.describe("with test cards", () => {
     await expect(button(page, "Pay €35")).toBeVisible()
     await payWith(page, "4242424242424242")
     await expect(ticketCode(page)).toBeVisible()
+    const [welcome, title] = await Promise.all([shown(page, "You're in!").boundingBox(), page.getByRole("heading", { name: "Canal 10K" }).boundingBox()])
+    expect(welcome.y + welcome.height).toBeLessThan(title.y)
     expect(sent.join()).toContain("test-approve")
     expect(sent.join()).not.toMatch(/4242 ?4242|4000 ?0000/)
     expect((await ok(runner.get(`/events/${race.id}`))).distances[0].registeredCount).toBe(1)

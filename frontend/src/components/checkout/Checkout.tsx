@@ -7,7 +7,6 @@ import { standingIn } from "@/components/entries/standing"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { rememberRegistration, useEntryAction } from "@/hooks/useRegistrations"
 import { useSite } from "@/hooks/useSite"
-import { useToast } from "@/hooks/useToast"
 import { useOfferPush } from "@/hooks/usePush"
 import { useZodForm } from "@/hooks/useZodForm"
 import { fetchRegistration, holdPlace, payForEntry } from "@/services/registrationService"
@@ -29,7 +28,6 @@ const firstChoice = ({ event, state, wantedId }: Props): Distance | undefined =>
 /** Details first, which hold the place; then the card. A live hold resumes at the card. */
 const Checkout = (props: Props) => {
   const { event, state } = props
-  const toast = useToast()
   const offerPush = useOfferPush()
   // Fetched now, so that the payment step opens with its card form.
   useSite()
@@ -41,7 +39,6 @@ const Checkout = (props: Props) => {
 
   const showTicket = (registrationId: string): void => {
     allowLeaving()
-    toast(`You're in! See you at ${event.title}.`)
     router.replace(links.ticket(registrationId))
     offerPush()
   }

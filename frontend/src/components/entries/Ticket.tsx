@@ -1,6 +1,8 @@
 import { links } from "@racefinder/shared/rules/links"
 import { refundPolicy } from "@racefinder/shared/rules/refundPolicy"
+import { MINUTE } from "@racefinder/shared/rules/time"
 import type { Registration } from "@racefinder/shared/schemas/registration"
+import { useState } from "react"
 import Screen from "@/components/layout/Screen"
 import RaceAlertBanner from "@/components/schedule/RaceAlertBanner"
 import Button from "@/components/ui/Button"
@@ -23,11 +25,14 @@ const PAYMENT_NOTES: Record<string, string> = { test: "Test payment: no money mo
 const Ticket = ({ entry }: { entry: Registration }) => {
   const event = useEvent(entry.eventId).data
   const isOwn = useUserId() === entry.userId
+  const [openedAt] = useState(Date.now)
+  const isNew = openedAt - new Date(entry.paidAt ?? 0).getTime() < MINUTE
   const { currency } = entry.event
   const paymentNote = PAYMENT_NOTES[entry.paidWith ?? ""] ?? (entry.paymentRef && `Payment reference ${entry.paymentRef}`)
   return (
     <Screen title="Ticket" back={links.calendar} width="wide" offlineMessage="You are offline. Your ticket still works.">
       {event && <RaceAlertBanner event={event} />}
+      {isNew && isOwn && isValidTicket(entry) && <Notice tone="success" message="You're in! The race is now in your calendar." />}
       {entry.charging && <Notice tone="warning" icon="clock" message="We are waiting for your bank's answer. This page updates by itself." />}
       {entry.status === "pending" ? (
         <EmptyState icon="ticket" title="This entry is not paid yet" message="Your ticket appears here once it is.">
