@@ -56,6 +56,7 @@ export const radius = { sm: 8, md: 12, lg: 20, pill: 999 } as const
 
 export const TOUCH_TARGET = 44
 export const HEADER_HEIGHT = 60
+export const RAIL_WIDTH = 208
 export const WIDE_FROM = 900
 export const contentWidths = { narrow: 480, regular: 760, wide: 1240 } as const
 

@@ -6,7 +6,7 @@ import { SurfaceContext } from "@/components/ui/surface"
 import Text from "@/components/ui/Text"
 import Touchable from "@/components/ui/Touchable"
 import { layout } from "@/styles/layout"
-import { colors, radius, space } from "@/theme"
+import { colors, radius, RAIL_WIDTH, space } from "@/theme"
 import { useDestinations } from "./useDestinations"
 import Wordmark from "./Wordmark"
 
@@ -26,7 +26,7 @@ const SideRail = () => (
 )
 
 const styles = StyleSheet.create({
-  rail: { width: 208, gap: space.xs, paddingHorizontal: space.md, backgroundColor: colors.white },
+  rail: { width: RAIL_WIDTH, gap: space.xs, paddingHorizontal: space.md, backgroundColor: colors.white },
   brand: { paddingHorizontal: space.xs, paddingBottom: space.xl },
   item: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: space.md, paddingHorizontal: space.md, borderRadius: radius.md },
 })

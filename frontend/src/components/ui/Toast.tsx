@@ -4,17 +4,20 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useIsWide } from "@/hooks/useIsWide"
 import { toastDismissed } from "@/reducers/toastSlice"
 import { useAppDispatch, useAppSelector } from "@/store/store"
-import { colors, contentWidths, HEADER_HEIGHT, radius, space } from "@/theme"
+import { colors, contentWidths, HEADER_HEIGHT, radius, RAIL_WIDTH, space } from "@/theme"
 import Notice from "./Notice"
 import TopLayer from "./TopLayer"
 import Touchable from "./Touchable"
 
 const SHOWN_MS = { success: 3000, accent: 6000, danger: 8000 }
+const WIDTH_IN_HEADER = 360
 
 const Toast = () => {
   const toast = useAppSelector((state) => state.toast)
   const dispatch = useAppDispatch()
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT + (useIsWide() ? space.md : 0)
+  const isWide = useIsWide()
+  // A wide header has room between its title and its buttons. A narrow one has none.
+  const top = useSafeAreaInsets().top + (isWide ? space.lg : HEADER_HEIGHT)
 
   useEffect(() => {
     if (!toast) return
@@ -25,9 +28,9 @@ const Toast = () => {
 
   return (
     <TopLayer>
-      <View role="status" style={[styles.lane, { top }]}>
+      <View role="status" style={[styles.lane, { top }, isWide && { marginLeft: RAIL_WIDTH }]}>
         {toast && (
-          <Touchable href={toast.link} onPress={() => dispatch(toastDismissed())} style={styles.toast}>
+          <Touchable href={toast.link} onPress={() => dispatch(toastDismissed())} style={[styles.toast, isWide && { maxWidth: WIDTH_IN_HEADER }]}>
             <Notice tone={toast.tone} title={toast.title} message={toast.message} />
           </Touchable>
         )}
