@@ -66,13 +66,15 @@ test("a 10 km road race 20 km away is found at 50 km, not at 10, and the empty s
 })
 
 test("a saved race is in My calendar with its day count", async ({ open }) => {
-  const page = await open(site, await site.member("Ravi", HOME), "/")
+  const page = await open(site, await site.member("Ravi", HOME), "/api/health")
+  // As behind a proxy that lets no frames through.
+  await page.routeWebSocket(/\/ws/, () => undefined)
+  await Promise.all([page.waitForResponse(/calendar\?period=upcoming/), page.goto("/")])
   await chip(page, "Save Lakeside 10K").click()
   await expect(page.getByText("Saved to your calendar")).toBeVisible()
   await expect(chip(page, "Save Lakeside 10K")).toBeChecked()
-  await page.goto("/calendar")
-  await expect(page.getByText("Lakeside 10K").first()).toBeVisible()
-  await expect(page.getByText(/12 days/).first()).toBeVisible()
+  await page.getByText("Calendar", { exact: true }).click()
+  await expect(page.getByRole("region", { name: "Next race" })).toContainText(/12 days to go.*Lakeside 10K.*Saved/)
 })
 
 test("a friend who has entered is on the card and under attending", async ({ open }) => {
@@ -174,12 +176,17 @@ test("beside the list, the map shows every match, previews a race and searches w
   await expect(page.getByText(NO_MATCHES)).toBeVisible()
 })
 
-test("with a Google key the browser asks for Google's map, and draws its own if that cannot load", async ({ open }) => {
+test("with a Google key the browser asks for Google's map, draws its own if that cannot load, and says when that is cut off too", async ({ open }) => {
   const page = await open(site, null, "/more", { viewport: DESKTOP, bypassCSP: true })
   await page.route(/googleapis/, (route) => route.abort())
   await page.route("**/api/site", async (route) => route.fulfill({ json: { ...await ok(site.visitor.get("/site")), googleMapsKey: "test-key" } }))
   const asked = page.waitForRequest(/maps\.googleapis\.com.*key=test-key/)
+  await page.route("**/places/tile*", (route) => route.abort())
   await page.goto("/")
   await asked
+  const cutOff = page.getByText("The map loads once you are back online.")
+  await expect(cutOff).toBeVisible()
+  await page.unroute("**/places/tile*")
+  await expect(cutOff).toBeHidden()
   await expect(page.getByText("Potsdam", { exact: true })).toBeVisible()
 })

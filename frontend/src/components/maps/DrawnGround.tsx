@@ -27,7 +27,7 @@ const ringPath = (ring: Circle, view: Viewport): string => {
 /** A map made from the server's own data: coasts, borders and towns. */
 const DrawnGround = (props: GroundProps) => {
   const { ring, width, height } = props
-  const tiles = useTiles(props)
+  const { tiles, isCutOff } = useTiles(props)
   return (
     <DragSurface {...props} ground={(
       <>
@@ -43,7 +43,7 @@ const DrawnGround = (props: GroundProps) => {
       </>
     )}>
       <MarkerLayer {...props} />
-      <MapFootnote camera={props.camera} />
+      <MapFootnote camera={props.camera} isCutOff={isCutOff} />
     </DragSurface>
   )
 }

@@ -1,17 +1,26 @@
 import { type Camera, kmPerPixel } from "@racefinder/shared/rules/mercator"
 import { formatLength, METERS_PER } from "@racefinder/shared/rules/units"
 import { StyleSheet, View } from "react-native"
+import Icon from "@/components/ui/Icon"
 import Row from "@/components/ui/Row"
 import Text from "@/components/ui/Text"
 import { useUnits } from "@/hooks/useSession"
-import { colors, space } from "@/theme"
+import { colors, space, tones } from "@/theme"
 
 const LONGEST_BAR = 70
 const ROUND_LENGTHS = [2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1]
 
-/** The scale, and whose data this is. */
-const MapFootnote = ({ camera }: { camera: Camera }) => {
+/** The scale and whose data this is, or why the map has gaps. */
+const MapFootnote = ({ camera, isCutOff }: { camera: Camera, isCutOff: boolean }) => {
   const units = useUnits()
+  if (isCutOff) {
+    return (
+      <Row justify="center" style={[styles.footnote, { backgroundColor: tones.warning.ground }]}>
+        <Icon name="offline" size={14} color={tones.warning.text} />
+        <Text variant="small" color={tones.warning.text}>The map loads once you are back online.</Text>
+      </Row>
+    )
+  }
   const metersPerPixel = kmPerPixel(camera) * 1000
   const meters = METERS_PER[units] * (ROUND_LENGTHS.find((length) => length * METERS_PER[units] <= LONGEST_BAR * metersPerPixel) ?? 0.1)
   return (

@@ -1,6 +1,7 @@
 import { project, TILE_SIZE, worldWidth } from "@racefinder/shared/rules/mercator"
+import { SECOND } from "@racefinder/shared/rules/time"
 import type { MapTile } from "@racefinder/shared/schemas/place"
-import { useQueries, useQueryClient } from "@tanstack/react-query"
+import { type Query, useQueries, useQueryClient } from "@tanstack/react-query"
 import { fetchMapTile } from "@/services/placeService"
 import type { Viewport } from "./map.types"
 
@@ -11,6 +12,16 @@ export interface PlacedTile {
   size: number
   tile: MapTile
 }
+
+interface TilesInView {
+  /** In the order to draw them. While some are on their way, those of the next levels stand in. */
+  tiles: PlacedTile[]
+  /** Some are waiting for a connection. */
+  isCutOff: boolean
+}
+
+// A tile never changes, so nothing else would ask again for one that failed.
+const UNTIL_LOADED = { staleTime: "static", refetchInterval: ({ state }: Query<MapTile>) => state.error ? 3 * SECOND : false } as const
 
 const range = (from: number, to: number): number[] => Array.from({ length: Math.max(0, Math.floor(to) - Math.floor(from) + 1) }, (_, step) => Math.floor(from) + step)
 
@@ -25,17 +36,17 @@ const slotsAt = (level: number, { camera, width, height }: Viewport) => {
   }))
 }
 
-/** The tiles in view, in the order to draw them. While some are on their way, those of the next levels stand in. */
-export const useTiles = (view: Viewport): PlacedTile[] => {
+export const useTiles = (view: Viewport): TilesInView => {
   const queryClient = useQueryClient()
   const level = Math.max(0, Math.round(Math.log2(worldWidth(view.camera.zoom) / TILE_SIZE)))
   const wanted = slotsAt(level, view)
   // A wide view of the whole world shows a tile twice.
   const distinct = new Map(wanted.map(({ queryKey }) => [JSON.stringify(queryKey), queryKey]))
-  const queries = useQueries({ queries: [...distinct.values()].map((queryKey) => ({ queryKey, queryFn: () => fetchMapTile(queryKey[1]), staleTime: "static" as const })) })
+  const queries = useQueries({ queries: [...distinct.values()].map((queryKey) => ({ queryKey, queryFn: () => fetchMapTile(queryKey[1]), ...UNTIL_LOADED })) })
   const standIns = queries.every(({ data }) => data) ? [] : [level - 1, level + 1].filter((other) => other >= 0).flatMap((other) => slotsAt(other, view))
-  return [...standIns, ...wanted].flatMap(({ queryKey, ...slot }) => {
+  const tiles = [...standIns, ...wanted].flatMap(({ queryKey, ...slot }) => {
     const tile = queryClient.getQueryData<MapTile>(queryKey)
     return tile ? [{ ...slot, tile }] : []
   })
+  return { tiles, isCutOff: queries.some(({ data, isPaused, errorUpdateCount }) => !data && (isPaused || errorUpdateCount > 0)) }
 }
