@@ -28,6 +28,7 @@ export const createWorkers = (deps: Deps, jobs: Job[]): Workers => {
   const underWay = new Set<Promise<unknown>>()
   const timers: NodeJS.Timeout[] = []
   let running = false
+  let polling = false
 
   const track = (name: string, work: Promise<unknown>): Promise<unknown> => {
     const tracked = work.catch((err: unknown) => deps.log.error({ err, name }, "background work failed")).finally(() => underWay.delete(tracked))
@@ -77,9 +78,11 @@ export const createWorkers = (deps: Deps, jobs: Job[]): Workers => {
     return fill
   }
 
-  // Finds the jobs that were delayed, or left by another instance.
+  // Finds the jobs that were delayed, or left by another instance. A stalled database is not asked again.
   const poll = async (): Promise<void> => {
-    for (const lane of await dueLanes()) arrivals.emit("job", lane)
+    if (polling) return
+    polling = true
+    for (const lane of await dueLanes().finally(() => polling = false)) arrivals.emit("job", lane)
   }
 
   const takeTurn = async ({ name, everySeconds, run }: Sweep): Promise<void> => {
