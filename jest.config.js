@@ -5,7 +5,7 @@ const onNode = {
   transform: { "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" }, module: { type: "commonjs" } }] },
 }
 
-const NATIVE_SOURCE_PACKAGES = "(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@gorhom|standard-navigation|@reduxjs|immer|react-redux|d3-.*|internmap"
+const NATIVE_SOURCE_PACKAGES = "(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@gorhom|standard-navigation|@reduxjs|immer|react-redux|d3-.*|internmap|uuid"
 
 const compileForPhone = (platform, parser) => ["@swc/jest", {
   jsc: {
