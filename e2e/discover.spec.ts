@@ -69,7 +69,8 @@ test("a saved race is in My calendar with its day count", async ({ open }) => {
   const page = await open(site, await site.member("Ravi", HOME), "/api/health")
   // As behind a proxy that lets no frames through.
   await page.routeWebSocket(/\/ws/, () => undefined)
-  await Promise.all([page.waitForResponse(/calendar\?period=upcoming/), page.goto("/")])
+  await Promise.all([page.waitForResponse(/calendar\?period=upcoming/), page.goto("/calendar")])
+  await page.getByText("Discover", { exact: true }).click()
   await chip(page, "Save Lakeside 10K").click()
   await expect(page.getByText("Saved to your calendar")).toBeVisible()
   await expect(chip(page, "Save Lakeside 10K")).toBeChecked()
