@@ -17,7 +17,7 @@ const CAMERA_REASON = "The camera scans runners' tickets at check-in, and takes 
 const config: ExpoConfig = {
   name: "Running Race Finder",
   slug: "running-race-finder",
-  version: "1.2.0",
+  version: "1.2.1",
   scheme: "racefinder",
   icon: "./assets/icon.png",
   backgroundColor: NAVY,
