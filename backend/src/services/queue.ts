@@ -1,8 +1,10 @@
 import { EventEmitter } from "node:events"
+import { sql } from "drizzle-orm"
 import PgBoss from "pg-boss"
 import { afterCommit } from "../db/afterCommit"
 import type { Database, Db } from "../db/database"
 import { runStatement } from "../db/queries"
+import { slot, statement } from "../db/statement"
 import type { Log } from "./log"
 
 /** How many jobs each lane runs at once. Lanes keep a hanging gateway or a large broadcast from delaying the rest. */
@@ -54,8 +56,9 @@ export interface Queue {
 const AT_ONCE = -0.01
 
 // With the limit, each lane is one look into pg-boss's index, however long its backlog.
-const DUE_LANES = `select lane from unnest($1::text[]) lane
-  where (select true from pgboss.job where name = lane and state < 'active' and start_after < now() limit 1)`
+const selectDueLanes = statement<{ lanes: Lane[] }, { lane: Lane }>("due_lanes", sql`
+  select lane from unnest(${slot("lanes")}::text[]) lane
+  where (select true from pgboss.job where name = lane and state < 'active' and start_after < now() limit 1)`)
 
 export const openQueue = async (database: Database, subscriptions: Subscription[], log: Log): Promise<Queue> => {
   const boss = new PgBoss({
@@ -89,8 +92,7 @@ export const openQueue = async (database: Database, subscriptions: Subscription[
     if (delaySeconds <= 0) afterCommit(tx, () => subscribers.forEach((subscriber) => arrivals.emit("job", lane ?? subscriber.lane)))
   }
 
-  const dueLanes: Queue["dueLanes"] = async () =>
-    (await runStatement<{ lane: Lane }>(database.db, { name: "dueLanes", text: DUE_LANES, values: [LANE_NAMES] })).map(({ lane }) => lane)
+  const dueLanes: Queue["dueLanes"] = async () => (await selectDueLanes(database.db, { lanes: LANE_NAMES })).map(({ lane }) => lane)
 
   return { boss, arrivals, dueLanes, enqueueMany, enqueue: (tx, subject, payload, options) => enqueueMany(tx, subject, [payload], options) }
 }
