@@ -39,11 +39,10 @@ const takeWish = (eventId: string): boolean => {
 export const useSaveRace = (eventId: string): Action<boolean, unknown> => {
   const offerPush = useOfferPush()
   const save = useAction((saved: boolean) => setEventSaved(eventId, saved), {
+    refreshes: [["calendar"]],
     success: (_, saved) => saved ? "Saved to your calendar" : "No longer saved",
     onSuccess(_, saved) {
       showAsSaved(eventId, saved)
-      // The socket has it refetched. Without one, it is refetched when it is next shown.
-      void queryClient.invalidateQueries({ queryKey: ["calendar"], refetchType: "none" })
       if (saved) offerPush()
     },
   })
